@@ -1,0 +1,31 @@
+// These packages publish untranspiled TypeScript, Flow or ES modules.
+const untranspiledPackages = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@gorhom',
+  '@shopify/flash-list',
+  'phosphor-react-native',
+  'standard-navigation',
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/{src,dev,plugins,scripts}/**/*.test.{ts,tsx}'],
+    modulePathIgnorePatterns: ['<rootDir>/server/'],
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${untranspiledPackages.join('|')})`,
+      '/node_modules/@react-native/babel-preset/',
+    ],
+    clearMocks: true,
+  };
+}
+
+module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 30_000 };
