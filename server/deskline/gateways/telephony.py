@@ -220,7 +220,8 @@ class TelephonyGateway(Protocol):
     def add_to_bridge(self, bridge_id: str, channel_id: str) -> None:
         """Move the channel into the bridge. A move stops the channel's playback."""
 
-    def remove_from_bridge(self, bridge_id: str, channel_id: str) -> None: ...
+    def remove_from_bridge(self, bridge_id: str, channel_id: str) -> None:
+        """Take the channel out of the bridge, which stops the channel's playback."""
 
     def play_audio(
         self, target: PlaybackTarget, playback_id: str, url: str, *, loop: bool = False
