@@ -1,0 +1,49 @@
+"""The application factory, shared by the API, the call worker and the job workers."""
+
+from flask_openapi3 import Info
+from werkzeug.exceptions import HTTPException
+
+from deskline.core import errors
+from deskline.core.api import BEARER_SCHEME, Application
+from deskline.core.clock import Clock
+from deskline.core.database import init_database
+from deskline.core.dependencies import Gateways
+from deskline.core.events import socketio
+from deskline.core.jobs import init_jobs
+from deskline.core.transactions import finish_request_transaction
+from deskline.features import import_feature_modules
+from deskline.settings import Settings
+
+# Upload routes raise the limit for their own requests.
+MAX_BODY_SIZE_BYTES = 64 * 1024
+
+
+def create_api() -> Application:
+    """Create an application with every route and no connection to a service."""
+    app = Application(
+        "deskline",
+        info=Info(title="Deskline API", version="1.0.0"),
+        security_schemes={BEARER_SCHEME: {"type": "http", "scheme": "bearer"}},
+        validation_error_model=errors.ErrorResponse,
+        validation_error_callback=errors.render_validation_error,
+        doc_ui=False,
+        static_folder=None,
+    )
+    app.register_error_handler(errors.ApiError, errors.render_api_error)
+    app.register_error_handler(HTTPException, errors.render_http_error)
+    for module in import_feature_modules("routes"):
+        app.register_api(module.blueprint)
+    return app
+
+
+def create_app(settings: Settings, gateways: Gateways, clock: Clock) -> Application:
+    app = create_api()
+    app.config.update(SECRET_KEY=settings.secret_key, MAX_CONTENT_LENGTH=MAX_BODY_SIZE_BYTES)
+    app.extensions.update(settings=settings, gateways=gateways, clock=clock)
+    for module_name in ("models", "tasks", "receivers"):
+        import_feature_modules(module_name)
+    init_database(app, settings.database_url)
+    init_jobs(app, settings.redis_url or "memory://")
+    socketio.init_app(app, path="/ws", message_queue=settings.redis_url)
+    app.after_request(finish_request_transaction)
+    return app

@@ -1,0 +1,46 @@
+"""The Flask application class and the blueprint factory of the REST API."""
+
+from collections.abc import Callable
+from typing import Any, TypeVar
+
+from flask import Response
+from flask_openapi3 import APIBlueprint, OpenAPI, Tag
+
+from deskline.core.errors import ErrorResponse
+from deskline.core.schemas import Schema
+
+BEARER_SCHEME = "accessToken"
+
+View = TypeVar("View", bound=Callable[..., Any])
+
+
+class Application(OpenAPI):
+    """Lets a view return a schema instance, or None for 204 No Content."""
+
+    def make_response(self, rv: Any) -> Response:
+        body, *status_and_headers = rv if isinstance(rv, tuple) else (rv,)
+        if body is None:
+            return Response(status=204)
+        if isinstance(body, Schema):
+            body = body.to_response()
+        return super().make_response((body, *status_and_headers) if status_and_headers else body)
+
+
+def create_blueprint(name: str) -> APIBlueprint:
+    """Create a feature's blueprint. Its routes need an access token unless marked public."""
+    return APIBlueprint(
+        name,
+        name,
+        abp_tags=[Tag(name=name)],
+        abp_responses={"default": ErrorResponse},
+    )
+
+
+def allow_anonymous(view: View) -> View:
+    """Mark `view` as public. Apply it below the route decorator."""
+    view.__dict__["allows_anonymous"] = True
+    return view
+
+
+def is_public_view(view: Callable[..., Any]) -> bool:
+    return getattr(view, "allows_anonymous", False)

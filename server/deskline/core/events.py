@@ -1,0 +1,41 @@
+"""Socket events: their schemas' base class, the rooms, and publication after the commit."""
+
+from collections.abc import Iterable
+from typing import ClassVar
+from uuid import UUID
+
+from flask_socketio import SocketIO
+
+from deskline.core.schemas import Schema
+from deskline.core.transactions import run_after_commit
+
+socketio = SocketIO(transports=["websocket"])
+
+
+class Event(Schema):
+    """The payload of a server event. Each direct subclass is listed in the OpenAPI document."""
+
+    event_name: ClassVar[str]
+
+
+def get_user_room(user_id: UUID) -> str:
+    return f"user:{user_id}"
+
+
+def get_company_room(company_id: UUID) -> str:
+    return f"company:{company_id}"
+
+
+def publish_to_users(event: Event, user_ids: Iterable[UUID]) -> None:
+    _publish_event(event, [get_user_room(user_id) for user_id in user_ids])
+
+
+def publish_to_company(event: Event, company_id: UUID) -> None:
+    _publish_event(event, [get_company_room(company_id)])
+
+
+def _publish_event(event: Event, rooms: list[str]) -> None:
+    # Socket.IO treats an empty room list as a broadcast to every client.
+    if rooms:
+        payload = event.model_dump(mode="json")
+        run_after_commit(lambda: socketio.server.emit(event.event_name, payload, to=rooms))

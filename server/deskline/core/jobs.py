@@ -1,0 +1,29 @@
+"""Celery jobs. Each task runs in an application context and one transaction."""
+
+from typing import Any, ParamSpec
+
+from celery import Celery, Task
+from flask import Flask
+
+from deskline.core.transactions import run_after_commit, transaction
+
+TaskParameters = ParamSpec("TaskParameters")
+
+
+def init_jobs(app: Flask, broker_url: str) -> None:
+    class TransactionalTask(Task):  # type: ignore[type-arg]
+        def __call__(self, *args: Any, **kwargs: Any) -> Any:
+            with app.app_context(), transaction():
+                return self.run(*args, **kwargs)
+
+    celery = Celery(app.name, broker=broker_url, task_cls=TransactionalTask)
+    celery.conf.update(task_ignore_result=True, task_acks_late=True, worker_prefetch_multiplier=1)
+    celery.set_default()
+    app.extensions["celery"] = celery
+
+
+def enqueue_job(
+    task: "Task[TaskParameters, None]", *args: TaskParameters.args, **kwargs: TaskParameters.kwargs
+) -> None:
+    """Enqueue `task` after the current transaction commits."""
+    run_after_commit(lambda: task.delay(*args, **kwargs))

@@ -1,0 +1,21 @@
+"""Configuration, read from environment variables of the same name in upper case."""
+
+from pathlib import Path
+
+from pydantic import Field
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+class DatabaseSettings(BaseSettings):
+    """The subset of the settings that migrations need."""
+
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+    database_url: str
+
+
+class Settings(DatabaseSettings):
+    secret_key: str = Field(min_length=32, repr=False)
+    public_url: str
+    redis_url: str | None = None
+    media_directory: Path = Path("var/media")

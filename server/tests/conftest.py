@@ -1,0 +1,66 @@
+import os
+
+import pytest
+from hypothesis import HealthCheck
+from hypothesis import settings as hypothesis_settings
+
+from deskline.app import create_app
+from deskline.core.clock import SystemClock
+from deskline.core.database import Base, db
+from deskline.core.dependencies import Gateways
+from deskline.core.transactions import rollback_transaction
+from deskline.settings import Settings
+from dev.clock import FakeClock
+from dev.databases import DEFAULT_DATABASE_URL, create_temporary_database
+
+hypothesis_settings.register_profile(
+    "seeded", derandomize=True, deadline=None, suppress_health_check=list(HealthCheck)
+)
+hypothesis_settings.load_profile("seeded")
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    with create_temporary_database(os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL)) as url:
+        yield url
+
+
+@pytest.fixture(scope="session")
+def shared_app(database_url, tmp_path_factory):
+    settings = Settings(
+        database_url=database_url,
+        secret_key="test-secret-key-of-32-characters",
+        public_url="http://localhost",
+        redis_url=None,
+        media_directory=tmp_path_factory.mktemp("media"),
+    )
+    app = create_app(settings, Gateways(), SystemClock())
+    app.testing = True
+    app.extensions["celery"].conf.task_always_eager = True
+    return app
+
+
+@pytest.fixture
+def clock():
+    return FakeClock()
+
+
+@pytest.fixture
+def gateways():
+    return Gateways()
+
+
+@pytest.fixture
+def app(shared_app, gateways, clock):
+    """The application on an empty database, with an application context pushed."""
+    shared_app.extensions.update(gateways=gateways, clock=clock)
+    with shared_app.app_context():
+        yield shared_app
+        rollback_transaction()
+        delete_all_rows()
+
+
+def delete_all_rows():
+    for table in reversed(Base.metadata.sorted_tables):
+        db.session.execute(table.delete())
+    db.session.commit()

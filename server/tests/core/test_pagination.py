@@ -1,0 +1,39 @@
+from datetime import UTC, datetime
+
+import pytest
+from hypothesis import given
+from hypothesis import strategies as st
+from sqlalchemy import select
+
+from deskline.companies.models import Company
+from deskline.core.database import db
+from deskline.core.errors import InvalidFieldError
+from deskline.core.pagination import PageQuery, decode_cursor, encode_cursor, fetch_page
+
+
+@given(st.datetimes(timezones=st.just(UTC)), st.uuids())
+def test_cursor_round_trips(timestamp, row_id):
+    assert decode_cursor(encode_cursor(timestamp, row_id)) == (timestamp, row_id)
+
+
+@given(st.text(max_size=30))
+def test_malformed_cursor_is_rejected(cursor):
+    with pytest.raises(InvalidFieldError):
+        decode_cursor(cursor)
+
+
+def test_pages_return_each_row_once_when_timestamps_are_equal(app):
+    created_at = datetime(2027, 1, 1, tzinfo=UTC)
+    companies = [
+        Company(domain=str(index), name="", region="US", time_zone="UTC", created_at=created_at)
+        for index in range(4)
+    ]
+    db.session.add_all(companies)
+
+    first_page, cursor = fetch_page(select(Company), Company.created_at, PageQuery(limit=2))
+    second_page, last_cursor = fetch_page(
+        select(Company), Company.created_at, PageQuery(limit=2, cursor=cursor)
+    )
+
+    assert {*first_page, *second_page} == set(companies)
+    assert last_cursor is None
