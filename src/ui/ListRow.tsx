@@ -1,0 +1,101 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Column, Row } from './Flex';
+import { Icon, type IconComponent } from './Icon';
+import { RowDescription } from './RowDescription';
+import { RowTarget } from './RowTarget';
+import { Text } from './Text';
+import { fonts, spacing, type ColorName } from './theme';
+import type { TouchableProps } from './Touchable';
+
+export interface ListRowProps extends Omit<TouchableProps, 'children'> {
+  title: string;
+  titleColor?: ColorName;
+  titleAccessory?: ReactNode;
+  subtitle?: ReactNode;
+  subtitleIcon?: IconComponent;
+  subtitleLines?: number;
+  leading?: ReactNode;
+  /** Short text at the end of the title line, usually a time. */
+  meta?: string;
+  unread?: boolean;
+  /** A Badge or Dot at the end of the subtitle line. */
+  indicator?: ReactNode;
+  trailing?: ReactNode;
+}
+
+export function ListRow({
+  title,
+  titleColor,
+  titleAccessory,
+  subtitle,
+  subtitleIcon,
+  subtitleLines = 1,
+  leading,
+  meta,
+  unread,
+  indicator,
+  trailing,
+  style,
+  ...props
+}: ListRowProps): ReactElement {
+  return (
+    <RowTarget style={[styles.row, subtitleLines > 1 && styles.multiline, style]} {...props}>
+      {leading}
+      <Column flex gap="xxs">
+        <Row gap="sm">
+          <Row flex style={styles.title}>
+            <Text
+              variant="rowTitle"
+              color={titleColor}
+              numberOfLines={1}
+              style={unread && styles.unread}
+            >
+              {title}
+            </Text>
+            {titleAccessory}
+          </Row>
+          {meta ? (
+            <Text
+              variant={unread ? 'captionStrong' : 'caption'}
+              color={unread ? 'accent' : 'muted'}
+              maxFontSizeMultiplier={1.4}
+              tabular
+            >
+              {meta}
+            </Text>
+          ) : null}
+        </Row>
+        {subtitle || indicator ? (
+          <Row gap="sm">
+            <Row flex gap="xs">
+              {subtitleIcon && (
+                <Icon icon={subtitleIcon} size={14} color={titleColor ?? 'muted'} weight="bold" />
+              )}
+              <RowDescription color={unread ? 'text' : 'muted'} numberOfLines={subtitleLines}>
+                {subtitle}
+              </RowDescription>
+            </Row>
+            {indicator}
+          </Row>
+        ) : null}
+      </Column>
+      {trailing}
+    </RowTarget>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+  },
+  multiline: { alignItems: 'flex-start' },
+  title: { gap: 6 },
+  unread: { fontFamily: fonts.bold },
+});

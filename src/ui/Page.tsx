@@ -1,0 +1,61 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { BottomInsetContext } from './bottomInset';
+import { Column } from './Flex';
+import { PageHeader, type PageHeaderProps } from './PageHeader';
+import { ScreenFrame } from './ScreenFrame';
+import { ScrollArea } from './ScrollArea';
+import { createStyles, spacing } from './theme';
+
+interface PageProps extends PageHeaderProps {
+  /** Fixed below the header bar. */
+  header?: ReactNode;
+  /** Fixed at the bottom; it rises with the keyboard. */
+  footer?: ReactNode;
+  /** False when the content is a List or lays itself out. */
+  scroll?: boolean;
+  children?: ReactNode;
+}
+
+export function Page({
+  header,
+  footer,
+  scroll = true,
+  children,
+  ...headerProps
+}: PageProps): ReactElement {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <ScreenFrame insetTop={false}>
+      <PageHeader {...headerProps} />
+      {header ? <View style={styles.header}>{header}</View> : null}
+      <BottomInsetContext value={footer ? spacing.lg : null}>
+        {scroll ? <ScrollArea>{children}</ScrollArea> : <Column flex>{children}</Column>}
+      </BottomInsetContext>
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: bottom }}>
+          <View style={[styles.footer, { paddingBottom: bottom + spacing.md }]}>{footer}</View>
+        </KeyboardStickyView>
+      ) : null}
+    </ScreenFrame>
+  );
+}
+
+const useStyles = createStyles((theme) => ({
+  header: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.xs,
+  },
+  footer: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    backgroundColor: theme.colors.background,
+  },
+}));

@@ -1,0 +1,86 @@
+import { router } from 'expo-router';
+import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
+import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
+import { XIcon } from 'phosphor-react-native/src/icons/X';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Column, Row } from './Flex';
+import { IconButton } from './IconButton';
+import { RowDescription } from './RowDescription';
+import { SurfaceContext } from './surface';
+import { Text } from './Text';
+import { createStyles, MIN_TOUCH_SIZE, spacing } from './theme';
+
+export interface PageHeaderProps {
+  title?: string;
+  subtitle?: ReactNode;
+  leading?: ReactNode;
+  action?: ReactNode;
+  backIcon?: keyof typeof BACK_BUTTONS;
+  onBack?: () => void;
+  /** Omits the header's surface and centres the title. */
+  plain?: boolean;
+}
+
+const BACK_BUTTONS = {
+  back: { icon: CaretLeftIcon, label: 'Back' },
+  close: { icon: XIcon, label: 'Close' },
+  down: { icon: CaretDownIcon, label: 'Minimize' },
+};
+
+/** Goes back, or home when a link or notification opened the page with no history. */
+export function navigateBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export function PageHeader({
+  title,
+  subtitle,
+  leading,
+  action,
+  backIcon = 'back',
+  onBack = navigateBack,
+  plain,
+}: PageHeaderProps): ReactElement {
+  const styles = useStyles();
+  const paddingTop = useSafeAreaInsets().top + spacing.sm;
+  return (
+    <SurfaceContext value={plain ? 'background' : 'surface'}>
+      <Row gap="sm" style={[styles.header, !plain && styles.surface, { paddingTop }]}>
+        <IconButton {...BACK_BUTTONS[backIcon]} weight="bold" onPress={() => onBack()} />
+        {leading}
+        <Column flex align={plain ? 'center' : 'stretch'}>
+          {title ? (
+            <Text
+              role="heading"
+              variant={subtitle ? 'bodyStrong' : 'heading'}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.5}
+              style={styles.title}
+            >
+              {title}
+            </Text>
+          ) : null}
+          <RowDescription numberOfLines={1} maxFontSizeMultiplier={1.5} style={styles.title}>
+            {subtitle}
+          </RowDescription>
+        </Column>
+        {action || plain ? <View style={styles.action}>{action}</View> : null}
+      </Row>
+    </SurfaceContext>
+  );
+}
+
+const useStyles = createStyles((theme) => ({
+  header: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
+  surface: {
+    borderBottomWidth: 1,
+    borderColor: theme.colors.border,
+    backgroundColor: theme.colors.surface,
+  },
+  title: { maxWidth: '100%' },
+  action: { minWidth: MIN_TOUCH_SIZE, alignItems: 'flex-end' },
+}));

@@ -1,0 +1,46 @@
+import { createContext, useContext, type ReactElement } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+
+import { resolveColor, typography, useTheme, type ColorName } from './theme';
+
+export type TextVariant = keyof typeof typography;
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'center' | 'right';
+  tabular?: boolean;
+}
+
+const LARGE_FONT_SIZE = 24;
+const NestedTextContext = createContext(false);
+
+/** Themed text. Nested in another Text, it inherits the variant and colour that it omits. */
+export function Text({ variant, color, align, tabular, style, ...props }: TextProps): ReactElement {
+  const theme = useTheme();
+  const isNested = useContext(NestedTextContext);
+  const font = typography[variant ?? 'body'];
+  return (
+    <NestedTextContext value={true}>
+      <NativeText
+        maxFontSizeMultiplier={font.fontSize >= LARGE_FONT_SIZE ? 1.4 : 2}
+        style={[
+          !isNested && styles.root,
+          (variant || !isNested) && font,
+          (color || !isNested) && { color: resolveColor(theme, color ?? 'text') },
+          align && styles[align],
+          tabular && styles.tabular,
+          style,
+        ]}
+        {...props}
+      />
+    </NestedTextContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flexShrink: 1 },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+  tabular: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,85 @@
+import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
+import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
+import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
+import { XIcon } from 'phosphor-react-native/src/icons/X';
+import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated, { FadeIn } from 'react-native-reanimated';
+
+import { Button } from './Button';
+import { Icon, type IconComponent } from './Icon';
+import { IconButton } from './IconButton';
+import { FADE_TIMING } from './motion';
+import { TAB_BAR_HEIGHT, useTabBarOffset } from './tabBarLayout';
+import { Text } from './Text';
+import { createStyles, radii, spacing, type Tone } from './theme';
+import { dismissToast, useToastStore } from './toast';
+import { useAnnouncement } from './useAnnouncement';
+
+const DURATION_MS = 4000;
+const ACTION_DURATION_MS = 8000;
+const TONE_ICONS: Partial<Record<Tone, IconComponent>> = {
+  success: CheckCircleIcon,
+  danger: WarningCircleIcon,
+  warning: WarningCircleIcon,
+};
+
+export function ToastHost(): ReactElement | null {
+  const styles = useStyles();
+  const toast = useToastStore((state) => state.toast);
+  const bottom = useTabBarOffset() + TAB_BAR_HEIGHT + spacing.md;
+  useAnnouncement(toast?.message);
+
+  useEffect(() => {
+    if (!toast) return;
+    const timeoutId = setTimeout(dismissToast, toast.action ? ACTION_DURATION_MS : DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, [toast]);
+
+  if (!toast) return null;
+  const { message, tone = 'accent', action } = toast;
+  return (
+    <KeyboardStickyView style={[styles.host, { bottom }]}>
+      <Animated.View entering={FadeIn.duration(FADE_TIMING.duration)} style={styles.toast}>
+        <Icon icon={TONE_ICONS[tone] ?? InfoIcon} color={tone} weight="fill" />
+        <View accessible role="alert" style={styles.message}>
+          <Text variant="callout">{message}</Text>
+        </View>
+        {action && (
+          <Button
+            label={action.label}
+            variant="text"
+            size="small"
+            onPress={() => {
+              dismissToast();
+              action.onPress();
+            }}
+          />
+        )}
+        <IconButton
+          icon={XIcon}
+          label="Dismiss"
+          variant="plain"
+          weight="bold"
+          size={32}
+          onPress={dismissToast}
+        />
+      </Animated.View>
+    </KeyboardStickyView>
+  );
+}
+
+const useStyles = createStyles((theme) => ({
+  host: { position: 'absolute', left: spacing.lg, right: spacing.lg },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.md,
+    borderWidth: 1,
+    borderRadius: radii.field,
+    borderColor: theme.colors.inactive,
+    backgroundColor: theme.colors.controlOnBackground,
+  },
+  message: { flex: 1, paddingLeft: spacing.sm, paddingVertical: 14 },
+}));

@@ -1,0 +1,84 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+
+import { triggerHaptic } from './haptics';
+import { FADE_TIMING } from './motion';
+import { createStyles } from './theme';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
+  /** `scale` suits buttons; `highlight` gives a row the pressed colour. */
+  feedback?: 'scale' | 'highlight';
+  haptic?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+const SCALE_TRANSITION = {
+  transitionProperty: 'transform',
+  transitionDuration: FADE_TIMING.duration,
+} as const;
+
+export function Touchable({
+  feedback = 'scale',
+  haptic,
+  onPress,
+  style,
+  ...props
+}: TouchableProps): ReactElement {
+  const styles = useStyles();
+  const pressableProps: Omit<TouchableProps, 'style'> = {
+    role: 'button',
+    ...props,
+    onPress: (event) => {
+      if (haptic) triggerHaptic();
+      onPress?.(event);
+    },
+  };
+  if (feedback === 'scale') return <ScalingPressable {...pressableProps} style={style} />;
+  return (
+    <Pressable
+      {...pressableProps}
+      style={({ pressed }) => [style, pressed && styles.highlighted]}
+    />
+  );
+}
+
+function ScalingPressable({
+  onPressIn,
+  onPressOut,
+  style,
+  ...props
+}: TouchableProps): ReactElement {
+  const styles = useStyles();
+  const [isPressed, setIsPressed] = useState(false);
+  const isMotionReduced = useReducedMotion();
+  return (
+    <AnimatedPressable
+      {...props}
+      onPressIn={(event) => {
+        setIsPressed(true);
+        onPressIn?.(event);
+      }}
+      onPressOut={(event) => {
+        setIsPressed(false);
+        onPressOut?.(event);
+      }}
+      style={[
+        style,
+        SCALE_TRANSITION,
+        isPressed && styles.dimmed,
+        isPressed && !isMotionReduced && styles.scaled,
+        props.disabled && !props['aria-busy'] && styles.disabled,
+      ]}
+    />
+  );
+}
+
+const useStyles = createStyles((theme) => ({
+  highlighted: { backgroundColor: theme.colors.pressed },
+  dimmed: { opacity: 0.75 },
+  scaled: { transform: [{ scale: 0.96 }] },
+  disabled: { opacity: 0.4 },
+}));

@@ -1,0 +1,53 @@
+import { AtkinsonHyperlegibleNext_400Regular } from '@expo-google-fonts/atkinson-hyperlegible-next/400Regular';
+import { AtkinsonHyperlegibleNext_500Medium } from '@expo-google-fonts/atkinson-hyperlegible-next/500Medium';
+import { AtkinsonHyperlegibleNext_600SemiBold } from '@expo-google-fonts/atkinson-hyperlegible-next/600SemiBold';
+import { AtkinsonHyperlegibleNext_700Bold } from '@expo-google-fonts/atkinson-hyperlegible-next/700Bold';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { OverlayProvider } from './OverlayProvider';
+import { createStyles, fonts } from './theme';
+
+interface UiProviderProps {
+  /** Called when the fonts have loaded or failed, so that the splash screen can hide. */
+  onReady?: () => void;
+  children: ReactNode;
+}
+
+const FONT_FILES = {
+  [fonts.regular]: AtkinsonHyperlegibleNext_400Regular,
+  [fonts.medium]: AtkinsonHyperlegibleNext_500Medium,
+  [fonts.semibold]: AtkinsonHyperlegibleNext_600SemiBold,
+  [fonts.bold]: AtkinsonHyperlegibleNext_700Bold,
+};
+
+/** Sheets render at this level, so mount it inside every provider that their content needs. */
+export function UiProvider({ onReady, children }: UiProviderProps): ReactElement | null {
+  const styles = useStyles();
+  const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
+  const isReady = areFontsLoaded || fontError !== null;
+
+  useEffect(() => {
+    if (isReady) onReady?.();
+  }, [isReady, onReady]);
+
+  if (!isReady) return null;
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <StatusBar style="auto" />
+          <OverlayProvider>{children}</OverlayProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const useStyles = createStyles((theme) => ({
+  root: { flex: 1, backgroundColor: theme.colors.background },
+}));
