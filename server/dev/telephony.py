@@ -181,6 +181,12 @@ class FakeTelephonyGateway:
                 channel.recording_name = recording_name
                 channel.recorded_audio = _create_empty_wav()
 
+    def stop_recording(self, recording_name: str) -> None:
+        with self._lock_state() as state:
+            for channel in state.channels.values():
+                if channel.recording_name == recording_name:
+                    state.finish_recording(channel)
+
     def list_recordings(self) -> list[str]:
         with self._lock_state() as state:
             return list(state.recordings)

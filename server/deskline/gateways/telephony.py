@@ -244,6 +244,9 @@ class TelephonyGateway(Protocol):
         Repeating a finished `recording_name` records nothing and sends `RecordingFinished` again.
         """
 
+    def stop_recording(self, recording_name: str) -> None:
+        """Finish a running recording, which sends `RecordingFinished`."""
+
     def list_recordings(self) -> list[str]:
         """Return the names of finished recordings."""
 

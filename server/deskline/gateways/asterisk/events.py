@@ -1,0 +1,79 @@
+"""Translates ARI events into telephony events."""
+
+from collections.abc import Callable
+
+from deskline.gateways.asterisk.causes import parse_cause
+from deskline.gateways.asterisk.client import AriObject
+from deskline.gateways.telephony import (
+    BridgeTarget,
+    CallerId,
+    ChannelAnswered,
+    ChannelArrived,
+    ChannelEnded,
+    ChannelHoldChanged,
+    ChannelRinging,
+    ChannelTarget,
+    DtmfReceived,
+    PlaybackFinished,
+    RecordingFinished,
+    TelephonyEvent,
+)
+
+TRUNK_ENDPOINT_ID = "trunk"
+
+
+def is_sip_channel(channel: AriObject) -> bool:
+    """False for the helper channels that Asterisk adds to play audio into a bridge."""
+    return str(channel["name"]).startswith("PJSIP/")
+
+
+def _parse_stasis_start(message: AriObject) -> TelephonyEvent | None:
+    if message["args"] != ["inbound"]:
+        return None
+    channel = message["channel"]
+    # Asterisk names the channel PJSIP/<authenticated endpoint>-<counter>.
+    endpoint_id = channel["name"].removeprefix("PJSIP/").rpartition("-")[0]
+    return ChannelArrived(
+        channel_id=channel["id"],
+        endpoint_id=None if endpoint_id == TRUNK_ENDPOINT_ID else endpoint_id,
+        dialed_number=channel["dialplan"]["exten"],
+        caller_id=CallerId(channel["caller"]["number"], channel["caller"]["name"]),
+    )
+
+
+def _parse_dial(message: AriObject) -> TelephonyEvent | None:
+    channel_id, status = message["peer"]["id"], message["dialstatus"]
+    if status == "ANSWER":
+        return ChannelAnswered(channel_id)
+    if status in ("RINGING", "PROGRESS"):
+        return ChannelRinging(channel_id, has_early_media=status == "PROGRESS")
+    return None
+
+
+def _parse_channel_destroyed(message: AriObject) -> TelephonyEvent | None:
+    if not is_sip_channel(message["channel"]):
+        return None
+    return ChannelEnded(message["channel"]["id"], parse_cause(message["cause"]))
+
+
+def _parse_playback_finished(message: AriObject) -> TelephonyEvent:
+    target_type, _, target_id = message["playback"]["target_uri"].partition(":")
+    target = ChannelTarget(target_id) if target_type == "channel" else BridgeTarget(target_id)
+    return PlaybackFinished(target, message["playback"]["id"])
+
+
+def _parse_recording_finished(message: AriObject) -> TelephonyEvent:
+    return RecordingFinished(message["recording"]["name"])
+
+
+EVENT_PARSERS: dict[str, Callable[[AriObject], TelephonyEvent | None]] = {
+    "StasisStart": _parse_stasis_start,
+    "Dial": _parse_dial,
+    "ChannelDestroyed": _parse_channel_destroyed,
+    "ChannelHold": lambda message: ChannelHoldChanged(message["channel"]["id"], is_held=True),
+    "ChannelUnhold": lambda message: ChannelHoldChanged(message["channel"]["id"], is_held=False),
+    "ChannelDtmfReceived": lambda message: DtmfReceived(message["channel"]["id"], message["digit"]),
+    "PlaybackFinished": _parse_playback_finished,
+    "RecordingFinished": _parse_recording_finished,
+    "RecordingFailed": _parse_recording_finished,
+}

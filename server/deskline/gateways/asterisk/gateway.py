@@ -1,0 +1,168 @@
+"""`TelephonyGateway` on Asterisk."""
+
+import re
+import time
+from http import HTTPStatus
+
+from deskline.gateways.asterisk.causes import CODE_BY_CAUSE
+from deskline.gateways.asterisk.client import APPLICATION_NAME, AriClient, AriError, AriObject
+from deskline.gateways.asterisk.endpoints import AsteriskEndpoints
+from deskline.gateways.asterisk.event_stream import AriEventStream
+from deskline.gateways.asterisk.events import TRUNK_ENDPOINT_ID, is_sip_channel
+from deskline.gateways.asterisk.playbacks import AsteriskPlaybacks
+from deskline.gateways.asterisk.recordings import AsteriskRecordings
+from deskline.gateways.telephony import (
+    Bridge,
+    BridgeTarget,
+    CallerId,
+    Channel,
+    ChannelEnded,
+    ChannelState,
+    ChannelTarget,
+    Destination,
+    HangupCause,
+    PlaybackFinished,
+    TelephonyEvent,
+    TrunkDestination,
+)
+
+_MAX_CALLER_NAME_LENGTH = 60
+_NON_DIALABLE_CHARACTERS = re.compile(r"[^0-9+*]")
+
+
+class AsteriskGateway(AsteriskEndpoints, AsteriskPlaybacks, AsteriskRecordings):
+    def __init__(self, url: str, username: str, password: str) -> None:
+        self._client = AriClient(url, username, password)
+        self._event_stream = AriEventStream(self._client, url, username, password)
+
+    def receive_event(self, timeout_sec: float) -> TelephonyEvent | None:
+        deadline = time.monotonic() + timeout_sec
+        while event := self._event_stream.receive_event(deadline - time.monotonic()):
+            if isinstance(event, ChannelEnded):
+                self._set_latest_ari_id(ChannelTarget(event.channel_id), None)
+            if isinstance(event, PlaybackFinished):
+                event = self._resolve_playback_event(event)
+            if event is not None:
+                return event
+        return None
+
+    def close(self) -> None:
+        self._event_stream.close()
+
+    def list_channels(self) -> list[Channel]:
+        channels = self._client.list_objects("/channels")
+        return [_parse_channel(channel) for channel in channels if _is_controlled(channel)]
+
+    def get_channel(self, channel_id: str) -> Channel | None:
+        channel = self._client.find_object(f"/channels/{channel_id}")
+        return _parse_channel(channel) if channel else None
+
+    def create_channel(
+        self, channel_id: str, destination: Destination, caller_id: CallerId
+    ) -> None:
+        params = {
+            "channelId": channel_id,
+            "endpoint": _format_dial_string(destination),
+            "app": APPLICATION_NAME,
+            "formats": "ulaw,alaw,g722",
+        }
+        body = {"variables": _format_caller_id_variables(caller_id)}
+        try:
+            is_created = self._client.send_command("POST", "/channels/create", params, body)
+        except AriError as error:
+            # Asterisk cannot allocate a channel for an endpoint that is not registered.
+            if error.response.status_code != HTTPStatus.INTERNAL_SERVER_ERROR:
+                raise
+            self._event_stream.add_event(ChannelEnded(channel_id, HangupCause.UNAVAILABLE))
+            return
+        if is_created:
+            self._dial_channel(channel_id)
+
+    def ring_channel(self, channel_id: str) -> None:
+        channel = self.get_channel(channel_id)
+        if channel and channel.state is ChannelState.RINGING:
+            self._client.send_command("POST", f"/channels/{channel_id}/ring")
+
+    def answer_channel(self, channel_id: str) -> None:
+        channel = self.get_channel(channel_id)
+        if channel and channel.state is ChannelState.RINGING:
+            # Asterisk queues the answer behind a running playback.
+            self.stop_audio(ChannelTarget(channel_id))
+            self._client.send_command("POST", f"/channels/{channel_id}/answer")
+
+    def hang_up_channel(self, channel_id: str, cause: HangupCause = HangupCause.NORMAL) -> None:
+        params = {"reason_code": CODE_BY_CAUSE[cause]}
+        self._client.send_command("DELETE", f"/channels/{channel_id}", params)
+
+    def send_dtmf(self, channel_id: str, digits: str) -> None:
+        self._client.send_command("POST", f"/channels/{channel_id}/dtmf", {"dtmf": digits})
+
+    def list_bridges(self) -> list[Bridge]:
+        bridges = self._client.list_objects("/bridges")
+        return [_parse_bridge(bridge) for bridge in bridges if bridge["name"] == APPLICATION_NAME]
+
+    def get_bridge(self, bridge_id: str) -> Bridge | None:
+        bridge = self._client.find_object(f"/bridges/{bridge_id}")
+        return _parse_bridge(bridge) if bridge else None
+
+    def create_bridge(self, bridge_id: str) -> None:
+        params = {"type": "mixing,dtmf_events", "name": APPLICATION_NAME}
+        self._client.send_command("POST", f"/bridges/{bridge_id}", params)
+
+    def destroy_bridge(self, bridge_id: str) -> None:
+        self.stop_audio(BridgeTarget(bridge_id))
+        self._client.send_command("DELETE", f"/bridges/{bridge_id}")
+
+    def add_to_bridge(self, bridge_id: str, channel_id: str) -> None:
+        bridge = self.get_bridge(bridge_id)
+        if bridge is None or channel_id in bridge.channel_ids:
+            return
+        self.stop_audio(ChannelTarget(channel_id))
+        params = {"channel": channel_id, "inhibitConnectedLineUpdates": "true"}
+        self._change_membership(f"/bridges/{bridge_id}/addChannel", params)
+
+    def remove_from_bridge(self, bridge_id: str, channel_id: str) -> None:
+        bridge = self.get_bridge(bridge_id)
+        if bridge and channel_id in bridge.channel_ids:
+            self.stop_audio(ChannelTarget(channel_id))
+            self._change_membership(f"/bridges/{bridge_id}/removeChannel", {"channel": channel_id})
+
+    def _dial_channel(self, channel_id: str) -> None:
+        self._client.send_command("POST", f"/channels/{channel_id}/dial")
+
+    def _change_membership(self, path: str, params: dict[str, str]) -> None:
+        try:
+            self._client.send_command("POST", path, params)
+        except AriError as error:
+            # Here ARI reports a missing channel as 400.
+            if error.response.status_code != HTTPStatus.BAD_REQUEST:
+                raise
+
+
+def _is_controlled(channel: AriObject) -> bool:
+    """False for emergency calls, which call control must never see or hang up."""
+    return is_sip_channel(channel) and channel["dialplan"]["app_name"] == "Stasis"
+
+
+def _parse_channel(channel: AriObject) -> Channel:
+    is_answered = channel["state"] == "Up"
+    return Channel(channel["id"], ChannelState.ANSWERED if is_answered else ChannelState.RINGING)
+
+
+def _parse_bridge(bridge: AriObject) -> Bridge:
+    return Bridge(bridge["id"], frozenset(bridge["channels"]))
+
+
+def _format_dial_string(destination: Destination) -> str:
+    if isinstance(destination, TrunkDestination):
+        return f"PJSIP/{_NON_DIALABLE_CHARACTERS.sub('', destination.number)}@{TRUNK_ENDPOINT_ID}"
+    return f"PJSIP/{destination.endpoint_id}"
+
+
+def _format_caller_id_variables(caller_id: CallerId) -> dict[str, str]:
+    # Asterisk escapes quotes in a display name, but a line break would start a new SIP header.
+    name = "".join(character if character.isprintable() else " " for character in caller_id.name)
+    return {
+        "CONNECTEDLINE(num,i)": _NON_DIALABLE_CHARACTERS.sub("", caller_id.number) or "anonymous",
+        "CONNECTEDLINE(name,i)": name[:_MAX_CALLER_NAME_LENGTH],
+    }
