@@ -30,17 +30,23 @@ const MAX_HEIGHT_RATIO = 0.88;
 // Critically damped: damping = 2 * sqrt(stiffness * mass).
 const SHEET_SPRING = { mass: 1, stiffness: 625, damping: 50, overshootClamping: true };
 
-export function Sheet({
-  isOpen,
+// One modal instance per opening: a reused BottomSheetModal stays hidden after dismiss() is
+// called while it is closed. Unmounting still animates, with the last rendered content.
+export function Sheet({ isOpen, ...props }: SheetProps): ReactElement | null {
+  return isOpen ? <PresentedSheet {...props} /> : null;
+}
+
+function PresentedSheet({
   onClose,
   title,
   subtitle,
   label,
   padded = true,
   children,
-}: SheetProps): ReactElement {
+}: Omit<SheetProps, 'isOpen'>): ReactElement {
   const styles = useStyles();
   const modalRef = useRef<BottomSheetModal>(null);
+  const isMounted = useRef(false);
   const { height } = useWindowDimensions();
   const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
   const handleBackPress = useEffectEvent(() => {
@@ -49,16 +55,17 @@ export function Sheet({
   });
 
   useEffect(() => {
-    if (!isOpen) return;
+    isMounted.current = true;
     const modal = modalRef.current;
     Keyboard.dismiss();
     modal?.present();
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
     return () => {
+      isMounted.current = false;
       subscription.remove();
       modal?.dismiss();
     };
-  }, [isOpen]);
+  }, []);
 
   return (
     <BottomSheetModal
@@ -71,7 +78,7 @@ export function Sheet({
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       maxDynamicContentSize={height * MAX_HEIGHT_RATIO}
-      onDismiss={() => isOpen && onClose()}
+      onDismiss={() => isMounted.current && onClose()}
     >
       <BottomSheetScrollView>
         <SurfaceContext value="surface">
