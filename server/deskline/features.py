@@ -8,6 +8,7 @@ from typing import Literal
 FEATURE_NAMES = (
     "companies",
     "devices",
+    "media",
 )
 
 ModuleName = Literal["models", "routes", "tasks", "receivers", "commands"]

@@ -17,5 +17,7 @@ class DatabaseSettings(BaseSettings):
 class Settings(DatabaseSettings):
     secret_key: str = Field(min_length=32, repr=False)
     public_url: str
+    # The address of the API for the telephony engine, if it differs from public_url.
+    internal_url: str | None = None
     redis_url: str | None = None
     media_directory: Path = Path("var/media")

@@ -23,6 +23,20 @@ def upgrade() -> None:
         sa.UniqueConstraint("domain", name=op.f("uq_companies_domain")),
     )
     op.create_table(
+        "media_files",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("wav", "mp3", name="mediatype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("duration_sec", sa.Integer(), nullable=False),
+        sa.Column("amplitudes", sa.ARRAY(sa.Float()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_media_files")),
+    )
+    op.create_table(
         "business_numbers",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -138,4 +152,5 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_business_numbers_destination_id"), table_name="business_numbers")
     op.drop_index(op.f("ix_business_numbers_company_id"), table_name="business_numbers")
     op.drop_table("business_numbers")
+    op.drop_table("media_files")
     op.drop_table("companies")
