@@ -1,19 +1,29 @@
-"""A user's mobiles and desk phones."""
+"""A user's mobiles and desk phones. A mobile's row is also its auth session."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 from enum import StrEnum
+from secrets import token_hex
 from uuid import UUID
 
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from deskline.companies.models import User
+from deskline.core.clock import get_current_time
 from deskline.core.database import CreatedAt, Entity
+from deskline.gateways.push import Platform
+
+AUTH_SESSION_LIFETIME = timedelta(days=30)
 
 
 class DeviceType(StrEnum):
     MOBILE = "mobile"
     DESK = "desk"
+
+
+def generate_sip_password() -> str:
+    # Some desk phones truncate a password of more than 31 characters.
+    return token_hex(15)
 
 
 class Device(Entity):
@@ -24,6 +34,13 @@ class Device(Entity):
     label: Mapped[str]
     # Also the ID of the device's endpoint in the telephony engine.
     sip_username: Mapped[str] = mapped_column(unique=True)
+    sip_password: Mapped[str] = mapped_column(default=generate_sip_password)
+    platform: Mapped[Platform | None]
+    push_token: Mapped[str | None] = mapped_column(unique=True)
+    voip_token: Mapped[str | None] = mapped_column(unique=True)
+    # Counts refresh token rotations; a refresh token is valid for one generation.
+    refresh_generation: Mapped[int] = mapped_column(default=0)
+    refreshed_at: Mapped[datetime] = mapped_column(default=get_current_time)
     created_at: Mapped[CreatedAt]
     # A revoked device keeps its row, because call history refers to it.
     revoked_at: Mapped[datetime | None]

@@ -1,0 +1,90 @@
+"""Access and refresh tokens. Their subject is a device, whose row is the auth session."""
+
+from datetime import timedelta
+from typing import Any, Literal
+from uuid import UUID
+
+from flask_jwt_extended import create_access_token, create_refresh_token, decode_token
+from flask_jwt_extended.exceptions import JWTExtendedException
+from jwt import PyJWTError
+from sqlalchemy import Select, select
+from sqlalchemy.orm import joinedload
+
+from deskline.auth.schemas import TokensSchema
+from deskline.companies.models import User
+from deskline.core.clock import get_current_time
+from deskline.core.database import db
+from deskline.core.errors import UnauthorizedError
+from deskline.core.transactions import commit_transaction
+from deskline.devices.models import AUTH_SESSION_LIFETIME, Device
+from deskline.devices.service import create_mobile_device, revoke_device
+
+ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
+REFRESH_GRACE_PERIOD = timedelta(minutes=5)
+
+
+class InvalidTokenError(UnauthorizedError):
+    def __init__(self) -> None:
+        super().__init__("invalid_token", "Your session has ended. Sign in again.")
+
+
+def start_auth_session(user: User) -> TokensSchema:
+    return create_tokens(create_mobile_device(user))
+
+
+def create_tokens(device: Device) -> TokensSchema:
+    subject = str(device.id)
+    return TokensSchema(
+        device_id=device.id,
+        access_token=create_access_token(subject, expires_delta=ACCESS_TOKEN_LIFETIME),
+        refresh_token=create_refresh_token(
+            subject,
+            expires_delta=AUTH_SESSION_LIFETIME,
+            additional_claims={"generation": device.refresh_generation},
+        ),
+    )
+
+
+def authenticate_device(access_token: str) -> Device:
+    """Return the token's device with its user and company, in one query."""
+    claims = _decode_claims(access_token, "access")
+    user_loader = joinedload(Device.user, innerjoin=True).joinedload(User.company, innerjoin=True)
+    return _load_device(claims, select(Device).options(user_loader))
+
+
+def rotate_tokens(refresh_token: str) -> TokensSchema:
+    claims = _decode_claims(refresh_token, "refresh")
+    device = _load_device(claims, select(Device).with_for_update(key_share=True))
+    if claims["generation"] == device.refresh_generation:
+        device.refresh_generation += 1
+        device.refreshed_at = get_current_time()
+    elif not _is_within_grace_period(device, claims["generation"]):
+        # A replaced token in use means that a copy exists, so the auth session ends for both.
+        revoke_device(device)
+        commit_transaction()
+        raise InvalidTokenError
+    return create_tokens(device)
+
+
+def _is_within_grace_period(device: Device, generation: int) -> bool:
+    is_previous_token = generation == device.refresh_generation - 1
+    return is_previous_token and get_current_time() - device.refreshed_at <= REFRESH_GRACE_PERIOD
+
+
+def _decode_claims(token: str, token_type: Literal["access", "refresh"]) -> dict[str, Any]:
+    try:
+        claims = decode_token(token)
+    except (PyJWTError, JWTExtendedException, UnicodeError) as error:
+        raise InvalidTokenError from error
+    if claims["type"] != token_type:
+        raise InvalidTokenError
+    return claims
+
+
+def _load_device(claims: dict[str, Any], statement: Select[Device]) -> Device:
+    device = db.session.scalar(
+        statement.where(Device.id == UUID(claims["sub"]), Device.revoked_at.is_(None))
+    )
+    if device is None:
+        raise InvalidTokenError
+    return device

@@ -1,0 +1,14 @@
+from celery import shared_task
+from sqlalchemy import select
+
+from deskline.core.database import db
+from deskline.devices.models import Device
+from deskline.devices.queries import is_auth_session_expired
+from deskline.devices.service import revoke_device
+
+
+@shared_task
+def revoke_expired_devices() -> None:
+    statement = select(Device).where(Device.revoked_at.is_(None), is_auth_session_expired())
+    for device in db.session.scalars(statement).all():
+        revoke_device(device)
