@@ -3,15 +3,17 @@
 from flask_openapi3 import Info
 from werkzeug.exceptions import HTTPException
 
+from deskline.auth.middleware import init_auth
 from deskline.core import errors
 from deskline.core.api import BEARER_SCHEME, Application
 from deskline.core.clock import Clock
 from deskline.core.database import init_database
 from deskline.core.dependencies import Gateways
-from deskline.core.events import socketio
 from deskline.core.jobs import init_jobs
+from deskline.core.rate_limits import init_rate_limits
 from deskline.core.transactions import finish_request_transaction
 from deskline.features import import_feature_modules
+from deskline.realtime.server import init_socket
 from deskline.settings import Settings
 
 # Upload routes raise the limit for their own requests.
@@ -44,6 +46,8 @@ def create_app(settings: Settings, gateways: Gateways, clock: Clock) -> Applicat
         import_feature_modules(module_name)
     init_database(app, settings.database_url)
     init_jobs(app, settings.redis_url or "memory://")
-    socketio.init_app(app, path="/ws", message_queue=settings.redis_url)
+    init_socket(app, settings.redis_url)
+    init_auth(app)
+    init_rate_limits(app, settings.redis_url or "memory://")
     app.after_request(finish_request_transaction)
     return app

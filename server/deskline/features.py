@@ -6,9 +6,13 @@ from types import ModuleType
 from typing import Literal
 
 FEATURE_NAMES = (
+    "auth",
     "companies",
     "devices",
+    "mail",
     "media",
+    "push",
+    "realtime",
 )
 
 ModuleName = Literal["models", "routes", "tasks", "receivers", "commands"]

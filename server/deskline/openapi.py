@@ -3,10 +3,12 @@
 import json
 from typing import Any
 
+from flask_openapi3.utils import parse_rule
 from pydantic import BaseModel, create_model
 from pydantic.json_schema import models_json_schema
 
 from deskline.app import create_api
+from deskline.core.api import BEARER_SCHEME, Application, is_public_view
 from deskline.core.events import Event
 
 
@@ -17,8 +19,19 @@ def create_server_events_model() -> type[BaseModel]:
     return create_model("ServerEvents", **fields)
 
 
+def declare_security(app: Application, document: dict[str, Any]) -> None:
+    """Require the access token in each operation whose view is not public."""
+    for rule in app.url_map.iter_rules():
+        is_public = is_public_view(app.view_functions[rule.endpoint])
+        for method, operation in document["paths"].get(parse_rule(rule.rule), {}).items():
+            if method.upper() in (rule.methods or ()):
+                operation["security"] = [] if is_public else [{BEARER_SCHEME: []}]
+
+
 def build_openapi_document() -> dict[str, Any]:
-    document = create_api().api_doc
+    app = create_api()
+    document = app.api_doc
+    declare_security(app, document)
     _, event_schemas = models_json_schema(
         [(create_server_events_model(), "serialization")],
         ref_template="#/components/schemas/{model}",

@@ -21,3 +21,4 @@ class Settings(DatabaseSettings):
     internal_url: str | None = None
     redis_url: str | None = None
     media_directory: Path = Path("var/media")
+    auth_rate_limit_per_address: str = "60/minute;600/hour"

@@ -7,11 +7,16 @@ from hypothesis import settings as hypothesis_settings
 from deskline.app import create_app
 from deskline.core.clock import SystemClock
 from deskline.core.database import Base, db
-from deskline.core.dependencies import Gateways
+from deskline.core.events import socketio
+from deskline.core.rate_limits import limiter
 from deskline.core.transactions import rollback_transaction
+from deskline.devices.service import create_mobile_device
 from deskline.settings import Settings
 from dev.clock import FakeClock
 from dev.databases import DEFAULT_DATABASE_URL, create_temporary_database
+from dev.gateways import create_fake_gateways
+from tests.support.api_client import ApiClient
+from tests.support.socket_events import SocketEventRecorder
 
 hypothesis_settings.register_profile(
     "seeded", derandomize=True, deadline=None, suppress_health_check=list(HealthCheck)
@@ -34,7 +39,7 @@ def shared_app(database_url, tmp_path_factory):
         redis_url=None,
         media_directory=tmp_path_factory.mktemp("media"),
     )
-    app = create_app(settings, Gateways(), SystemClock())
+    app = create_app(settings, create_fake_gateways(), SystemClock())
     app.testing = True
     app.extensions["celery"].conf.task_always_eager = True
     return app
@@ -47,17 +52,36 @@ def clock():
 
 @pytest.fixture
 def gateways():
-    return Gateways()
+    return create_fake_gateways()
 
 
 @pytest.fixture
 def app(shared_app, gateways, clock):
     """The application on an empty database, with an application context pushed."""
     shared_app.extensions.update(gateways=gateways, clock=clock)
+    limiter.reset()
     with shared_app.app_context():
         yield shared_app
         rollback_transaction()
         delete_all_rows()
+
+
+@pytest.fixture
+def anonymous_client(app):
+    return ApiClient(app)
+
+
+@pytest.fixture
+def sign_in(app):
+    """Return a function that gives a user's API client, on `device` or on a new mobile."""
+    return lambda user, device=None: ApiClient(app, device or create_mobile_device(user))
+
+
+@pytest.fixture
+def socket_events(app, monkeypatch):
+    recorder = SocketEventRecorder()
+    monkeypatch.setattr(socketio.server, "emit", recorder.record)
+    return recorder
 
 
 def delete_all_rows():

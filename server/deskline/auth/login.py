@@ -24,7 +24,9 @@ CHALLENGE_LIFETIME = timedelta(minutes=30)
 
 def log_in(credentials: LoginRequest) -> TokensSchema | MfaChallengeSchema:
     user = find_active_user(credentials.domain, credentials.user_id)
-    is_password_correct = verify_password(user.password_hash if user else None, credentials.password)
+    is_password_correct = verify_password(
+        user.password_hash if user else None, credentials.password
+    )
     if user is None or not is_password_correct:
         raise UnauthorizedError("invalid_credentials", "Incorrect credentials")
     if user.mfa_enabled:

@@ -45,11 +45,14 @@ def create_tokens(device: Device) -> TokensSchema:
     )
 
 
-def authenticate_device(access_token: str) -> Device:
+def authenticate_device(access_token: str, *, lock: bool = False) -> Device:
     """Return the token's device with its user and company, in one query."""
     claims = _decode_claims(access_token, "access")
     user_loader = joinedload(Device.user, innerjoin=True).joinedload(User.company, innerjoin=True)
-    return _load_device(claims, select(Device).options(user_loader))
+    statement = select(Device).options(user_loader)
+    if lock:
+        statement = statement.with_for_update(of=Device, read=True)
+    return _load_device(claims, statement)
 
 
 def rotate_tokens(refresh_token: str) -> TokensSchema:

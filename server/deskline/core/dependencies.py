@@ -4,12 +4,19 @@ from dataclasses import dataclass
 
 from flask import current_app
 
+from deskline.gateways.mail import MailGateway
+from deskline.gateways.push import PushGateway
+from deskline.gateways.telephony import TelephonyGateway
 from deskline.settings import Settings
 
 
 @dataclass(frozen=True)
 class Gateways:
     """The application's interfaces to external systems."""
+
+    telephony: TelephonyGateway
+    mail: MailGateway
+    push: PushGateway
 
 
 def get_gateways() -> Gateways:

@@ -1,5 +1,6 @@
 """Celery jobs. Each task runs in an application context and one transaction."""
 
+from datetime import timedelta
 from typing import Any, ParamSpec
 
 from celery import Celery, Task
@@ -9,6 +10,12 @@ from deskline.core.transactions import run_after_commit, transaction
 
 TaskParameters = ParamSpec("TaskParameters")
 
+DEFAULT_QUEUE = "default"
+# Has a worker of its own, so that a ring push never waits behind slow jobs.
+RING_QUEUE = "ring"
+
+periodic_jobs: dict["Task[[], None]", timedelta] = {}
+
 
 def init_jobs(app: Flask, broker_url: str) -> None:
     class TransactionalTask(Task):  # type: ignore[type-arg]
@@ -17,9 +24,21 @@ def init_jobs(app: Flask, broker_url: str) -> None:
                 return self.run(*args, **kwargs)
 
     celery = Celery(app.name, broker=broker_url, task_cls=TransactionalTask)
-    celery.conf.update(task_ignore_result=True, task_acks_late=True, worker_prefetch_multiplier=1)
+    celery.conf.update(
+        task_ignore_result=True,
+        task_acks_late=True,
+        task_default_queue=DEFAULT_QUEUE,
+        worker_prefetch_multiplier=1,
+    )
     celery.set_default()
     app.extensions["celery"] = celery
+    for task, interval in periodic_jobs.items():
+        celery.add_periodic_task(interval, task.s())
+
+
+def schedule_job(task: "Task[[], None]", interval: timedelta) -> None:
+    """Run `task` every `interval`. Call this at the top level of a tasks module."""
+    periodic_jobs[task] = interval
 
 
 def enqueue_job(

@@ -29,7 +29,7 @@ def schedule_endpoint_sync(device: Device) -> None:
     run_after_commit(sync_or_enqueue)
 
 
-@shared_task(autoretry_for=(TelephonyUnavailableError,), retry_backoff=True, max_retries=100)
+@shared_task(autoretry_for=(TelephonyUnavailableError,), retry_backoff=True, max_retries=20)
 def retry_endpoint_sync(device_id: str) -> None:
     sync_endpoint(db.session.get_one(Device, UUID(device_id)))
 

@@ -1,7 +1,10 @@
+from datetime import timedelta
+
 from celery import shared_task
 from sqlalchemy import select
 
 from deskline.core.database import db
+from deskline.core.jobs import schedule_job
 from deskline.devices.models import Device
 from deskline.devices.queries import is_auth_session_expired
 from deskline.devices.service import revoke_device
@@ -12,3 +15,6 @@ def revoke_expired_devices() -> None:
     statement = select(Device).where(Device.revoked_at.is_(None), is_auth_session_expired())
     for device in db.session.scalars(statement).all():
         revoke_device(device)
+
+
+schedule_job(revoke_expired_devices, timedelta(hours=1))

@@ -104,11 +104,23 @@ def upgrade() -> None:
         ),
         sa.Column("label", sa.Text(), nullable=False),
         sa.Column("sip_username", sa.Text(), nullable=False),
+        sa.Column("sip_password", sa.Text(), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum("ios", "android", name="platform", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("push_token", sa.Text(), nullable=True),
+        sa.Column("voip_token", sa.Text(), nullable=True),
+        sa.Column("refresh_generation", sa.Integer(), nullable=False),
+        sa.Column("refreshed_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_devices_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_devices")),
+        sa.UniqueConstraint("push_token", name=op.f("uq_devices_push_token")),
         sa.UniqueConstraint("sip_username", name=op.f("uq_devices_sip_username")),
+        sa.UniqueConstraint("voip_token", name=op.f("uq_devices_voip_token")),
     )
     op.create_index(op.f("ix_devices_user_id"), "devices", ["user_id"], unique=False)
     op.create_table(
@@ -136,9 +148,50 @@ def upgrade() -> None:
         unique=True,
         postgresql_where=sa.text("is_primary"),
     )
+    op.create_table(
+        "one_time_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "mfa",
+                "passwordReset",
+                "invitation",
+                name="codepurpose",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_one_time_codes_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_one_time_codes")),
+    )
+    op.create_index(op.f("ix_one_time_codes_user_id"), "one_time_codes", ["user_id"], unique=False)
+    op.create_table(
+        "device_sockets",
+        sa.Column("sid", sa.Text(), nullable=False),
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["device_id"], ["devices.id"], name=op.f("fk_device_sockets_device_id")
+        ),
+        sa.PrimaryKeyConstraint("sid", name=op.f("pk_device_sockets")),
+    )
+    op.create_index(
+        op.f("ix_device_sockets_device_id"), "device_sockets", ["device_id"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_device_sockets_device_id"), table_name="device_sockets")
+    op.drop_table("device_sockets")
+    op.drop_index(op.f("ix_one_time_codes_user_id"), table_name="one_time_codes")
+    op.drop_table("one_time_codes")
     op.drop_index(
         op.f("ix_number_assignments_user_id"),
         table_name="number_assignments",

@@ -1,0 +1,85 @@
+"""The socket at /ws: authentication, rooms and heartbeats."""
+
+from collections.abc import Iterable
+from typing import Any
+from uuid import UUID
+from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
+
+from flask import Flask, request, session
+from flask_socketio import ConnectionRefusedError, join_room
+from sqlalchemy import delete
+from sqlalchemy.orm import joinedload
+
+from deskline.auth.tokens import InvalidTokenError, authenticate_device
+from deskline.core.database import db
+from deskline.core.events import get_company_room, get_user_room, socketio
+from deskline.core.transactions import transaction
+from deskline.devices.models import Device
+from deskline.realtime.models import DeviceSocket
+from deskline.realtime.signals import heartbeat_received, socket_connected
+
+# Clients send only the access token and heartbeats.
+MAX_CLIENT_MESSAGE_BYTES = 4096
+
+
+def init_socket(app: Flask, redis_url: str | None) -> None:
+    socketio.init_app(
+        app,
+        path="/ws",
+        message_queue=redis_url,
+        # The token is explicit, never a cookie, so the origin grants nothing.
+        cors_allowed_origins="*",
+        max_http_buffer_size=MAX_CLIENT_MESSAGE_BYTES,
+        async_handlers=False,
+    )
+    app.wsgi_app = _disable_compression(app.wsgi_app)  # type: ignore[method-assign, assignment]
+
+
+@socketio.on("connect")
+def accept_socket(auth: Any = None) -> None:
+    token = auth.get("token") if isinstance(auth, dict) else None
+    with transaction():
+        device = _authenticate_socket(token if isinstance(token, str) else "")
+        db.session.add(DeviceSocket(sid=_get_sid(), device_id=device.id))
+        session["device_id"] = device.id
+        join_room(get_user_room(device.user_id))
+        join_room(get_company_room(device.user.company_id))
+        socket_connected.send(device)
+
+
+@socketio.on("heartbeat")
+def receive_heartbeat(*_arguments: object) -> None:
+    device_id: UUID = session["device_id"]
+    with transaction():
+        device = db.session.get_one(Device, device_id, options=[joinedload(Device.user)])
+        if device.revoked_at is None:
+            heartbeat_received.send(device)
+
+
+@socketio.on("disconnect")
+def forget_socket(_reason: str) -> None:
+    with transaction():
+        db.session.execute(delete(DeviceSocket).where(DeviceSocket.sid == _get_sid()))
+
+
+def _authenticate_socket(token: str) -> Device:
+    try:
+        # The lock makes a concurrent revocation either refuse this socket or find its row.
+        return authenticate_device(token, lock=True)
+    except InvalidTokenError as error:
+        raise ConnectionRefusedError(error.body.code) from error
+
+
+def _get_sid() -> str:
+    sid: str = request.sid  # type: ignore[attr-defined]
+    return sid
+
+
+def _disable_compression(wsgi_app: WSGIApplication) -> WSGIApplication:
+    """Compression state more than doubles a socket's memory, and the events are small."""
+
+    def handle_request(environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
+        environ.pop("HTTP_SEC_WEBSOCKET_EXTENSIONS", None)
+        return wsgi_app(environ, start_response)
+
+    return handle_request
