@@ -8,6 +8,7 @@ import { Icon, type IconComponent } from './Icon';
 import { IconCircle } from './IconCircle';
 import { Text } from './Text';
 import { radii, spacing, type Tone } from './theme';
+import { useIsCompact } from './useIsCompact';
 
 interface BannerProps {
   icon: IconComponent;
@@ -25,6 +26,7 @@ export function Banner({
   tone = 'warning',
   action,
 }: BannerProps): ReactElement {
+  const isCompact = useIsCompact();
   return (
     <Card
       role="status"
@@ -33,11 +35,8 @@ export function Banner({
       style={[styles.banner, !action && styles.tinted]}
     >
       <Row gap="md">
-        {action ? (
-          <IconCircle icon={icon} tone={tone} size={36} />
-        ) : (
-          <Icon icon={icon} size={22} color={tone} />
-        )}
+        {action && !isCompact && <IconCircle icon={icon} tone={tone} size={36} />}
+        {!action && <Icon icon={icon} size={22} color={tone} />}
         <Column flex>
           <Text variant="rowTitle" color={action ? 'text' : tone} maxFontSizeMultiplier={1.4}>
             {title}

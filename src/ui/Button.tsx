@@ -51,7 +51,7 @@ export function Button({
       style={[styles.target, flex && styles.flex]}
       {...props}
     >
-      <View style={[styles.pill, styles[size], container]}>
+      <View style={[styles.pill, styles[size], flex && styles.narrow, container]}>
         {loading && <ActivityIndicator aria-hidden color={resolveColor(theme, color)} />}
         {icon && !loading && <Icon icon={icon} size={iconSize} color={color} weight={weight} />}
         <Text variant={isLarge ? 'bodyStrong' : 'control'} color={color} align="center">
@@ -78,6 +78,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.full,
   },
-  large: { minHeight: 48, gap: spacing.sm, paddingHorizontal: spacing.lg },
+  large: { minHeight: 48, gap: spacing.sm, paddingHorizontal: spacing.xxl },
+  narrow: { paddingHorizontal: spacing.md },
   small: { minHeight: 36, gap: 6, paddingHorizontal: 14 },
 });

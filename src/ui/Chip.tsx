@@ -13,11 +13,11 @@ interface ChipProps {
 }
 
 export function Chip({ label, tone = 'accent', icon: Glyph }: ChipProps): ReactElement {
-  const { soft, onSoft } = useTheme().tones[tone];
+  const { solid, soft, onSoft } = useTheme().tones[tone];
   // The outer row keeps the chip at its content width inside a stretching column.
   return (
     <Row style={styles.container}>
-      <Row gap="xs" style={[styles.chip, { backgroundColor: soft }]}>
+      <Row gap="xs" style={[styles.chip, { backgroundColor: soft, borderColor: `${solid}33` }]}>
         {Glyph && (
           <View aria-hidden>
             <Glyph size={12} color={onSoft} weight="bold" />
@@ -36,7 +36,8 @@ const styles = StyleSheet.create({
   chip: {
     flexShrink: 1,
     paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xxs,
+    paddingVertical: 1,
+    borderWidth: 1,
     borderRadius: radii.full,
   },
 });

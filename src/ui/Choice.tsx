@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
-import { createStyles, MIN_TOUCH_SIZE, radii, spacing } from './theme';
+import { createStyles, radii, spacing } from './theme';
 import { Touchable } from './Touchable';
 
 interface ChoiceProps {
@@ -32,6 +32,7 @@ export function Choice({
       role={multiple ? 'checkbox' : 'radio'}
       aria-checked={selected}
       haptic
+      hitSlop={isTile ? 0 : spacing.xs}
       style={[styles.choice, styles[shape], selected && styles.selected]}
       {...props}
     >
@@ -60,22 +61,24 @@ const useStyles = createStyles((theme) => ({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    alignSelf: 'stretch',
+
     borderWidth: 1,
     borderColor: theme.colors.border,
     backgroundColor: theme.colors.surface,
   },
   tile: {
     minHeight: 48,
+    alignSelf: 'stretch',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radii.field,
   },
   circle: {
-    minHeight: MIN_TOUCH_SIZE,
-    minWidth: MIN_TOUCH_SIZE,
+    // Seven circles fit a 320 pt screen at 36 pt; hitSlop extends each to 44.
+    minWidth: 36,
     maxWidth: 52,
+    aspectRatio: 1,
     justifyContent: 'center',
     borderRadius: radii.full,
   },

@@ -90,7 +90,12 @@ function Key({ symbol, size, onPress, onPlus }: KeyProps): ReactElement {
           </Text>
         )}
         {!name && (
-          <Text variant="micro" color="muted" allowFontScaling={false} style={styles.letters}>
+          <Text
+            variant="micro"
+            color="muted"
+            allowFontScaling={false}
+            style={[styles.letters, onPlus && styles.plus]}
+          >
             {onPlus ? '+' : KEY_LETTERS[symbol]}
           </Text>
         )}
@@ -101,6 +106,7 @@ function Key({ symbol, size, onPress, onPlus }: KeyProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { gap: 28 },
+  plus: { fontSize: 16 },
   digit: { fontFamily: fonts.medium },
   letters: { height: 14, fontSize: 10, letterSpacing: 1.2 },
 });

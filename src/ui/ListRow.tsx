@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Column, Row } from './Flex';
 import { Icon, type IconComponent } from './Icon';
@@ -54,7 +54,7 @@ export function ListRow({
             >
               {title}
             </Text>
-            {titleAccessory}
+            {titleAccessory ? <View style={styles.accessory}>{titleAccessory}</View> : null}
           </Row>
           {meta ? (
             <Text
@@ -71,7 +71,12 @@ export function ListRow({
           <Row gap="sm">
             <Row flex gap="xs">
               {subtitleIcon && (
-                <Icon icon={subtitleIcon} size={14} color={titleColor ?? 'muted'} weight="bold" />
+                <Icon
+                  icon={subtitleIcon}
+                  size={14}
+                  color={titleColor ?? 'muted'}
+                  weight={titleColor ? 'fill' : 'bold'}
+                />
               )}
               <RowDescription color={unread ? 'text' : 'muted'} numberOfLines={subtitleLines}>
                 {subtitle}
@@ -97,5 +102,6 @@ const styles = StyleSheet.create({
   },
   multiline: { alignItems: 'flex-start' },
   title: { gap: 6 },
+  accessory: { maxWidth: '55%' },
   unread: { fontFamily: fonts.bold },
 });

@@ -42,7 +42,7 @@ export function MenuRow({
   const hasChevron = chevron ?? (Boolean(props.onPress) && !tone && !trailing);
   const color = props.disabled ? 'muted' : tone;
   return (
-    <Row>
+    <Row wrap>
       {leading ? <View style={styles.leading}>{leading}</View> : null}
       <RowTarget
         style={[
@@ -80,6 +80,8 @@ export function MenuRow({
 const styles = StyleSheet.create({
   target: {
     flex: 1,
+    // Wide trailing controls wrap to a second line before the label is squeezed.
+    minWidth: 130,
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
@@ -92,5 +94,5 @@ const styles = StyleSheet.create({
   leading: { paddingLeft: spacing.md },
   afterLeading: { paddingLeft: spacing.md },
   beforeTrailing: { paddingRight: spacing.sm },
-  trailing: { paddingRight: spacing.md },
+  trailing: { marginLeft: 'auto', paddingRight: spacing.md, paddingVertical: spacing.xs },
 });

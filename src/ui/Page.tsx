@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import { PageHeader, type PageHeaderProps } from './PageHeader';
 import { ScreenFrame } from './ScreenFrame';
 import { ScrollArea } from './ScrollArea';
 import { createStyles, spacing } from './theme';
+import { useToastOffset } from './toastPosition';
 
 interface PageProps extends PageHeaderProps {
   /** Fixed below the header bar. */
@@ -20,6 +21,9 @@ interface PageProps extends PageHeaderProps {
   children?: ReactNode;
 }
 
+// The height of a header bar or a message composer.
+const BAR_CLEARANCE = 64;
+
 export function Page({
   header,
   footer,
@@ -28,7 +32,15 @@ export function Page({
   ...headerProps
 }: PageProps): ReactElement {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  // Plain pages keep call controls at the bottom, which a toast must not cover.
+  useToastOffset(
+    headerProps.plain ? 'top' : 'bottom',
+    headerProps.plain
+      ? top + BAR_CLEARANCE
+      : Math.max(footerHeight, bottom + BAR_CLEARANCE) + spacing.sm,
+  );
   return (
     <ScreenFrame insetTop={false}>
       <PageHeader {...headerProps} />
@@ -38,7 +50,12 @@ export function Page({
       </BottomInsetContext>
       {footer ? (
         <KeyboardStickyView offset={{ opened: bottom }}>
-          <View style={[styles.footer, { paddingBottom: bottom + spacing.md }]}>{footer}</View>
+          <View
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+            style={[styles.footer, { paddingBottom: bottom + spacing.md }]}
+          >
+            {footer}
+          </View>
         </KeyboardStickyView>
       ) : null}
     </ScreenFrame>

@@ -24,7 +24,11 @@ export function SelectRow({ selected, icon, multiple, ...props }: SelectRowProps
       role={multiple ? 'checkbox' : 'radio'}
       aria-checked={selected}
       haptic
-      leading={icon && <IconCircle icon={icon} tone={selected ? 'accent' : 'neutral'} />}
+      leading={
+        icon && (
+          <IconCircle icon={icon} tone={selected ? 'accent' : 'neutral'} emphasized={selected} />
+        )
+      }
       trailing={<SelectionMark selected={selected} />}
       style={[styles.row, selected && styles.selected, props.disabled && styles.disabled]}
       {...props}

@@ -67,10 +67,11 @@ export function SwipeRow({ actions, children }: SwipeRowProps): ReactElement {
       ref={swipeableRef}
       overshootRight={false}
       renderRightActions={renderActions}
+      onSwipeableOpenStartDrag={() => setIsOpen(true)}
       onSwipeableWillOpen={() => setIsOpen(true)}
       onSwipeableWillClose={() => setIsOpen(false)}
     >
-      <View style={styles.content}>
+      <View style={[styles.content, isOpen && styles.inert]}>
         {children({
           accessibilityActions: actions.map(({ label }) => ({ name: label, label })),
           onAccessibilityAction: ({ nativeEvent }) =>
@@ -83,5 +84,6 @@ export function SwipeRow({ actions, children }: SwipeRowProps): ReactElement {
 
 const useStyles = createStyles((theme) => ({
   content: { backgroundColor: theme.colors.background },
+  inert: { pointerEvents: 'none' },
   action: { width: 76, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
 }));

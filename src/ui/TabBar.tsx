@@ -10,6 +10,7 @@ import { TAB_BAR_HEIGHT, useTabBarOffset } from './tabBarLayout';
 import { Text } from './Text';
 import { createStyles, radii, spacing, useTheme } from './theme';
 import { Touchable } from './Touchable';
+import { useIsCompact } from './useIsCompact';
 
 export interface TabItem<Key extends string = string> {
   key: Key;
@@ -32,9 +33,10 @@ export function TabBar<Key extends string>({
   const styles = useStyles();
   const { colors } = useTheme();
   const bottom = useTabBarOffset();
+  const marginHorizontal = useIsCompact() ? spacing.sm : spacing.lg;
   const activeIndex = tabs.findIndex((tab) => tab.key === activeKey);
   return (
-    <View role="tablist" aria-label="Main" style={[styles.bar, { bottom }]}>
+    <View role="tablist" aria-label="Main" style={[styles.bar, { bottom, marginHorizontal }]}>
       <TabBarBackground />
       <SlidingIndicator index={activeIndex} count={tabs.length} color={colors.capsule} />
       {tabs.map((tab) => (
@@ -97,8 +99,8 @@ function Tab({ tab, isActive, onPress }: TabProps): ReactElement {
 const useStyles = createStyles((theme) => ({
   bar: {
     position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
+    left: 0,
+    right: 0,
     height: TAB_BAR_HEIGHT,
     flexDirection: 'row',
     padding: spacing.xs,

@@ -8,6 +8,7 @@ import { ScreenFrame } from './ScreenFrame';
 import { TAB_BAR_HEIGHT, useTabBarOffset } from './tabBarLayout';
 import { Text } from './Text';
 import { MIN_TOUCH_SIZE, spacing } from './theme';
+import { useToastOffset } from './toastPosition';
 
 interface TabScreenProps {
   title?: string;
@@ -27,6 +28,7 @@ export function TabScreen({
 }: TabScreenProps): ReactElement {
   const tabBarInset = useTabBarOffset() + TAB_BAR_HEIGHT + spacing.md;
   const floatingButtonInset = floatingButton ? FLOATING_BUTTON_SIZE + spacing.sm : 0;
+  useToastOffset('bottom', tabBarInset + floatingButtonInset);
   return (
     <ScreenFrame>
       {title || header ? (

@@ -11,10 +11,11 @@ import { Button } from './Button';
 import { Icon, type IconComponent } from './Icon';
 import { IconButton } from './IconButton';
 import { FADE_TIMING } from './motion';
-import { TAB_BAR_HEIGHT, useTabBarOffset } from './tabBarLayout';
+
 import { Text } from './Text';
 import { createStyles, radii, spacing, type Tone } from './theme';
 import { dismissToast, useToastStore } from './toast';
+import { useToastPosition } from './toastPosition';
 import { useAnnouncement } from './useAnnouncement';
 
 const DURATION_MS = 4000;
@@ -28,7 +29,7 @@ const TONE_ICONS: Partial<Record<Tone, IconComponent>> = {
 export function ToastHost(): ReactElement | null {
   const styles = useStyles();
   const toast = useToastStore((state) => state.toast);
-  const bottom = useTabBarOffset() + TAB_BAR_HEIGHT + spacing.md;
+  const position = useToastPosition();
   useAnnouncement(toast?.message);
 
   useEffect(() => {
@@ -40,7 +41,7 @@ export function ToastHost(): ReactElement | null {
   if (!toast) return null;
   const { message, tone = 'accent', action } = toast;
   return (
-    <KeyboardStickyView style={[styles.host, { bottom }]}>
+    <KeyboardStickyView style={[styles.host, position]} enabled={!('top' in position)}>
       <Animated.View entering={FadeIn.duration(FADE_TIMING.duration)} style={styles.toast}>
         <Icon icon={TONE_ICONS[tone] ?? InfoIcon} color={tone} weight="fill" />
         <View accessible role="alert" style={styles.message}>

@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { triggerHaptic } from './haptics';
 import { FADE_TIMING } from './motion';
@@ -15,10 +15,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 }
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
-const SCALE_TRANSITION = {
-  transitionProperty: 'transform',
-  transitionDuration: FADE_TIMING.duration,
-} as const;
+const PRESSED_SCALE = 0.96;
 
 export function Touchable({
   feedback = 'scale',
@@ -53,7 +50,9 @@ function ScalingPressable({
 }: TouchableProps): ReactElement {
   const styles = useStyles();
   const [isPressed, setIsPressed] = useState(false);
-  const isMotionReduced = useReducedMotion();
+  const scaleStyle = useAnimatedStyle(() => ({
+    transform: [{ scale: withTiming(isPressed ? PRESSED_SCALE : 1, FADE_TIMING) }],
+  }));
   return (
     <AnimatedPressable
       {...props}
@@ -67,9 +66,9 @@ function ScalingPressable({
       }}
       style={[
         style,
-        SCALE_TRANSITION,
+        scaleStyle,
         isPressed && styles.dimmed,
-        isPressed && !isMotionReduced && styles.scaled,
+
         props.disabled && !props['aria-busy'] && styles.disabled,
       ]}
     />
@@ -79,6 +78,6 @@ function ScalingPressable({
 const useStyles = createStyles((theme) => ({
   highlighted: { backgroundColor: theme.colors.pressed },
   dimmed: { opacity: 0.75 },
-  scaled: { transform: [{ scale: 0.96 }] },
+
   disabled: { opacity: 0.4 },
 }));
