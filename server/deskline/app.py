@@ -45,7 +45,7 @@ def create_app(settings: Settings, gateways: Gateways, clock: Clock) -> Applicat
     for module_name in ("models", "tasks", "receivers"):
         import_feature_modules(module_name)
     init_database(app, settings.database_url)
-    init_jobs(app, settings.redis_url or "memory://")
+    init_jobs(app, settings.redis_url or "memory://localhost/")
     init_socket(app, settings.redis_url)
     init_auth(app)
     init_rate_limits(app, settings.redis_url or "memory://")

@@ -9,6 +9,7 @@ FEATURE_NAMES = (
     "auth",
     "companies",
     "devices",
+    "health",
     "mail",
     "media",
     "push",

@@ -1,8 +1,12 @@
 """The fake of every gateway."""
 
+from dataclasses import replace
+
 from deskline.core.dependencies import Gateways
+from deskline.gateways.asterisk.gateway import AsteriskGateway
 from dev.mail import FakeMailGateway
 from dev.push import FakePushGateway
+from dev.settings import DevSettings
 from dev.telephony import FakeTelephonyGateway
 
 
@@ -12,3 +16,15 @@ def create_fake_gateways() -> Gateways:
         mail=FakeMailGateway(),
         push=FakePushGateway(),
     )
+
+
+def create_dev_gateways(settings: DevSettings) -> Gateways:
+    """Return the fakes, with Asterisk for telephony if `settings` has its URL."""
+    telephony = (
+        AsteriskGateway(
+            settings.asterisk_url, settings.asterisk_username, settings.asterisk_password
+        )
+        if settings.asterisk_url
+        else FakeTelephonyGateway(playback_duration_sec=2)
+    )
+    return replace(create_fake_gateways(), telephony=telephony)

@@ -5,6 +5,7 @@ from typing import Any, ParamSpec
 
 from celery import Celery, Task
 from flask import Flask
+from kombu import Queue
 
 from deskline.core.transactions import run_after_commit, transaction
 
@@ -28,12 +29,13 @@ def init_jobs(app: Flask, broker_url: str) -> None:
         task_ignore_result=True,
         task_acks_late=True,
         task_default_queue=DEFAULT_QUEUE,
+        task_queues=[Queue(name, routing_key=name) for name in (DEFAULT_QUEUE, RING_QUEUE)],
         worker_prefetch_multiplier=1,
     )
     celery.set_default()
     app.extensions["celery"] = celery
     for task, interval in periodic_jobs.items():
-        celery.add_periodic_task(interval, task.s())
+        celery.add_periodic_task(interval.total_seconds(), task.s())
 
 
 def schedule_job(task: "Task[[], None]", interval: timedelta) -> None:

@@ -13,6 +13,8 @@ DeviceLabel = Annotated[str, StringConstraints(strip_whitespace=True, min_length
 
 
 class RegisterDeviceRequest(RequestSchema):
+    """An omitted token is kept, and null removes it."""
+
     label: DeviceLabel
     platform: Platform | None = None
     push_token: PushTokenValue | None = Field(default=None, description="Receives alerts.")

@@ -36,7 +36,13 @@ def register_device(device: Device, registration: RegisterDeviceRequest) -> None
         clear_push_tokens(previous_owner)
     db.session.flush()
     device.label = registration.label
-    set_push_tokens(device, registration.platform, registration.push_token, registration.voip_token)
+    given_fields = registration.model_fields_set
+    set_push_tokens(
+        device,
+        registration.platform or device.platform,
+        registration.push_token if "push_token" in given_fields else device.push_token,
+        registration.voip_token if "voip_token" in given_fields else device.voip_token,
+    )
 
 
 def revoke_device(device: Device) -> None:

@@ -1,0 +1,35 @@
+"""The server's clock, which answering rules and deadlines follow."""
+
+from datetime import datetime
+from zoneinfo import ZoneInfo
+
+from flask import current_app
+
+from deskline.core.clock import get_current_time
+from deskline.core.schemas import RequestSchema
+from dev.clock import FakeClock
+from dev.console.framework import Panel, create_console_blueprint, require_fake
+from dev.seeds.directory import TIME_ZONE
+
+blueprint = create_console_blueprint("clock")
+
+
+class SetClockRequest(RequestSchema):
+    # Without an offset it is in the sample company's time zone. None restores the real time.
+    current_time: datetime | None = None
+
+
+@blueprint.put("/clock")
+def set_clock(body: SetClockRequest) -> None:
+    clock = require_fake(current_app.extensions["clock"], FakeClock)
+    if time := body.current_time:
+        clock.set_current_time(time.replace(tzinfo=time.tzinfo or ZoneInfo(TIME_ZONE)))
+    else:
+        clock.reset_time()
+
+
+def get_panel_context() -> dict[str, object]:
+    return {"current_time": get_current_time().astimezone(ZoneInfo(TIME_ZONE))}
+
+
+PANELS = [Panel("clock", "Clock", get_panel_context, order=80)]

@@ -1,0 +1,19 @@
+"""Runs the background processes of production as greenlets of the dev server."""
+
+import gevent
+from celery import Celery
+from celery.beat import Service
+from flask import Flask
+
+
+def start_workers(app: Flask) -> None:
+    celery: Celery = app.extensions["celery"]
+    celery.conf.update(
+        broker_transport_options={"polling_interval": 0.02},
+        beat_scheduler="celery.beat:Scheduler",
+        worker_enable_remote_control=False,
+        worker_prefetch_multiplier=0,
+    )
+    worker = celery.WorkController(pool_cls="gevent", concurrency=8)
+    gevent.spawn(worker.start)
+    gevent.spawn(Service(celery).start)
