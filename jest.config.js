@@ -19,7 +19,7 @@ function createProject(platform) {
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
+    setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts', '<rootDir>/src/testing/resetState.ts'],
     transformIgnorePatterns: [
       `/node_modules/(?!${untranspiledPackages.join('|')})`,
       '/node_modules/@react-native/babel-preset/',
