@@ -15,3 +15,11 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path: string) => `deskline://${path}`,
+}));
+jest.mock('expo-localization', () => ({
+  getCalendars: () => [{ uses24hourClock: false, timeZone: 'America/Los_Angeles' }],
+  getLocales: () => [{ languageTag: 'en-US', regionCode: 'US' }],
+}));

@@ -1,0 +1,17 @@
+import { screen } from '@testing-library/react-native';
+import { set } from 'date-fns';
+
+import { setOnline } from '@/testing/api';
+import { renderScreen } from '@/testing/render';
+
+import { OfflineNotice } from './OfflineNotice';
+
+test("it appears with the cache's time when the network drops", () => {
+  const updatedAt = set(new Date(), { hours: 9, minutes: 32 }).getTime();
+  renderScreen(<OfflineNotice subject="voicemail" updatedAt={updatedAt} />);
+  expect(screen.queryByText("You're offline")).toBeNull();
+
+  setOnline(false);
+
+  expect(screen.getByText('Showing voicemail as of 9:32 AM.')).toBeOnTheScreen();
+});

@@ -1,0 +1,25 @@
+import type { ConnectivityAdapter } from './connectivity';
+import type { NotificationsAdapter } from './notifications';
+import type { TokenStorageAdapter } from './tokenStorage';
+import type { UploadsAdapter } from './uploads';
+
+/** Everything that the app needs from the device. Each entry point passes its own set. */
+export interface Adapters {
+  apiUrl: string;
+  connectivity: ConnectivityAdapter;
+  notifications: NotificationsAdapter;
+  openSettings: () => Promise<void>;
+  tokenStorage: TokenStorageAdapter;
+  uploads: UploadsAdapter;
+}
+
+let currentAdapters: Adapters | undefined;
+
+export function setAdapters(adapters: Adapters): void {
+  currentAdapters = adapters;
+}
+
+export function getAdapters(): Adapters {
+  if (!currentAdapters) throw new Error('getAdapters() was called before startApp(adapters)');
+  return currentAdapters;
+}

@@ -1,0 +1,25 @@
+import Constants from 'expo-constants';
+import { openSettings } from 'expo-linking';
+
+import type { Adapters } from './adapters';
+import { createConnectivity } from './connectivity';
+import { createNotifications } from './notifications';
+import { createTokenStorage } from './tokenStorage';
+import { createUploads } from './uploads';
+
+function getApiUrl(): string {
+  const apiUrl: unknown = Constants.expoConfig?.extra?.apiUrl;
+  if (typeof apiUrl !== 'string') throw new Error('API_URL was not set when the app was built');
+  return apiUrl;
+}
+
+export function createDeviceAdapters(apiUrl = getApiUrl()): Adapters {
+  return {
+    apiUrl,
+    connectivity: createConnectivity(),
+    notifications: createNotifications(),
+    openSettings,
+    tokenStorage: createTokenStorage(),
+    uploads: createUploads(),
+  };
+}

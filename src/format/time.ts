@@ -1,0 +1,30 @@
+import { differenceInCalendarDays, format, isSameYear } from 'date-fns';
+import { getCalendars } from 'expo-localization';
+
+type DateInput = Date | string | number;
+
+const DAYS_PER_WEEK = 7;
+
+/** "9:28 AM" or "09:28", following the phone's 24-hour setting. */
+export function formatTime(date: DateInput): string {
+  return format(date, getCalendars()[0].uses24hourClock ? 'HH:mm' : 'h:mm a');
+}
+
+/** "Today", "Yesterday", "Friday" within the last week, else "Jan 3" or "Jan 3, 2026". */
+export function formatDay(date: DateInput, now: DateInput = new Date()): string {
+  const ageDays = differenceInCalendarDays(now, date);
+  if (ageDays === 0) return 'Today';
+  if (ageDays === 1) return 'Yesterday';
+  if (ageDays > 1 && ageDays < DAYS_PER_WEEK) return format(date, 'EEEE');
+  return format(date, isSameYear(date, now) ? 'MMM d' : 'MMM d, yyyy');
+}
+
+/** "Today, 9:14 AM". */
+export function formatDayAndTime(date: DateInput, now: DateInput = new Date()): string {
+  return `${formatDay(date, now)}, ${formatTime(date)}`;
+}
+
+/** For list rows: the time today, else the day. */
+export function formatTimeOrDay(date: DateInput, now: DateInput = new Date()): string {
+  return differenceInCalendarDays(now, date) === 0 ? formatTime(date) : formatDay(date, now);
+}

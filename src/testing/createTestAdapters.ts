@@ -1,0 +1,42 @@
+import type { Adapters } from '@/device/adapters';
+import type { PermissionAdapter } from '@/device/permission';
+import type { TokenStorageAdapter } from '@/device/tokenStorage';
+import { createUploads } from '@/device/uploads';
+
+export const mockSubscription = () => jest.fn(() => jest.fn());
+
+export const mockAsyncAction = () => jest.fn(async () => undefined);
+
+export function mockGrantedPermission(): PermissionAdapter<'granted'> {
+  return {
+    getPermission: jest.fn().mockResolvedValue('granted'),
+    requestPermission: jest.fn().mockResolvedValue('granted'),
+  };
+}
+
+function createMemoryTokenStorage(): TokenStorageAdapter {
+  let storedValue: string | null = null;
+  return {
+    read: jest.fn(async () => storedValue),
+    write: jest.fn(async (value) => void (storedValue = value)),
+    clear: jest.fn(async () => void (storedValue = null)),
+  };
+}
+
+/** Every test starts with a new set. Change one with `jest.mocked(getAdapters().name.method)`. */
+export function createTestAdapters(): Adapters {
+  return {
+    apiUrl: 'https://api.test',
+    connectivity: { onChange: mockSubscription() },
+    notifications: {
+      ...mockGrantedPermission(),
+      onPushToken: mockSubscription(),
+      onTap: mockSubscription(),
+      setForegroundFilter: jest.fn(),
+      dismissAll: mockAsyncAction(),
+    },
+    openSettings: mockAsyncAction(),
+    tokenStorage: createMemoryTokenStorage(),
+    uploads: createUploads(),
+  };
+}
