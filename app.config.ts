@@ -1,0 +1,48 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+
+const APPLICATION_ID = process.env.APPLICATION_ID ?? 'app.deskline.mobile';
+const ACCENT_COLOR = '#968ff8';
+
+const config: ExpoConfig = {
+  name: 'Deskline',
+  slug: 'deskline',
+  scheme: 'deskline',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: ACCENT_COLOR },
+    // A backup would copy the cached calls and messages off the phone.
+    allowBackup: false,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
+  },
+  plugins: [
+    'expo-router',
+    'expo-font',
+    'expo-localization',
+    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: ACCENT_COLOR, defaultChannel: 'default' },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 96,
+        backgroundColor: '#f1f2f7',
+        dark: { backgroundColor: '#111318' },
+      },
+    ],
+  ],
+  extra: { apiUrl: process.env.API_URL?.replace(/\/+$/, '') },
+};
+
+export default config;

@@ -1,0 +1,13 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+
+/** `projectRoot` holds only an entry point; the app and its packages are in the repository root. */
+module.exports = function createMetroConfig(projectRoot) {
+  return {
+    ...getDefaultConfig(projectRoot),
+    watchFolders: ['assets', 'dev', 'node_modules', 'src'].map((directoryName) =>
+      path.resolve(__dirname, '..', directoryName),
+    ),
+  };
+};

@@ -1,0 +1,21 @@
+import type { Adapters } from '@/device/adapters';
+
+import { createBrowserConnectivity } from './adapters/connectivity';
+import { grantDeniedPermissions } from './adapters/permission';
+import { createBrowserTokenStorage } from './adapters/tokenStorage';
+import { createBrowserUploads } from './adapters/uploads';
+import { getApiUrl } from './getApiUrl';
+import { createFakeNotifications } from './push/notifications';
+import { storageKeys } from './storageKeys';
+
+export function createPreviewAdapters(): Adapters {
+  const apiUrl = localStorage.getItem(storageKeys.apiUrl) ?? getApiUrl(location.hostname);
+  return {
+    apiUrl,
+    connectivity: createBrowserConnectivity(),
+    notifications: createFakeNotifications(),
+    openSettings: grantDeniedPermissions,
+    tokenStorage: createBrowserTokenStorage(),
+    uploads: createBrowserUploads(),
+  };
+}

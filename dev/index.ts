@@ -1,0 +1,7 @@
+import '@expo/metro-runtime';
+
+import { startApp } from '@/shell/startApp';
+
+import { createPreviewAdapters } from './createPreviewAdapters';
+
+startApp(createPreviewAdapters());

@@ -1,0 +1,36 @@
+import type { NotificationData, NotificationsAdapter } from '@/device/notifications';
+
+import { createFakePermission } from '../adapters/permission';
+import { storageKeys } from '../storageKeys';
+
+function onPushToken(listener: (token: string) => void) {
+  const token = localStorage.getItem(storageKeys.pushToken) ?? `preview-${crypto.randomUUID()}`;
+  localStorage.setItem(storageKeys.pushToken, token);
+  console.info(`dev/push: registered token ${token}`);
+  listener(token);
+  return () => console.info(`dev/push: released token ${token}`);
+}
+
+/** Replays the payload stored as a tap, at launch or when the app returns to the foreground. */
+function onTap(listener: (data: NotificationData) => void) {
+  function replayTap() {
+    const payload = localStorage.getItem(storageKeys.notificationTap);
+    localStorage.removeItem(storageKeys.notificationTap);
+    if (payload) listener(JSON.parse(payload));
+  }
+
+  document.addEventListener('visibilitychange', replayTap);
+  replayTap();
+  return () => document.removeEventListener('visibilitychange', replayTap);
+}
+
+/** The dev console shows the delivered pushes, so this fake displays none itself. */
+export function createFakeNotifications(): NotificationsAdapter {
+  return {
+    ...createFakePermission('notifications'),
+    onPushToken,
+    onTap,
+    setForegroundFilter: () => undefined,
+    dismissAll: async () => undefined,
+  };
+}

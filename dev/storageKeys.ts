@@ -1,0 +1,8 @@
+/** The localStorage keys of the fakes. End-to-end tests write them to control the preview. */
+export const storageKeys = {
+  apiUrl: 'dev.apiUrl',
+  session: 'dev.session',
+  pushToken: 'dev.pushToken',
+  notificationTap: 'dev.notificationTap',
+  permissionPrefix: 'dev.permission.',
+};

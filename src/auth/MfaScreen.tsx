@@ -1,0 +1,62 @@
+import { useLocalSearchParams } from 'expo-router';
+import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
+
+import { formatTimer } from '@/format/duration';
+import { Button } from '@/ui/Button';
+import { CodeField } from '@/ui/CodeField';
+import { Column } from '@/ui/Flex';
+import { Text } from '@/ui/Text';
+
+import { AuthStep } from './AuthStep';
+import { CODE_LENGTH } from './forms';
+import { useMfaChallenge } from './useMfaChallenge';
+
+type MfaParams = Record<'challengeId' | 'maskedEmail' | 'resendAfterSec', string>;
+
+export function MfaScreen() {
+  const { challengeId, maskedEmail, resendAfterSec } = useLocalSearchParams<MfaParams>();
+  const { code, changeCode, verification, resend, resendDelaySec, errorMessage, isExpired } =
+    useMfaChallenge(challengeId, Number(resendAfterSec));
+  const isResendDelayed = resendDelaySec > 0 && !isExpired;
+
+  return (
+    <AuthStep
+      icon={ShieldCheckIcon}
+      title="Enter your code"
+      description={
+        <>
+          We sent a 6-digit code to{'\n'}
+          <Text variant="bodyStrong" color="text">
+            {maskedEmail}
+          </Text>
+        </>
+      }
+    >
+      <CodeField
+        label="6-digit code"
+        value={code}
+        error={errorMessage}
+        autoFocus
+        onChangeText={changeCode}
+        onComplete={verification.mutate}
+      />
+      <Column gap="sm">
+        {!isExpired && (
+          <Button
+            label="Verify"
+            disabled={code.length < CODE_LENGTH}
+            loading={verification.isPending}
+            onPress={() => verification.mutate(code)}
+          />
+        )}
+        <Button
+          label={isResendDelayed ? `New code in ${formatTimer(resendDelaySec)}` : 'Send a new code'}
+          variant={isExpired ? 'solid' : 'text'}
+          disabled={isResendDelayed}
+          loading={resend.isPending}
+          onPress={() => resend.mutate()}
+        />
+      </Column>
+    </AuthStep>
+  );
+}

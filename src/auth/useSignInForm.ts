@@ -1,0 +1,43 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { publicApi } from '@/api/client';
+
+import { signInSchema, type SignInValues } from './forms';
+import { completeSignIn, getSignInErrorMessage } from './signIn';
+
+const LAST_DOMAIN_KEY = 'deskline.lastDomain';
+
+async function submitCredentials(body: SignInValues): Promise<void> {
+  const response = await publicApi.post('/auth/login', { body });
+  void AsyncStorage.setItem(LAST_DOMAIN_KEY, body.domain);
+  if ('accessToken' in response) return completeSignIn(response);
+  const { challengeId, maskedEmail, resendAfterSec } = response;
+  router.push({ pathname: '/mfa', params: { challengeId, maskedEmail, resendAfterSec } });
+}
+
+export function useSignInForm() {
+  const form = useForm({
+    resolver: zodResolver(signInSchema),
+    defaultValues: { domain: '', userId: '', password: '' },
+  });
+  // A gcTime of 0 keeps the password out of the mutation cache.
+  const login = useMutation({ mutationFn: submitCredentials, gcTime: 0 });
+
+  useEffect(() => {
+    void AsyncStorage.getItem(LAST_DOMAIN_KEY).then((lastDomain) => {
+      if (lastDomain && !form.getValues('domain')) form.setValue('domain', lastDomain);
+    });
+  }, [form]);
+
+  return {
+    form,
+    submit: form.handleSubmit((values) => login.isPending || login.mutate(values)),
+    isSubmitting: login.isPending,
+    errorMessage: getSignInErrorMessage(login.error),
+  };
+}

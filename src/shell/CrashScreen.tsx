@@ -1,0 +1,13 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+
+import { ErrorState } from '@/ui/ErrorState';
+import { Screen } from '@/ui/Screen';
+
+/** Replaces the screens after a render error. A live call continues, since it runs outside React. */
+export function CrashScreen({ retry }: ErrorBoundaryProps) {
+  return (
+    <Screen>
+      <ErrorState message="This screen could not be shown." onRetry={retry} />
+    </Screen>
+  );
+}

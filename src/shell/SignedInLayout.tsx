@@ -1,0 +1,36 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { currentUserQuery } from '@/auth/currentUser';
+import { useSessionStore } from '@/auth/sessionStore';
+import { useNotificationRouting } from '@/notifications/useNotificationRouting';
+import { QueryState } from '@/ui/QueryState';
+import { Screen } from '@/ui/Screen';
+
+import { AppStack } from './AppStack';
+
+/** The signed-in screens. Overlays that float above all of them follow the stack. */
+function SignedInScreens() {
+  useNotificationRouting();
+  return (
+    <>
+      <AppStack />
+    </>
+  );
+}
+
+/** Renders the screens once the user is known, so that `useCurrentUser` always has a value. */
+function CurrentUserGate() {
+  const userQuery = useQuery(currentUserQuery);
+  if (userQuery.data) return <SignedInScreens />;
+  return (
+    <Screen>
+      <QueryState query={userQuery}>{null}</QueryState>
+    </Screen>
+  );
+}
+
+export function SignedInLayout() {
+  const isSignedIn = useSessionStore((state) => state.status === 'signedIn');
+  // The screens unmount before the cache is cleared, even while the exit animation runs.
+  return isSignedIn ? <CurrentUserGate /> : null;
+}

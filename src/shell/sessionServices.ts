@@ -1,0 +1,12 @@
+import { clearOfflineCache } from '@/api/offlineCache';
+import { startSocket } from '@/api/socket';
+import { startDeviceRegistration } from '@/auth/deviceTokens';
+import type { SessionService } from '@/auth/sessionService';
+import { notificationService } from '@/notifications/notificationService';
+
+/** Every feature's socket subscriptions and sign-out clean-up. */
+export const sessionServices: SessionService[] = [
+  { start: startSocket, clear: clearOfflineCache },
+  { start: startDeviceRegistration },
+  notificationService,
+];
