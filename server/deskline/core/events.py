@@ -9,7 +9,8 @@ from flask_socketio import SocketIO
 from deskline.core.schemas import Schema
 from deskline.core.transactions import run_after_commit
 
-socketio = SocketIO(transports=["websocket"])
+# The published type stubs omit the Engine.IO options and room lists.
+socketio = SocketIO(transports=["websocket"])  # type: ignore[call-arg]
 
 
 class Event(Schema):
@@ -38,4 +39,4 @@ def _publish_event(event: Event, rooms: list[str]) -> None:
     # Socket.IO treats an empty room list as a broadcast to every client.
     if rooms:
         payload = event.model_dump(mode="json")
-        run_after_commit(lambda: socketio.server.emit(event.event_name, payload, to=rooms))
+        run_after_commit(lambda: socketio.emit(event.event_name, payload, to=rooms))  # type: ignore[arg-type]
