@@ -7,9 +7,11 @@ from typing import Literal
 
 FEATURE_NAMES = (
     "auth",
+    "calls",
     "companies",
     "devices",
     "health",
+    "history",
     "mail",
     "media",
     "push",

@@ -19,6 +19,12 @@ class Settings(DatabaseSettings):
     public_url: str
     # The address of the API for the telephony engine, if it differs from public_url.
     internal_url: str | None = None
+    # Where phones send SIP, such as wss://phone.example.com/sip.
+    sip_websocket_url: str = ""
+    # Comma-separated stun: and turn: URLs, and the TURN server's static-auth-secret.
+    stun_urls: str = ""
+    turn_urls: str = ""
+    turn_secret: str = Field(default="", repr=False)
     redis_url: str | None = None
     media_directory: Path = Path("var/media")
     auth_rate_limit_per_address: str = "60/minute;600/hour"

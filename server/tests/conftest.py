@@ -16,6 +16,7 @@ from dev.clock import FakeClock
 from dev.databases import DEFAULT_DATABASE_URL, create_temporary_database
 from dev.gateways import create_fake_gateways
 from tests.support.api_client import ApiClient
+from tests.support.call_driver import CallDriver
 from tests.support.socket_events import SocketEventRecorder
 
 hypothesis_settings.register_profile(
@@ -82,6 +83,11 @@ def socket_events(app, monkeypatch):
     recorder = SocketEventRecorder()
     monkeypatch.setattr(socketio.server, "emit", recorder.record)
     return recorder
+
+
+@pytest.fixture
+def calls(app, gateways, clock):
+    return CallDriver(app, gateways.telephony, clock)
 
 
 def delete_all_rows():

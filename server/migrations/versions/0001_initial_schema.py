@@ -2,6 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0001"
 down_revision = None
@@ -71,6 +72,37 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "calls",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_bridge_released", sa.Boolean(), nullable=False),
+        sa.Column("pending_destination", postgresql.JSONB(), nullable=True),
+        sa.Column("queue_id", sa.Uuid(), nullable=True),
+        sa.Column("queue_name", sa.Text(), nullable=True),
+        sa.Column("automation", postgresql.JSONB(), nullable=True),
+        sa.Column("playback", postgresql.JSONB(), nullable=True),
+        sa.Column("recording", postgresql.JSONB(), nullable=True),
+        sa.Column("deadline_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_calls_company_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_calls")),
+    )
+    op.create_index(
+        op.f("ix_calls_deadline_at"),
+        "calls",
+        ["deadline_at"],
+        unique=False,
+        postgresql_where=sa.text("deadline_at IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_calls_ended_at"), "calls", ["ended_at"], unique=False)
+    op.create_index(
+        "ix_calls_unreleased",
+        "calls",
+        ["ended_at"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_bridge_released"),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -92,6 +124,154 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("company_id", "extension", name=op.f("uq_users_company_id_extension")),
         sa.UniqueConstraint("company_id", "username", name=op.f("uq_users_company_id_username")),
+    )
+    op.create_table(
+        "call_parties",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("call_id", sa.Uuid(), nullable=False),
+        sa.Column("first_call_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("number", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "dialing",
+                "ringing",
+                "active",
+                "held",
+                "transferring",
+                "conferenced",
+                "ended",
+                name="callstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column(
+            "direction",
+            sa.Enum("in", "out", name="calldirection", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("remote_number", sa.Text(), nullable=False),
+        sa.Column("remote_name", sa.Text(), nullable=True),
+        sa.Column("line", postgresql.JSONB(), nullable=True),
+        sa.Column("queue_id", sa.Uuid(), nullable=True),
+        sa.Column("queue_name", sa.Text(), nullable=True),
+        sa.Column("idempotency_key", sa.Text(), nullable=True),
+        sa.Column("is_host", sa.Boolean(), nullable=False),
+        sa.Column("is_forwarded", sa.Boolean(), nullable=False),
+        sa.Column("pending_ring_plan", postgresql.JSONB(), nullable=True),
+        sa.Column("voicemail", postgresql.JSONB(), nullable=True),
+        sa.Column("linked_party_id", sa.Uuid(), nullable=True),
+        sa.Column("deadline_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("answered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("held_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "end_reason",
+            sa.Enum(
+                "hungUp",
+                "remoteHungUp",
+                "declined",
+                "missed",
+                "busy",
+                "noAnswer",
+                "failed",
+                "transferred",
+                name="endreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("timeline", postgresql.JSONB(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["call_id"], ["calls.id"], name=op.f("fk_call_parties_call_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_call_parties_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_call_parties")),
+        sa.UniqueConstraint(
+            "user_id", "idempotency_key", name=op.f("uq_call_parties_user_id_idempotency_key")
+        ),
+    )
+    op.create_index(op.f("ix_call_parties_call_id"), "call_parties", ["call_id"], unique=False)
+    op.create_index(
+        op.f("ix_call_parties_deadline_at"),
+        "call_parties",
+        ["deadline_at"],
+        unique=False,
+        postgresql_where=sa.text("deadline_at IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_call_parties_live",
+        "call_parties",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("state <> 'ended'"),
+    )
+    op.create_table(
+        "call_records",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("call_id", sa.Uuid(), nullable=False),
+        sa.Column("queue_id", sa.Uuid(), nullable=True),
+        sa.Column("queue_name", sa.Text(), nullable=True),
+        sa.Column(
+            "direction",
+            sa.Enum("in", "out", "missed", name="recorddirection", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("remote", sa.Text(), nullable=False),
+        sa.Column("remote_name", sa.Text(), nullable=True),
+        sa.Column("line_number", sa.Text(), nullable=True),
+        sa.Column("line_label", sa.Text(), nullable=True),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("duration_sec", sa.Integer(), nullable=False),
+        sa.Column(
+            "end_reason",
+            sa.Enum(
+                "hungUp",
+                "remoteHungUp",
+                "declined",
+                "missed",
+                "busy",
+                "noAnswer",
+                "failed",
+                "transferred",
+                name="endreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("has_voicemail", sa.Boolean(), nullable=False),
+        sa.Column("timeline", postgresql.JSONB(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_call_records_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_call_records")),
+        sa.UniqueConstraint("call_id", "user_id", name=op.f("uq_call_records_call_id_user_id")),
+    )
+    op.create_index(
+        "ix_call_records_missed",
+        "call_records",
+        ["user_id", "started_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("direction = 'missed'"),
+    )
+    op.create_index(
+        op.f("ix_call_records_user_id_remote_started_at"),
+        "call_records",
+        ["user_id", "remote", "started_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_call_records_user_id_started_at_id"),
+        "call_records",
+        ["user_id", "started_at", "id"],
+        unique=False,
     )
     op.create_table(
         "devices",
@@ -174,6 +354,93 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_one_time_codes_user_id"), "one_time_codes", ["user_id"], unique=False)
     op.create_table(
+        "call_channels",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("device_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "mobile", "inbound", "outbound", name="channelkind", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "joining",
+                "rejoining",
+                "dialing",
+                "earlyMedia",
+                "up",
+                "ended",
+                name="channelstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("engine_id", sa.Text(), nullable=True),
+        sa.Column("join_token", sa.Text(), nullable=True),
+        sa.Column("dialed_number", sa.Text(), nullable=True),
+        sa.Column("caller_id", postgresql.JSONB(), nullable=True),
+        sa.Column(
+            "hangup_cause",
+            sa.Enum(
+                "normal",
+                "busy",
+                "declined",
+                "no_answer",
+                "not_found",
+                "unavailable",
+                "answered_elsewhere",
+                "media_timeout",
+                name="hangupcause",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("deadline_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("audio", postgresql.JSONB(), nullable=False),
+        sa.Column("playback_id", sa.Text(), nullable=True),
+        sa.Column("pending_dtmf", sa.Text(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("applied_audio", postgresql.JSONB(), nullable=True),
+        sa.Column("applied_version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_call_channels_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["device_id"], ["devices.id"], name=op.f("fk_call_channels_device_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_call_channels")),
+        sa.UniqueConstraint("engine_id", name=op.f("uq_call_channels_engine_id")),
+    )
+    op.create_index(
+        "ix_call_channels_changed",
+        "call_channels",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("version > applied_version"),
+    )
+    op.create_index(
+        op.f("ix_call_channels_deadline_at"),
+        "call_channels",
+        ["deadline_at"],
+        unique=False,
+        postgresql_where=sa.text("deadline_at IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_call_channels_ended_at"), "call_channels", ["ended_at"], unique=False)
+    op.create_index(
+        "ix_call_channels_live",
+        "call_channels",
+        ["device_id"],
+        unique=False,
+        postgresql_where=sa.text("status <> 'ended'"),
+    )
+    op.create_table(
         "device_sockets",
         sa.Column("sid", sa.Text(), nullable=False),
         sa.Column("device_id", sa.Uuid(), nullable=False),
@@ -185,11 +452,59 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_device_sockets_device_id"), "device_sockets", ["device_id"], unique=False
     )
+    op.create_table(
+        "call_legs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("party_id", sa.Uuid(), nullable=False),
+        sa.Column("device_id", sa.Uuid(), nullable=True),
+        sa.Column("channel_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum("ringing", "connected", "ended", name="legstate", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["channel_id"],
+            ["call_channels.id"],
+            name=op.f("fk_call_legs_channel_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(["device_id"], ["devices.id"], name=op.f("fk_call_legs_device_id")),
+        sa.ForeignKeyConstraint(
+            ["party_id"],
+            ["call_parties.id"],
+            name=op.f("fk_call_legs_party_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_call_legs")),
+    )
+    op.create_index(op.f("ix_call_legs_channel_id"), "call_legs", ["channel_id"], unique=False)
+    op.create_index(op.f("ix_call_legs_party_id"), "call_legs", ["party_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_call_legs_party_id"), table_name="call_legs")
+    op.drop_index(op.f("ix_call_legs_channel_id"), table_name="call_legs")
+    op.drop_table("call_legs")
     op.drop_index(op.f("ix_device_sockets_device_id"), table_name="device_sockets")
     op.drop_table("device_sockets")
+    op.drop_index(
+        "ix_call_channels_live",
+        table_name="call_channels",
+        postgresql_where=sa.text("status <> 'ended'"),
+    )
+    op.drop_index(op.f("ix_call_channels_ended_at"), table_name="call_channels")
+    op.drop_index(
+        op.f("ix_call_channels_deadline_at"),
+        table_name="call_channels",
+        postgresql_where=sa.text("deadline_at IS NOT NULL"),
+    )
+    op.drop_index(
+        "ix_call_channels_changed",
+        table_name="call_channels",
+        postgresql_where=sa.text("version > applied_version"),
+    )
+    op.drop_table("call_channels")
     op.drop_index(op.f("ix_one_time_codes_user_id"), table_name="one_time_codes")
     op.drop_table("one_time_codes")
     op.drop_index(
@@ -201,7 +516,39 @@ def downgrade() -> None:
     op.drop_table("number_assignments")
     op.drop_index(op.f("ix_devices_user_id"), table_name="devices")
     op.drop_table("devices")
+    op.drop_index(op.f("ix_call_records_user_id_started_at_id"), table_name="call_records")
+    op.drop_index(op.f("ix_call_records_user_id_remote_started_at"), table_name="call_records")
+    op.drop_index(
+        "ix_call_records_missed",
+        table_name="call_records",
+        postgresql_where=sa.text("direction = 'missed'"),
+    )
+    op.drop_table("call_records")
+    op.drop_index(
+        "ix_call_parties_live",
+        table_name="call_parties",
+        postgresql_where=sa.text("state <> 'ended'"),
+    )
+    op.drop_index(
+        op.f("ix_call_parties_deadline_at"),
+        table_name="call_parties",
+        postgresql_where=sa.text("deadline_at IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_call_parties_call_id"), table_name="call_parties")
+    op.drop_table("call_parties")
     op.drop_table("users")
+    op.drop_index(
+        "ix_calls_unreleased",
+        table_name="calls",
+        postgresql_where=sa.text("NOT is_bridge_released"),
+    )
+    op.drop_index(op.f("ix_calls_ended_at"), table_name="calls")
+    op.drop_index(
+        op.f("ix_calls_deadline_at"),
+        table_name="calls",
+        postgresql_where=sa.text("deadline_at IS NOT NULL"),
+    )
+    op.drop_table("calls")
     op.drop_index(op.f("ix_business_numbers_destination_id"), table_name="business_numbers")
     op.drop_index(op.f("ix_business_numbers_company_id"), table_name="business_numbers")
     op.drop_table("business_numbers")

@@ -1,0 +1,112 @@
+"""Makes the telephony engine match the rows. It takes no lock: a later change runs it again."""
+
+import logging
+
+from sqlalchemy import func, select, update
+from sqlalchemy.orm import joinedload
+
+from deskline.calls.models import Call, Channel, ChannelKind, ChannelStatus
+from deskline.calls.values import AudioState
+from deskline.core.database import db
+from deskline.core.dependencies import get_gateways
+from deskline.gateways.telephony import (
+    ChannelTarget,
+    EndpointDestination,
+    HangupCause,
+    TelephonyGateway,
+    TelephonyUnavailableError,
+    TrunkDestination,
+)
+
+logger = logging.getLogger(__name__)
+
+
+def reconcile_channels() -> None:
+    channels = db.session.scalars(
+        select(Channel)
+        .where(Channel.version > Channel.applied_version)
+        .options(joinedload(Channel.device))
+        .execution_options(populate_existing=True)
+    ).all()
+    applied_channels = []
+    # Additions to a bridge come first, so the far end of a move is never alone in it.
+    for channel in sorted(channels, key=lambda channel: channel.audio.bridge_id is None):
+        try:
+            _apply_channel(get_gateways().telephony, channel)
+            applied_channels.append(channel)
+        except TelephonyUnavailableError as error:
+            logger.warning(
+                "Reconciling channel %s failed and will be retried: %s", channel.id, error
+            )
+    for channel in applied_channels:
+        _save_applied_state(channel)
+
+
+def release_bridges() -> None:
+    statement = select(Call.id).where(Call.ended_at.is_not(None), ~Call.is_bridge_released)
+    for call_id in db.session.scalars(statement).all():
+        get_gateways().telephony.destroy_bridge(str(call_id))
+        db.session.execute(update(Call).where(Call.id == call_id).values(is_bridge_released=True))
+        db.session.commit()
+
+
+def _apply_channel(gateway: TelephonyGateway, channel: Channel) -> None:
+    engine_id = channel.engine_id
+    if engine_id is None:
+        return
+    if channel.status is ChannelStatus.ENDED:
+        gateway.hang_up_channel(engine_id, channel.hangup_cause or HangupCause.NORMAL)
+        return
+    if channel.kind is not ChannelKind.OUTBOUND:
+        if channel.audio.is_answered:
+            gateway.answer_channel(engine_id)
+        elif channel.audio.is_ringing:
+            gateway.ring_channel(engine_id)
+    elif channel.applied_audio is None and channel.caller_id:
+        destination = (
+            EndpointDestination(channel.device.sip_username)
+            if channel.device
+            else TrunkDestination(channel.dialed_number or "")
+        )
+        gateway.create_channel(engine_id, destination, channel.caller_id)
+    _apply_audio(gateway, engine_id, channel)
+    if channel.pending_dtmf:
+        gateway.send_dtmf(engine_id, channel.pending_dtmf)
+
+
+def _apply_audio(gateway: TelephonyGateway, engine_id: str, channel: Channel) -> None:
+    audio, applied = channel.audio, channel.applied_audio or AudioState()
+    target = ChannelTarget(engine_id)
+    if applied.recording and applied.recording != audio.recording:
+        gateway.stop_recording(applied.recording.name)
+    if applied.playback and not audio.playback:
+        gateway.stop_audio(target)
+    if audio.bridge_id:
+        gateway.create_bridge(str(audio.bridge_id))
+        gateway.add_to_bridge(str(audio.bridge_id), engine_id)
+    elif applied.bridge_id:
+        gateway.remove_from_bridge(str(applied.bridge_id), engine_id)
+    if (playback := audio.playback) and channel.playback_id:
+        gateway.play_audio(target, channel.playback_id, playback.url, loop=playback.is_looped)
+    if recording := audio.recording:
+        gateway.start_recording(
+            engine_id,
+            recording.name,
+            max_duration_sec=recording.max_duration_sec,
+            max_silence_sec=recording.max_silence_sec,
+        )
+
+
+def _save_applied_state(channel: Channel) -> None:
+    db.session.execute(
+        update(Channel)
+        .where(Channel.id == channel.id)
+        .values(
+            applied_version=channel.version,
+            applied_audio=channel.audio,
+            pending_dtmf=func.substr(Channel.pending_dtmf, len(channel.pending_dtmf) + 1),
+        )
+        .execution_options(synchronize_session=False)
+    )
+    # One row per commit: holding several row locks could deadlock with a request.
+    db.session.commit()

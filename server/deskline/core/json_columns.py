@@ -1,0 +1,34 @@
+"""A JSONB column type for values that Pydantic can validate."""
+
+from typing import Any, Literal
+
+from alembic.autogenerate.api import AutogenContext
+from pydantic import TypeAdapter
+from sqlalchemy import Dialect, TypeDecorator
+from sqlalchemy.dialects.postgresql import JSONB
+
+
+class TypedJson(TypeDecorator[Any]):
+    """Stores an immutable `value_type`: only assigning a new value marks the row as changed."""
+
+    impl = JSONB(none_as_null=True)
+    cache_ok = True
+
+    def __init__(self, value_type: Any) -> None:
+        super().__init__()
+        self.value_type = value_type
+        self._adapter: TypeAdapter[Any] = TypeAdapter(value_type)
+
+    def process_bind_param(self, value: Any, dialect: Dialect) -> Any:
+        return None if value is None else self._adapter.dump_python(value, mode="json")
+
+    def process_result_value(self, value: Any, dialect: Dialect) -> Any:
+        return None if value is None else self._adapter.validate_python(value)
+
+
+def render_migration_item(kind: str, item: Any, context: AutogenContext) -> str | Literal[False]:
+    """Render `TypedJson` as plain JSONB, so that a migration imports no application code."""
+    if kind == "type" and isinstance(item, TypedJson):
+        context.imports.add("from sqlalchemy.dialects import postgresql")
+        return "postgresql.JSONB()"
+    return False

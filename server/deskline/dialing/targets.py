@@ -1,0 +1,47 @@
+"""Parsing of dialer input."""
+
+from dataclasses import dataclass
+
+from deskline.companies.emergency import list_emergency_numbers
+from deskline.core.errors import InvalidInputError
+from deskline.dialing.numbers import is_extension, normalize_number, remove_separators
+
+STAR_CODE_LENGTH = 3
+
+
+@dataclass(frozen=True)
+class EmergencyNumber:
+    digits: str
+
+
+@dataclass(frozen=True)
+class StarCode:
+    code: str
+    argument: str
+
+
+@dataclass(frozen=True)
+class Extension:
+    digits: str
+
+
+@dataclass(frozen=True)
+class ExternalNumber:
+    e164: str
+
+
+DialTarget = EmergencyNumber | StarCode | Extension | ExternalNumber
+
+
+def parse_dial_target(text: str, region: str) -> DialTarget:
+    digits = remove_separators(text)
+    if digits in list_emergency_numbers(region):
+        return EmergencyNumber(digits)
+    if digits.startswith("*"):
+        digits = digits.removesuffix("#")
+        return StarCode(digits[:STAR_CODE_LENGTH], digits[STAR_CODE_LENGTH:])
+    if is_extension(digits):
+        return Extension(digits)
+    if e164 := normalize_number(digits, region):
+        return ExternalNumber(e164)
+    raise InvalidInputError("invalid_number", "Enter an extension or a full phone number.")

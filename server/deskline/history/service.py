@@ -1,0 +1,63 @@
+"""Reading and writing call records."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import select
+
+from deskline.core.clock import get_current_time
+from deskline.core.database import db
+from deskline.core.pagination import fetch_page
+from deskline.history.models import CallRecord
+from deskline.history.schemas import HistoryQuery
+from deskline.history.values import RecordDirection, TimelineEntry, TimelineKind
+
+EARLIER_CALL_LIMIT = 10
+
+
+def list_records(user_id: UUID, query: HistoryQuery) -> tuple[Sequence[CallRecord], str | None]:
+    statement = select(CallRecord).where(CallRecord.user_id == user_id)
+    if query.filter == "missed":
+        statement = statement.where(CallRecord.direction == RecordDirection.MISSED)
+    return fetch_page(statement, CallRecord.started_at, query)
+
+
+def list_earlier_records(record: CallRecord) -> Sequence[CallRecord]:
+    if not record.remote:
+        return []
+    return db.session.scalars(
+        select(CallRecord)
+        .where(
+            CallRecord.user_id == record.user_id,
+            CallRecord.remote == record.remote,
+            CallRecord.started_at < record.started_at,
+        )
+        .order_by(CallRecord.started_at.desc())
+        .limit(EARLIER_CALL_LIMIT)
+    ).all()
+
+
+def save_record(record: CallRecord) -> CallRecord:
+    """Add `record`, or merge it into the record of a user who was in the same call before."""
+    existing_record = _find_record(record.call_id, record.user_id)
+    if existing_record is None:
+        db.session.add(record)
+        return record
+    if existing_record.direction is RecordDirection.MISSED:
+        existing_record.direction = record.direction
+    existing_record.duration_sec += record.duration_sec
+    existing_record.end_reason = record.end_reason
+    existing_record.timeline += record.timeline
+    return existing_record
+
+
+def mark_voicemail_left(call_id: UUID, user_id: UUID) -> None:
+    record = _find_record(call_id, user_id)
+    if record and not record.has_voicemail:
+        record.has_voicemail = True
+        entry = TimelineEntry(TimelineKind.VOICEMAIL, get_current_time(), "Left a voicemail")
+        record.timeline += (entry,)
+
+
+def _find_record(call_id: UUID, user_id: UUID) -> CallRecord | None:
+    return db.session.scalar(select(CallRecord).filter_by(call_id=call_id, user_id=user_id))
