@@ -1,12 +1,12 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { View, type AccessibilityProps } from 'react-native';
+import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { Row } from './Flex';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { createStyles, spacing, useTheme, type Tone } from './theme';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
 export interface SwipeAction {
   label: string;
@@ -19,7 +19,7 @@ interface SwipeRowProps {
   actions: readonly SwipeAction[];
   /** Spread the props on the row, so that screen readers offer the actions without a swipe. */
   children: (
-    props: Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityAction'>,
+    props: Pick<TouchableProps, 'disabled' | 'accessibilityActions' | 'onAccessibilityAction'>,
   ) => ReactNode;
 }
 
@@ -71,8 +71,10 @@ export function SwipeRow({ actions, children }: SwipeRowProps): ReactElement {
       onSwipeableWillOpen={() => setIsOpen(true)}
       onSwipeableWillClose={() => setIsOpen(false)}
     >
-      <View style={[styles.content, isOpen && styles.inert]}>
+      <View style={styles.content}>
         {children({
+// A swipe, or the tap that closes it, must not also open the row.
+disabled: isOpen,
           accessibilityActions: actions.map(({ label }) => ({ name: label, label })),
           onAccessibilityAction: ({ nativeEvent }) =>
             actions.find(({ label }) => label === nativeEvent.actionName)?.onPress(),
@@ -84,6 +86,5 @@ export function SwipeRow({ actions, children }: SwipeRowProps): ReactElement {
 
 const useStyles = createStyles((theme) => ({
   content: { backgroundColor: theme.colors.background },
-  inert: { pointerEvents: 'none' },
   action: { width: 76, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
 }));
