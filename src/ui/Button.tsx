@@ -54,7 +54,12 @@ export function Button({
       <View style={[styles.pill, styles[size], flex && styles.narrow, container]}>
         {loading && <ActivityIndicator aria-hidden color={resolveColor(theme, color)} />}
         {icon && !loading && <Icon icon={icon} size={iconSize} color={color} weight={weight} />}
-        <Text variant={isLarge ? 'bodyStrong' : 'control'} color={color} align="center">
+        <Text
+          variant={isLarge ? 'bodyStrong' : 'control'}
+          color={color}
+          align="center"
+          maxFontSizeMultiplier={isLarge ? 2 : 1.4}
+        >
           {label}
         </Text>
         {trailingIcon && <Icon icon={trailingIcon} size={iconSize} color={color} weight="bold" />}

@@ -23,7 +23,13 @@ export function Chip({ label, tone = 'accent', icon: Glyph }: ChipProps): ReactE
             <Glyph size={12} color={onSoft} weight="bold" />
           </View>
         )}
-        <Text variant="captionStrong" numberOfLines={1} tabular style={{ color: onSoft }}>
+        <Text
+          variant="captionStrong"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          tabular
+          style={{ color: onSoft }}
+        >
           {label}
         </Text>
       </Row>

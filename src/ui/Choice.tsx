@@ -5,6 +5,7 @@ import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { createStyles, radii, spacing } from './theme';
 import { Touchable } from './Touchable';
+import { useIsCompact } from './useIsCompact';
 
 interface ChoiceProps {
   label: string;
@@ -26,6 +27,7 @@ export function Choice({
   ...props
 }: ChoiceProps): ReactElement {
   const styles = useStyles();
+  const isCompact = useIsCompact();
   const isTile = shape === 'tile';
   return (
     <Touchable
@@ -51,7 +53,9 @@ export function Choice({
       >
         {label}
       </Text>
-      {isTile && selected && <Icon icon={CheckIcon} size={14} color="accent" weight="bold" />}
+      {isTile && selected && !isCompact && (
+        <Icon icon={CheckIcon} size={14} color="accent" weight="bold" />
+      )}
     </Touchable>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Column, Row } from './Flex';
 import { Icon, type IconComponent } from './Icon';
@@ -25,6 +25,8 @@ export interface ListRowProps extends Omit<TouchableProps, 'children'> {
   trailing?: ReactNode;
 }
 
+const LARGE_FONT_SCALE = 1.3;
+
 export function ListRow({
   title,
   titleColor,
@@ -40,6 +42,7 @@ export function ListRow({
   style,
   ...props
 }: ListRowProps): ReactElement {
+  const extraLineCount = useWindowDimensions().fontScale >= LARGE_FONT_SCALE ? 1 : 0;
   return (
     <RowTarget style={[styles.row, subtitleLines > 1 && styles.multiline, style]} {...props}>
       {leading}
@@ -49,7 +52,7 @@ export function ListRow({
             <Text
               variant="rowTitle"
               color={titleColor}
-              numberOfLines={1}
+              numberOfLines={1 + extraLineCount}
               style={unread && styles.unread}
             >
               {title}
@@ -78,7 +81,10 @@ export function ListRow({
                   weight={titleColor ? 'fill' : 'bold'}
                 />
               )}
-              <RowDescription color={unread ? 'text' : 'muted'} numberOfLines={subtitleLines}>
+              <RowDescription
+                color={unread ? 'text' : 'muted'}
+                numberOfLines={subtitleLines + extraLineCount}
+              >
                 {subtitle}
               </RowDescription>
             </Row>

@@ -73,8 +73,8 @@ export function SwipeRow({ actions, children }: SwipeRowProps): ReactElement {
     >
       <View style={styles.content}>
         {children({
-// A swipe, or the tap that closes it, must not also open the row.
-disabled: isOpen,
+          // A swipe, or the tap that closes it, must not also open the row.
+          disabled: isOpen,
           accessibilityActions: actions.map(({ label }) => ({ name: label, label })),
           onAccessibilityAction: ({ nativeEvent }) =>
             actions.find(({ label }) => label === nativeEvent.actionName)?.onPress(),

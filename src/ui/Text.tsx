@@ -12,7 +12,12 @@ export interface TextProps extends NativeTextProps {
   tabular?: boolean;
 }
 
-const LARGE_FONT_SIZE = 24;
+// Headings scale less than body text, as in the system type ramps.
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1,
+  largeTitle: 1.4,
+  title: 1.4,
+};
 const NestedTextContext = createContext(false);
 
 /** Themed text. Nested in another Text, it inherits the variant and colour that it omits. */
@@ -23,7 +28,7 @@ export function Text({ variant, color, align, tabular, style, ...props }: TextPr
   return (
     <NestedTextContext value={true}>
       <NativeText
-        maxFontSizeMultiplier={font.fontSize >= LARGE_FONT_SIZE ? 1.4 : 2}
+        maxFontSizeMultiplier={isNested ? undefined : (MAX_FONT_SCALES[variant ?? 'body'] ?? 2)}
         style={[
           !isNested && styles.root,
           (variant || !isNested) && font,

@@ -45,7 +45,9 @@ export function ToastHost(): ReactElement | null {
       <Animated.View entering={FadeIn.duration(FADE_TIMING.duration)} style={styles.toast}>
         <Icon icon={TONE_ICONS[tone] ?? InfoIcon} color={tone} weight="fill" />
         <View accessible role="alert" style={styles.message}>
-          <Text variant="callout">{message}</Text>
+          <Text variant="callout" maxFontSizeMultiplier={1.4}>
+            {message}
+          </Text>
         </View>
         {action && (
           <Button
