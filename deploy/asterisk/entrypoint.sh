@@ -16,7 +16,7 @@ escape_value() {
 }
 
 umask 077
-for name in config cache db log run spool/recording; do mkdir -p "$state_directory/$name"; done
+for name in config db log run spool/recording; do mkdir -p "$state_directory/$name"; done
 cp "$(dirname "$0")"/config/*.conf "$config_directory"
 cd "$config_directory"
 
@@ -24,7 +24,8 @@ cat >>asterisk.conf <<END
 
 [directories]
 astetcdir = $config_directory
-astcachedir = $state_directory/cache
+; Asterisk cannot play a URL that is shorter than the path of its cached copy.
+astcachedir = /tmp
 astdbdir = $state_directory/db
 astlogdir = $state_directory/log
 astrundir = $state_directory/run
@@ -48,6 +49,7 @@ END
 
 for number in $(echo "$EMERGENCY_NUMBERS" | tr ',' ' '); do
   echo "exten => $number,1,Dial(PJSIP/$number@trunk)"
+  echo " same => n,Hangup()"
 done >emergency-numbers.conf
 
 cat >>pjsip.conf <<END

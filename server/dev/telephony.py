@@ -104,7 +104,8 @@ class FakeTelephonyGateway:
     def answer_channel(self, channel_id: str) -> None:
         with self._lock_state() as state:
             channel = state.channels.get(channel_id)
-            if channel and channel.is_inbound:
+            if channel and channel.is_inbound and channel.state is ChannelState.RINGING:
+                state.playbacks.pop(ChannelTarget(channel_id), None)
                 channel.state = ChannelState.ANSWERED
                 channel.has_ringback = False
 

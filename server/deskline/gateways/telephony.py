@@ -202,7 +202,8 @@ class TelephonyGateway(Protocol):
     def ring_channel(self, channel_id: str) -> None:
         """Signal ringing to an unanswered inbound channel, whose device plays the ringback."""
 
-    def answer_channel(self, channel_id: str) -> None: ...
+    def answer_channel(self, channel_id: str) -> None:
+        """Answer an inbound channel, which stops its early media."""
 
     def hang_up_channel(self, channel_id: str, cause: HangupCause = HangupCause.NORMAL) -> None: ...
 
@@ -239,7 +240,7 @@ class TelephonyGateway(Protocol):
     def start_recording(
         self, channel_id: str, recording_name: str, *, max_duration_sec: int, max_silence_sec: int
     ) -> None:
-        """Record an answered channel that is in no bridge.
+        """Record an answered channel that is in no bridge, and is inbound or has left one.
 
         Repeating a finished `recording_name` records nothing and sends `RecordingFinished` again.
         """

@@ -58,7 +58,7 @@ class AriEventStream:
 
     def close(self) -> None:
         if self._socket is not None:
-            self._socket.shutdown()
+            self._socket.close(timeout=1)
             self._socket = None
 
     def _connect_when_due(self, timeout_sec: float) -> None:
@@ -72,6 +72,7 @@ class AriEventStream:
             self._url,
             timeout=REQUEST_TIMEOUT_SEC,
             header={"Authorization": self._authorization},
+            suppress_origin=True,
             http_no_proxy=["*"],
             # The library's check is pure Python, and json.loads validates the text anyway.
             skip_utf8_validation=True,

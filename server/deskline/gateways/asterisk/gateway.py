@@ -5,7 +5,13 @@ import time
 from http import HTTPStatus
 
 from deskline.gateways.asterisk.causes import CODE_BY_CAUSE
-from deskline.gateways.asterisk.client import APPLICATION_NAME, AriClient, AriError, AriObject
+from deskline.gateways.asterisk.client import (
+    APPLICATION_NAME,
+    REQUEST_TIMEOUT_SEC,
+    AriClient,
+    AriError,
+    AriObject,
+)
 from deskline.gateways.asterisk.endpoints import AsteriskEndpoints
 from deskline.gateways.asterisk.event_stream import AriEventStream
 from deskline.gateways.asterisk.events import TRUNK_ENDPOINT_ID, is_sip_channel
@@ -26,6 +32,7 @@ from deskline.gateways.telephony import (
     TrunkDestination,
 )
 
+_DIAL_RETRY_INTERVAL_SEC = 0.002
 _MAX_CALLER_NAME_LENGTH = 60
 _NON_DIALABLE_CHARACTERS = re.compile(r"[^0-9+*]")
 
@@ -128,7 +135,13 @@ class AsteriskGateway(AsteriskEndpoints, AsteriskPlaybacks, AsteriskRecordings):
             self._change_membership(f"/bridges/{bridge_id}/removeChannel", {"channel": channel_id})
 
     def _dial_channel(self, channel_id: str) -> None:
-        self._client.send_command("POST", f"/channels/{channel_id}/dial")
+        # A new channel enters the application on its own thread, and ARI returns 409 until then.
+        deadline = time.monotonic() + REQUEST_TIMEOUT_SEC
+        while self._client.send_command("POST", f"/channels/{channel_id}/dial") is None:
+            if time.monotonic() > deadline or self.get_channel(channel_id) is None:
+                self.hang_up_channel(channel_id, HangupCause.UNAVAILABLE)
+                return
+            time.sleep(_DIAL_RETRY_INTERVAL_SEC)
 
     def _change_membership(self, path: str, params: dict[str, str]) -> None:
         try:

@@ -26,7 +26,7 @@ class AsteriskPlaybacks:
             if self._is_playing(latest_ari_id):
                 return
             if not loop:
-                self._event_stream.add_event(PlaybackFinished(target, playback_id))
+                self._event_stream.add_event(PlaybackFinished(target, latest_ari_id))
                 return
         elif latest_ari_id:
             self._client.send_command("DELETE", f"/playbacks/{latest_ari_id}")

@@ -1,0 +1,28 @@
+import socket
+import threading
+
+from tests.telephony.harness.network import ASTERISK_IP
+
+COPIED_HEADERS = ("Via:", "From:", "To:", "Call-ID:", "CSeq:")
+
+
+class RedirectServer:
+    """Answers each INVITE with 302, as a desk phone with call forwarding does."""
+
+    def __init__(self, ip, sip_port, forward_number):
+        self.redirect_count = 0
+        self._contact = f"Contact: <sip:{forward_number}@{ASTERISK_IP}>"
+        self._socket = socket.socket(type=socket.SOCK_DGRAM)
+        self._socket.bind((ip, sip_port))
+        threading.Thread(target=self._answer_invites, daemon=True).start()
+
+    def _answer_invites(self):
+        while True:
+            request, source_address = self._socket.recvfrom(65535)
+            if request.startswith(b"INVITE"):
+                lines = request.decode().splitlines()
+                headers = [line for line in lines if line.startswith(COPIED_HEADERS)]
+                response = ["SIP/2.0 302 Moved Temporarily", *headers, self._contact]
+                response += ["Content-Length: 0", "", ""]
+                self._socket.sendto("\r\n".join(response).encode(), source_address)
+                self.redirect_count += 1
