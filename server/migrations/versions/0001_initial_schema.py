@@ -304,6 +304,19 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_devices_user_id"), "devices", ["user_id"], unique=False)
     op.create_table(
+        "notification_settings",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("chat", sa.Boolean(), nullable=False),
+        sa.Column("sms", sa.Boolean(), nullable=False),
+        sa.Column("voicemail", sa.Boolean(), nullable=False),
+        sa.Column("missed_calls", sa.Boolean(), nullable=False),
+        sa.Column("previews", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notification_settings_user_id")
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_notification_settings")),
+    )
+    op.create_table(
         "number_assignments",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("number_id", sa.Uuid(), nullable=False),
@@ -353,6 +366,50 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_one_time_codes")),
     )
     op.create_index(op.f("ix_one_time_codes_user_id"), "one_time_codes", ["user_id"], unique=False)
+    op.create_table(
+        "personal_contacts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("numbers", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_personal_contacts_owner_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_personal_contacts")),
+    )
+    op.create_index(
+        op.f("ix_personal_contacts_owner_id_id"),
+        "personal_contacts",
+        ["owner_id", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "presences",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "manual_state",
+            sa.Enum("available", "busy", "away", name="manualstate", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("is_on_call", sa.Boolean(), nullable=False),
+        sa.Column("online_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_presences_company_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_presences_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_presences")),
+    )
+    op.create_index(
+        op.f("ix_presences_company_id_updated_at"),
+        "presences",
+        ["company_id", "updated_at"],
+        unique=False,
+    )
     op.create_table(
         "call_channels",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -505,6 +562,10 @@ def downgrade() -> None:
         postgresql_where=sa.text("version > applied_version"),
     )
     op.drop_table("call_channels")
+    op.drop_index(op.f("ix_presences_company_id_updated_at"), table_name="presences")
+    op.drop_table("presences")
+    op.drop_index(op.f("ix_personal_contacts_owner_id_id"), table_name="personal_contacts")
+    op.drop_table("personal_contacts")
     op.drop_index(op.f("ix_one_time_codes_user_id"), table_name="one_time_codes")
     op.drop_table("one_time_codes")
     op.drop_index(
@@ -514,6 +575,7 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_number_assignments_number_id"), table_name="number_assignments")
     op.drop_table("number_assignments")
+    op.drop_table("notification_settings")
     op.drop_index(op.f("ix_devices_user_id"), table_name="devices")
     op.drop_table("devices")
     op.drop_index(op.f("ix_call_records_user_id_started_at_id"), table_name="call_records")

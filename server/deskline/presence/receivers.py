@@ -1,0 +1,17 @@
+from deskline.calls.queries import is_user_on_call
+from deskline.calls.signals import user_calls_changed
+from deskline.companies.models import User
+from deskline.devices.models import Device
+from deskline.presence.service import record_heartbeat, set_on_call
+from deskline.realtime.signals import heartbeat_received, socket_connected
+
+
+@socket_connected.connect
+@heartbeat_received.connect
+def handle_heartbeat(device: Device) -> None:
+    record_heartbeat(device.user)
+
+
+@user_calls_changed.connect
+def handle_calls_changed(user: User) -> None:
+    set_on_call(user, is_on_call=is_user_on_call(user.id))

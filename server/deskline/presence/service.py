@@ -1,0 +1,96 @@
+"""Changes to the inputs of presence: heartbeats, calls and the manual status."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from datetime import datetime, timedelta
+from itertools import groupby
+from uuid import UUID
+
+from sqlalchemy import select, update
+from sqlalchemy.dialects.postgresql import insert
+
+from deskline.companies.models import User
+from deskline.core.clock import get_current_time
+from deskline.core.database import db
+from deskline.presence.models import ManualState, Presence
+from deskline.presence.publishing import publish_changes
+from deskline.presence.schemas import PresenceList, PresenceSchema, StatusSchema
+
+HEARTBEAT_TIMEOUT = timedelta(seconds=90)
+# A transaction that has set `updated_at` may commit after a later read has finished.
+SYNC_OVERLAP = timedelta(seconds=30)
+
+
+@contextmanager
+def _edit_presence(user: User) -> Iterator[Presence]:
+    """Lock the user's row, and publish the edit if co-workers can see it."""
+    db.session.execute(
+        insert(Presence)
+        .values(user_id=user.id, company_id=user.company_id)
+        .on_conflict_do_nothing()
+    )
+    presence = db.session.get_one(Presence, user.id, with_for_update=True, populate_existing=True)
+    previous_values = (presence.state, presence.note)
+    yield presence
+    if (presence.state, presence.note) != previous_values:
+        publish_changes(user.company_id, [presence])
+
+
+def record_heartbeat(user: User) -> None:
+    """Keep the user online. For a user who is online already, this is one statement."""
+    online_until = get_current_time() + HEARTBEAT_TIMEOUT
+    was_online = db.session.scalar(
+        update(Presence)
+        .where(Presence.user_id == user.id, Presence.online_until.is_not(None))
+        .values(online_until=online_until)
+        .returning(Presence.user_id)
+    )
+    if not was_online:
+        with _edit_presence(user) as presence:
+            presence.online_until = online_until
+
+
+def set_on_call(user: User, *, is_on_call: bool) -> None:
+    with _edit_presence(user) as presence:
+        presence.is_on_call = is_on_call
+
+
+def get_status(user: User) -> StatusSchema:
+    presence = db.session.get(Presence, user.id)
+    if presence is None:
+        return StatusSchema(state=ManualState.AVAILABLE, note=None)
+    return StatusSchema(state=presence.manual_state, note=presence.note)
+
+
+def set_status(user: User, state: ManualState, note: str | None) -> Presence:
+    with _edit_presence(user) as presence:
+        presence.manual_state = state
+        presence.note = note
+    return presence
+
+
+def expire_heartbeats() -> None:
+    """Mark users offline whose last heartbeat is older than HEARTBEAT_TIMEOUT."""
+    # Skipping locked rows avoids a deadlock with a call; the next run gets them.
+    expired = db.session.scalars(
+        select(Presence)
+        .where(Presence.online_until <= get_current_time())
+        .order_by(Presence.company_id)
+        .with_for_update(skip_locked=True)
+        .execution_options(populate_existing=True)
+    ).all()
+    for presence in expired:
+        presence.online_until = None
+    visible = [presence for presence in expired if not presence.is_on_call]
+    for company_id, presences in groupby(visible, lambda presence: presence.company_id):
+        publish_changes(company_id, list(presences))
+
+
+def list_presences(company_id: UUID, since: datetime | None) -> PresenceList:
+    """List the company's presences, or only those that changed after `since`."""
+    now = get_current_time()
+    statement = select(Presence).where(Presence.company_id == company_id)
+    if since is not None and since <= now:
+        statement = statement.where(Presence.updated_at >= since)
+    items = [PresenceSchema.model_validate(row) for row in db.session.scalars(statement)]
+    return PresenceList(items=items, next_since=now - SYNC_OVERLAP)
