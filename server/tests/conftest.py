@@ -81,7 +81,7 @@ def sign_in(app):
 @pytest.fixture
 def socket_events(app, monkeypatch):
     recorder = SocketEventRecorder()
-    monkeypatch.setattr(socketio.server, "emit", recorder.record)
+    monkeypatch.setattr(socketio, "emit", recorder.record)
     return recorder
 
 

@@ -35,8 +35,12 @@ def publish_to_company(event: Event, company_id: UUID) -> None:
     _publish_event(event, [get_company_room(company_id)])
 
 
-def _publish_event(event: Event, rooms: list[str]) -> None:
+def emit_event(event: Event, rooms: list[str]) -> None:
+    """Send `event` now, for a caller that runs after the commit."""
     # Socket.IO treats an empty room list as a broadcast to every client.
     if rooms:
-        payload = event.model_dump(mode="json")
-        run_after_commit(lambda: socketio.emit(event.event_name, payload, to=rooms))  # type: ignore[arg-type]
+        socketio.emit(event.event_name, event.model_dump(mode="json"), to=rooms)  # type: ignore[arg-type]
+
+
+def _publish_event(event: Event, rooms: list[str]) -> None:
+    run_after_commit(lambda: emit_event(event, rooms))

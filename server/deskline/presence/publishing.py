@@ -7,7 +7,7 @@ from sqlalchemy import func, select
 
 from deskline.core.clock import get_current_time
 from deskline.core.database import db
-from deskline.core.events import get_company_room, socketio
+from deskline.core.events import emit_event, get_company_room
 from deskline.core.transactions import run_after_commit
 from deskline.presence.batching import PresenceBatcher, get_batch_interval_sec
 from deskline.presence.models import Presence
@@ -15,8 +15,7 @@ from deskline.presence.schemas import PresenceEvent, PresenceSchema
 
 
 def _emit_changes(company_id: UUID, changes: list[PresenceSchema]) -> None:
-    payload = PresenceEvent(items=changes).model_dump(mode="json")
-    socketio.server.emit(PresenceEvent.event_name, payload, to=get_company_room(company_id))  # type: ignore[attr-defined]
+    emit_event(PresenceEvent(items=changes), [get_company_room(company_id)])
 
 
 _batcher = PresenceBatcher(_emit_changes)
