@@ -9,8 +9,10 @@ FEATURE_NAMES = (
     "auth",
     "calls",
     "companies",
+    "company_audio",
     "contacts",
     "devices",
+    "greetings",
     "health",
     "history",
     "mail",
@@ -19,6 +21,8 @@ FEATURE_NAMES = (
     "presence",
     "push",
     "realtime",
+    "rules",
+    "voicemail",
 )
 
 ModuleName = Literal["models", "routes", "tasks", "receivers", "commands"]

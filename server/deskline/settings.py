@@ -27,4 +27,8 @@ class Settings(DatabaseSettings):
     turn_secret: str = Field(default="", repr=False)
     redis_url: str | None = None
     media_directory: Path = Path("var/media")
+    # The full URL of a /v1/audio/transcriptions endpoint. Without it there are no transcripts.
+    transcription_url: str | None = None
+    transcription_model: str = "whisper-1"
+    transcription_api_key: str | None = Field(default=None, repr=False)
     auth_rate_limit_per_address: str = "60/minute;600/hour"

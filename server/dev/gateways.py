@@ -8,6 +8,7 @@ from dev.mail import FakeMailGateway
 from dev.push import FakePushGateway
 from dev.settings import DevSettings
 from dev.telephony import FakeTelephonyGateway
+from dev.transcription import FakeTranscriptionGateway
 
 
 def create_fake_gateways() -> Gateways:
@@ -15,6 +16,7 @@ def create_fake_gateways() -> Gateways:
         telephony=FakeTelephonyGateway(),
         mail=FakeMailGateway(),
         push=FakePushGateway(),
+        transcription=FakeTranscriptionGateway(),
     )
 
 

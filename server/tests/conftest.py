@@ -15,6 +15,7 @@ from deskline.settings import Settings
 from dev.clock import FakeClock
 from dev.databases import DEFAULT_DATABASE_URL, create_temporary_database
 from dev.gateways import create_fake_gateways
+from tests.factories import create_company, create_user
 from tests.support.api_client import ApiClient
 from tests.support.call_driver import CallDriver
 from tests.support.socket_events import SocketEventRecorder
@@ -76,6 +77,17 @@ def anonymous_client(app):
 def sign_in(app):
     """Return a function that gives a user's API client, on `device` or on a new mobile."""
     return lambda user, device=None: ApiClient(app, device or create_mobile_device(user))
+
+
+@pytest.fixture
+def user(app):
+    return create_user(create_company())
+
+
+@pytest.fixture
+def client(user, sign_in):
+    """The API client of `user`."""
+    return sign_in(user)
 
 
 @pytest.fixture

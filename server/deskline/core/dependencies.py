@@ -7,6 +7,7 @@ from flask import current_app
 from deskline.gateways.mail import MailGateway
 from deskline.gateways.push import PushGateway
 from deskline.gateways.telephony import TelephonyGateway
+from deskline.gateways.transcription import TranscriptionGateway
 from deskline.settings import Settings
 
 
@@ -17,6 +18,7 @@ class Gateways:
     telephony: TelephonyGateway
     mail: MailGateway
     push: PushGateway
+    transcription: TranscriptionGateway | None
 
 
 def get_gateways() -> Gateways:

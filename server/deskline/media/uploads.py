@@ -35,7 +35,8 @@ class UploadForm(RequestSchema):
     @classmethod
     def read_raw_fields(cls, _values: Any) -> dict[str, Any]:
         """Keep text fields as text: flask-openapi3 parses "2027" and "null" as JSON."""
-        return {**request.form.to_dict(), **request.files.to_dict()}
+        text_fields = {name: value for name, value in request.form.items() if name != "file"}
+        return text_fields | request.files.to_dict()
 
 
 @dataclass(frozen=True)
@@ -71,8 +72,7 @@ def read_upload(file: FileStorage) -> bytes:
     return content
 
 
-def read_audio_upload(file: FileStorage, constraints: AudioConstraints) -> Audio:
-    content = read_upload(file)
+def decode_audio_upload(content: bytes, constraints: AudioConstraints) -> Audio:
     max_duration_sec = constraints.max_duration_sec + MAX_DURATION_TOLERANCE_SEC
     try:
         audio = run_in_thread(decode_audio, content, constraints.demuxers, max_duration_sec)

@@ -103,6 +103,53 @@ def upgrade() -> None:
         postgresql_where=sa.text("NOT is_bridge_released"),
     )
     op.create_table(
+        "company_greetings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("media_file_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_company_greetings_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["media_file_id"], ["media_files.id"], name=op.f("fk_company_greetings_media_file_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_company_greetings")),
+        sa.UniqueConstraint("company_id", name=op.f("uq_company_greetings_company_id")),
+    )
+    op.create_index(
+        op.f("ix_company_greetings_media_file_id"),
+        "company_greetings",
+        ["media_file_id"],
+        unique=False,
+    )
+    op.create_table(
+        "hold_music_tracks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("upload_size_bytes", sa.Integer(), nullable=False),
+        sa.Column("media_file_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_hold_music_tracks_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["media_file_id"], ["media_files.id"], name=op.f("fk_hold_music_tracks_media_file_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_hold_music_tracks")),
+    )
+    op.create_index(
+        op.f("ix_hold_music_tracks_company_id"), "hold_music_tracks", ["company_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_hold_music_tracks_media_file_id"),
+        "hold_music_tracks",
+        ["media_file_id"],
+        unique=False,
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -304,6 +351,50 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_devices_user_id"), "devices", ["user_id"], unique=False)
     op.create_table(
+        "greetings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("media_file_id", sa.Uuid(), nullable=False),
+        sa.Column("is_default", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["media_file_id"], ["media_files.id"], name=op.f("fk_greetings_media_file_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_greetings_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_greetings")),
+    )
+    op.create_index(
+        "ix_greetings_default",
+        "greetings",
+        ["user_id"],
+        unique=True,
+        postgresql_where=sa.text("is_default"),
+    )
+    op.create_index(
+        op.f("ix_greetings_media_file_id"), "greetings", ["media_file_id"], unique=False
+    )
+    op.create_index(op.f("ix_greetings_user_id"), "greetings", ["user_id"], unique=False)
+    op.create_table(
+        "hold_music_selections",
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("library_track_id", sa.Text(), nullable=True),
+        sa.Column("uploaded_track_id", sa.Uuid(), nullable=True),
+        sa.CheckConstraint(
+            "num_nonnulls(library_track_id, uploaded_track_id) = 1",
+            name=op.f("ck_hold_music_selections_one_track"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_hold_music_selections_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["uploaded_track_id"],
+            ["hold_music_tracks.id"],
+            name=op.f("fk_hold_music_selections_uploaded_track_id"),
+        ),
+        sa.PrimaryKeyConstraint("company_id", name=op.f("pk_hold_music_selections")),
+    )
+    op.create_table(
         "notification_settings",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("chat", sa.Boolean(), nullable=False),
@@ -367,6 +458,20 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_one_time_codes_user_id"), "one_time_codes", ["user_id"], unique=False)
     op.create_table(
+        "pending_recordings",
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("call_id", sa.Uuid(), nullable=False),
+        sa.Column("from_number", sa.Text(), nullable=False),
+        sa.Column("from_name", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_imported", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_pending_recordings_user_id")
+        ),
+        sa.PrimaryKeyConstraint("name", name=op.f("pk_pending_recordings")),
+    )
+    op.create_table(
         "personal_contacts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=False),
@@ -409,6 +514,124 @@ def upgrade() -> None:
         "presences",
         ["company_id", "updated_at"],
         unique=False,
+    )
+    op.create_table(
+        "voicemails",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("from_number", sa.Text(), nullable=False),
+        sa.Column("from_name", sa.Text(), nullable=True),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("wav_file_id", sa.Uuid(), nullable=False),
+        sa.Column("mp3_file_id", sa.Uuid(), nullable=True),
+        sa.Column("transcript", sa.Text(), nullable=True),
+        sa.Column(
+            "transcript_state",
+            sa.Enum(
+                "pending",
+                "ready",
+                "unavailable",
+                name="transcriptstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "folder",
+            sa.Enum(
+                "inbox", "saved", "trash", name="voicemailfolder", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "restore_folder",
+            sa.Enum(
+                "inbox", "saved", "trash", name="voicemailfolder", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_read", sa.Boolean(), nullable=False),
+        sa.Column("purge_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["mp3_file_id"], ["media_files.id"], name=op.f("fk_voicemails_mp3_file_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_voicemails_user_id")),
+        sa.ForeignKeyConstraint(
+            ["wav_file_id"], ["media_files.id"], name=op.f("fk_voicemails_wav_file_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_voicemails")),
+    )
+    op.create_index(op.f("ix_voicemails_mp3_file_id"), "voicemails", ["mp3_file_id"], unique=False)
+    op.create_index(op.f("ix_voicemails_purge_at"), "voicemails", ["purge_at"], unique=False)
+    op.create_index(
+        op.f("ix_voicemails_received_at"),
+        "voicemails",
+        ["received_at"],
+        unique=False,
+        postgresql_where=sa.text("transcript_state = 'pending'"),
+    )
+    op.create_index(
+        "ix_voicemails_unread",
+        "voicemails",
+        ["user_id", "folder"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_read"),
+    )
+    op.create_index(
+        op.f("ix_voicemails_user_id_folder_received_at_id"),
+        "voicemails",
+        ["user_id", "folder", "received_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_voicemails_wav_file_id"), "voicemails", ["wav_file_id"], unique=False)
+    op.create_table(
+        "answering_rules",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("priority", sa.Integer(), nullable=False),
+        sa.Column("enabled", sa.Boolean(), nullable=False),
+        sa.Column("days", sa.ARRAY(sa.Integer()), nullable=True),
+        sa.Column("start", sa.Text(), nullable=True),
+        sa.Column("end", sa.Text(), nullable=True),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "simultaneous",
+                "sequential",
+                "forward",
+                "voicemail",
+                name="ringaction",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("forward_to", sa.Text(), nullable=True),
+        sa.Column("ring_timeout_sec", sa.Integer(), nullable=False),
+        sa.Column("greeting_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "star_code_feature",
+            sa.Enum(
+                "forwardAll", "doNotDisturb", name="starcodefeature", native_enum=False, length=32
+            ),
+            nullable=True,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["greeting_id"], ["greetings.id"], name=op.f("fk_answering_rules_greeting_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_answering_rules_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_answering_rules")),
+        sa.UniqueConstraint(
+            "user_id",
+            "star_code_feature",
+            name=op.f("uq_answering_rules_user_id_star_code_feature"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_answering_rules_greeting_id"), "answering_rules", ["greeting_id"], unique=False
     )
     op.create_table(
         "call_channels",
@@ -562,10 +785,26 @@ def downgrade() -> None:
         postgresql_where=sa.text("version > applied_version"),
     )
     op.drop_table("call_channels")
+    op.drop_index(op.f("ix_answering_rules_greeting_id"), table_name="answering_rules")
+    op.drop_table("answering_rules")
+    op.drop_index(op.f("ix_voicemails_wav_file_id"), table_name="voicemails")
+    op.drop_index(op.f("ix_voicemails_user_id_folder_received_at_id"), table_name="voicemails")
+    op.drop_index(
+        "ix_voicemails_unread", table_name="voicemails", postgresql_where=sa.text("NOT is_read")
+    )
+    op.drop_index(
+        op.f("ix_voicemails_received_at"),
+        table_name="voicemails",
+        postgresql_where=sa.text("transcript_state = 'pending'"),
+    )
+    op.drop_index(op.f("ix_voicemails_purge_at"), table_name="voicemails")
+    op.drop_index(op.f("ix_voicemails_mp3_file_id"), table_name="voicemails")
+    op.drop_table("voicemails")
     op.drop_index(op.f("ix_presences_company_id_updated_at"), table_name="presences")
     op.drop_table("presences")
     op.drop_index(op.f("ix_personal_contacts_owner_id_id"), table_name="personal_contacts")
     op.drop_table("personal_contacts")
+    op.drop_table("pending_recordings")
     op.drop_index(op.f("ix_one_time_codes_user_id"), table_name="one_time_codes")
     op.drop_table("one_time_codes")
     op.drop_index(
@@ -576,6 +815,13 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_number_assignments_number_id"), table_name="number_assignments")
     op.drop_table("number_assignments")
     op.drop_table("notification_settings")
+    op.drop_table("hold_music_selections")
+    op.drop_index(op.f("ix_greetings_user_id"), table_name="greetings")
+    op.drop_index(op.f("ix_greetings_media_file_id"), table_name="greetings")
+    op.drop_index(
+        "ix_greetings_default", table_name="greetings", postgresql_where=sa.text("is_default")
+    )
+    op.drop_table("greetings")
     op.drop_index(op.f("ix_devices_user_id"), table_name="devices")
     op.drop_table("devices")
     op.drop_index(op.f("ix_call_records_user_id_started_at_id"), table_name="call_records")
@@ -599,6 +845,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_call_parties_call_id"), table_name="call_parties")
     op.drop_table("call_parties")
     op.drop_table("users")
+    op.drop_index(op.f("ix_hold_music_tracks_media_file_id"), table_name="hold_music_tracks")
+    op.drop_index(op.f("ix_hold_music_tracks_company_id"), table_name="hold_music_tracks")
+    op.drop_table("hold_music_tracks")
+    op.drop_index(op.f("ix_company_greetings_media_file_id"), table_name="company_greetings")
+    op.drop_table("company_greetings")
     op.drop_index(
         "ix_calls_unreleased",
         table_name="calls",

@@ -9,7 +9,7 @@ from deskline.media.audio import (
     has_speech,
     read_wav,
 )
-from tests.audio_files import create_tone
+from tests.support.audio_files import create_tone
 
 audio_values = st.binary(max_size=600).map(lambda data: Audio(data * 2))
 

@@ -7,8 +7,8 @@ from deskline.audio.library import Sound, get_audio_path
 from deskline.core.transactions import commit_transaction, rollback_transaction
 from deskline.media.storage import delete_media, get_media_path, read_media, store_audio
 from deskline.media.urls import build_internal_media_url, build_media_url, build_sound_url
-from tests.audio_files import create_tone
 from tests.factories import create_company, create_device, create_user
+from tests.support.audio_files import create_tone
 
 
 @pytest.fixture

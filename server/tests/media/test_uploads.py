@@ -8,15 +8,20 @@ from werkzeug.datastructures import FileStorage
 
 from deskline.core.errors import ApiError
 from deskline.media.codecs import UndecodableAudioError, decode_audio, encode_mp3
-from deskline.media.uploads import MAX_UPLOAD_SIZE_BYTES, AudioConstraints, read_audio_upload
-from tests.audio_files import MP3, create_tone, encode_tone, get_dominant_frequency
+from deskline.media.uploads import (
+    MAX_UPLOAD_SIZE_BYTES,
+    AudioConstraints,
+    decode_audio_upload,
+    read_upload,
+)
+from tests.support.audio_files import MP3, create_tone, encode_tone, get_dominant_frequency
 
 CONSTRAINTS = AudioConstraints(("wav", "mp3", "mov", "matroska"), 3, 6, "Not audio.", "3 to 6 s.")
 VARIABLE_BIT_RATE = {"flags": "+qscale", "global_quality": "472"}
 
 
 def read_content(content):
-    return read_audio_upload(FileStorage(BytesIO(content)), CONSTRAINTS)
+    return decode_audio_upload(read_upload(FileStorage(BytesIO(content))), CONSTRAINTS)
 
 
 def encode_image():

@@ -1,0 +1,43 @@
+"""Changes to stored voicemail messages."""
+
+from uuid import UUID
+
+from sqlalchemy import func, select
+
+from deskline.core.clock import get_current_time
+from deskline.core.database import db
+from deskline.core.events import publish_to_users
+from deskline.media.storage import delete_media
+from deskline.voicemail.models import TRASH_RETENTION, Voicemail, VoicemailFolder
+from deskline.voicemail.schemas import VoicemailChange, VoicemailEvent
+
+
+def count_unread_voicemails(user_id: UUID) -> int:
+    return db.session.execute(
+        select(func.count()).where(
+            Voicemail.user_id == user_id,
+            Voicemail.folder == VoicemailFolder.INBOX,
+            ~Voicemail.is_read,
+        )
+    ).scalar_one()
+
+
+def move_voicemail(voicemail: Voicemail, folder: VoicemailFolder) -> None:
+    if folder is VoicemailFolder.TRASH:
+        voicemail.purge_at = voicemail.purge_at or get_current_time() + TRASH_RETENTION
+    else:
+        voicemail.purge_at = None
+        voicemail.restore_folder = folder
+    voicemail.folder = folder
+
+
+def purge_voicemail(voicemail: Voicemail) -> None:
+    db.session.delete(voicemail)
+    delete_media(voicemail.wav_file)
+    if voicemail.mp3_file:
+        delete_media(voicemail.mp3_file)
+    publish_change(voicemail, VoicemailChange.PURGED)
+
+
+def publish_change(voicemail: Voicemail, change: VoicemailChange = VoicemailChange.UPDATED) -> None:
+    publish_to_users(VoicemailEvent(id=voicemail.id, change=change), [voicemail.user_id])
