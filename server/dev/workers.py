@@ -5,6 +5,8 @@ from celery import Celery
 from celery.beat import Service
 from flask import Flask
 
+from deskline.calls.worker import CallWorker
+
 
 def start_workers(app: Flask) -> None:
     celery: Celery = app.extensions["celery"]
@@ -17,3 +19,4 @@ def start_workers(app: Flask) -> None:
     worker = celery.WorkController(pool_cls="gevent", concurrency=8)
     gevent.spawn(worker.start)
     gevent.spawn(Service(celery).start)
+    gevent.spawn(CallWorker(app).run)

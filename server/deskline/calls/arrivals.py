@@ -70,8 +70,7 @@ def _dial_from_desk(device: Device, event: ChannelArrived) -> None:
         dial(device, channel, text, line)
     except ApiError as error:
         sound = error.sound if isinstance(error, DialRefusedError) else Sound.CALL_NOT_ALLOWED
-        # The history must not hold a malformed number, which could not be formatted.
-        number = normalize_number(text, user.company.region) or text.replace("+", "")
+        number = normalize_number(text, user.company.region) or text
         start_call(user, channel, create_announcement(number, error.body.message, sound), line)
 
 

@@ -18,6 +18,7 @@ from deskline.calls import recovery
 from deskline.calls.changes import NOTIFICATION_CHANNEL
 from deskline.calls.deadlines import list_due_timeouts
 from deskline.calls.engine_events import handle_event
+from deskline.calls.hooks import hooks
 from deskline.calls.legs import get_deadline
 from deskline.calls.reconcile import reconcile_channels, release_bridges
 from deskline.core.clock import get_current_time
@@ -89,6 +90,8 @@ class CallWorker:
     def process_deadlines(self) -> None:
         for timeout in self._run(lambda: list(list_due_timeouts())) or []:
             self._run(timeout)
+        for poller in hooks.pollers:
+            self._run(poller)
         if self._is_connected:
             self._run(reconcile_channels)
             self._run(release_bridges)

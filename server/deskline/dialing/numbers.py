@@ -42,9 +42,10 @@ def format_number(number: str, region: str) -> str:
     """Return an E.164 number or an extension as a user in `region` reads it."""
     if is_extension(number):
         return f"Ext. {number}"
-    if not number.startswith("+"):
+    try:
+        parsed_number = phonenumbers.parse(number)
+    except phonenumbers.NumberParseException:
         return number or "Unknown caller"
-    parsed_number = phonenumbers.parse(number)
     is_national = parsed_number.country_code == phonenumbers.country_code_for_region(region)
     number_format = PhoneNumberFormat.NATIONAL if is_national else PhoneNumberFormat.INTERNATIONAL
     return phonenumbers.format_number(parsed_number, number_format)
