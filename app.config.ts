@@ -27,6 +27,15 @@ const config: ExpoConfig = {
     'expo-font',
     'expo-localization',
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    [
+      './plugins/call-task',
+      {
+        microphonePermission: 'Deskline uses the microphone for calls and to record greetings.',
+        // The server ends unanswered calls; these limits apply only if the app never hears of it.
+        incomingCallTimeout: 75,
+        outgoingCallTimeout: 300,
+      },
+    ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-notifications',
