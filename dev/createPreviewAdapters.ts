@@ -1,5 +1,6 @@
 import type { Adapters } from '@/device/adapters';
 
+import { createPreviewCallAdapters } from './adapters/calls/createPreviewCallAdapters';
 import { createBrowserConnectivity } from './adapters/connectivity';
 import { grantDeniedPermissions } from './adapters/permission';
 import { createBrowserTokenStorage } from './adapters/tokenStorage';
@@ -11,6 +12,7 @@ import { storageKeys } from './storageKeys';
 export function createPreviewAdapters(): Adapters {
   const apiUrl = localStorage.getItem(storageKeys.apiUrl) ?? getApiUrl(location.hostname);
   return {
+    ...createPreviewCallAdapters(),
     apiUrl,
     connectivity: createBrowserConnectivity(),
     notifications: createFakeNotifications(),

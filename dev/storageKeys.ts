@@ -4,5 +4,6 @@ export const storageKeys = {
   session: 'dev.session',
   pushToken: 'dev.pushToken',
   notificationTap: 'dev.notificationTap',
+  headsetName: 'dev.headsetName',
   permissionPrefix: 'dev.permission.',
 };

@@ -3,8 +3,11 @@ import Constants from 'expo-constants';
 import { createDeviceAdapters } from '@/device/createDeviceAdapters';
 import { startApp } from '@/shell/startApp';
 
+import { createDevCallAudio } from '../adapters/calls/callAudio';
 import { getApiUrl } from '../getApiUrl';
 
 const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`);
 
-startApp(createDeviceAdapters(getApiUrl(hostname)));
+const adapters = createDeviceAdapters(getApiUrl(hostname));
+
+startApp({ ...adapters, callAudio: createDevCallAudio(adapters.callAudio) });

@@ -3,9 +3,14 @@ import type { NotificationData, NotificationsAdapter } from '@/device/notificati
 import { createFakePermission } from '../adapters/permission';
 import { storageKeys } from '../storageKeys';
 
-function onPushToken(listener: (token: string) => void) {
+export function getPushToken(): string {
   const token = localStorage.getItem(storageKeys.pushToken) ?? `preview-${crypto.randomUUID()}`;
   localStorage.setItem(storageKeys.pushToken, token);
+  return token;
+}
+
+function onPushToken(listener: (token: string) => void) {
+  const token = getPushToken();
   console.info(`dev/push: registered token ${token}`);
   listener(token);
   return () => console.info(`dev/push: released token ${token}`);

@@ -1,10 +1,11 @@
+import type { CallAdapters } from './calls/types';
 import type { ConnectivityAdapter } from './connectivity';
 import type { NotificationsAdapter } from './notifications';
 import type { TokenStorageAdapter } from './tokenStorage';
 import type { UploadsAdapter } from './uploads';
 
 /** Everything that the app needs from the device. Each entry point passes its own set. */
-export interface Adapters {
+export interface Adapters extends CallAdapters {
   apiUrl: string;
   connectivity: ConnectivityAdapter;
   notifications: NotificationsAdapter;

@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { openSettings } from 'expo-linking';
 
 import type { Adapters } from './adapters';
+import { createCallAdapters } from './calls/createCallAdapters';
 import { createConnectivity } from './connectivity';
 import { createNotifications } from './notifications';
 import { createTokenStorage } from './tokenStorage';
@@ -15,6 +16,7 @@ function getApiUrl(): string {
 
 export function createDeviceAdapters(apiUrl = getApiUrl()): Adapters {
   return {
+    ...createCallAdapters(),
     apiUrl,
     connectivity: createConnectivity(),
     notifications: createNotifications(),

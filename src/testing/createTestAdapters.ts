@@ -3,6 +3,8 @@ import type { PermissionAdapter } from '@/device/permission';
 import type { TokenStorageAdapter } from '@/device/tokenStorage';
 import { createUploads } from '@/device/uploads';
 
+import { createTestCallAdapters } from './calls/adapters';
+
 export const mockSubscription = () => jest.fn(() => jest.fn());
 
 export const mockAsyncAction = () => jest.fn(async () => undefined);
@@ -26,6 +28,7 @@ function createMemoryTokenStorage(): TokenStorageAdapter {
 /** Every test starts with a new set. Change one with `jest.mocked(getAdapters().name.method)`. */
 export function createTestAdapters(): Adapters {
   return {
+    ...createTestCallAdapters(),
     apiUrl: 'https://api.test',
     connectivity: { onChange: mockSubscription() },
     notifications: {

@@ -1,0 +1,16 @@
+import { MediaStream as NativeMediaStream, registerGlobals } from '@livekit/react-native-webrtc';
+
+import type { WebRtcPlatform } from './sipAudio';
+
+export function createNativeWebRtc(): WebRtcPlatform {
+  registerGlobals();
+  return {
+    openMicrophone: () => navigator.mediaDevices.getUserMedia({ audio: true }),
+    closeMicrophone(stream) {
+      // MediaStreamTrack.stop() only disables a native track; release() frees it.
+      if (stream instanceof NativeMediaStream) stream.release();
+    },
+    // Native WebRTC plays remote audio tracks without an element.
+    playTrack: () => undefined,
+  };
+}
