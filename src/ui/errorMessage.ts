@@ -1,3 +1,6 @@
+import { ApiError } from '@/api/ApiError';
+
+/** Returns text for the user. Other errors than ApiError carry technical messages. */
 export function getErrorMessage(error: unknown): string {
-  return error instanceof Error ? error.message : 'Something went wrong. Try again.';
+  return error instanceof ApiError ? error.message : 'Something went wrong. Try again.';
 }
