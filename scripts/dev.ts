@@ -1,11 +1,11 @@
-import type { ChildProcess } from 'node:child_process';
-import { spawnSync } from 'node:child_process';
+import { type ChildProcess, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 
-import { findFreePort, waitForApi } from './network';
+import { findFreePort, getLanAddress, waitForApi } from './network';
 import { runScript, spawnExpo, spawnPython, stopProcess } from './processes';
 
 const isPhone = process.argv.includes('--phone');
+const apiArgs = process.argv.slice(2).filter((arg) => arg !== '--phone');
 
 async function getPort(variableName: string, defaultPort: number): Promise<string> {
   const port = process.env[variableName] ?? String(defaultPort);
@@ -23,6 +23,16 @@ function checkServerPackages(): void {
   }
 }
 
+function startApi(apiPort: string, previewPort: string): ChildProcess {
+  const lanEnvironment = isPhone && {
+    API_HOST: '0.0.0.0',
+    PUBLIC_URL: `http://${getLanAddress()}:${apiPort}`,
+  };
+  return spawnPython(['-m', 'dev', ...apiArgs], {
+    env: { API_PORT: apiPort, PREVIEW_PORT: previewPort, ...lanEnvironment },
+  });
+}
+
 function startMetro(apiPort: string, previewPort: string): ChildProcess {
   const projectArgs = isPhone ? ['dev/phone', '--dev-client', '--scheme', 'deskline'] : ['dev'];
   return spawnExpo(['start', ...projectArgs, '--port', previewPort], {
@@ -35,9 +45,7 @@ runScript(async () => {
   const previewPort = await getPort('PREVIEW_PORT', 8081);
   checkServerPackages();
 
-  const api = spawnPython(['-m', 'dev', ...(isPhone ? ['--lan'] : [])], {
-    env: { API_PORT: apiPort, PREVIEW_PORT: previewPort },
-  });
+  const api = startApi(apiPort, previewPort);
   const children = [api];
   const stopChildren = () => Promise.all(children.map((child) => stopProcess(child)));
   process.on('SIGINT', stopChildren).on('SIGTERM', stopChildren);

@@ -1,6 +1,7 @@
 import type { ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { type AddressInfo, createServer } from 'node:net';
+import { networkInterfaces } from 'node:os';
 import { setTimeout } from 'node:timers/promises';
 
 import { hasExited } from './processes';
@@ -24,4 +25,12 @@ export async function waitForApi(apiUrl: string, apiProcess: ChildProcess): Prom
     await setTimeout(POLL_INTERVAL_MS);
   }
   return false;
+}
+
+export function getLanAddress(): string {
+  const lanInterface = Object.values(networkInterfaces())
+    .flat()
+    .find((entry) => entry?.family === 'IPv4' && !entry.internal);
+  if (!lanInterface) throw new Error('This machine has no network address that a phone can reach.');
+  return lanInterface.address;
 }

@@ -38,9 +38,9 @@ export async function waitForSuccess(child: ChildProcess): Promise<void> {
   if (exitCode !== 0) throw new Error(`${child.spawnargs.join(' ')} exited with code ${exitCode}`);
 }
 
-export async function stopProcess(child: ChildProcess, signal?: NodeJS.Signals): Promise<void> {
+export async function stopProcess(child: ChildProcess): Promise<void> {
   if (hasExited(child)) return;
-  child.kill(signal);
+  child.kill();
   await once(child, 'exit');
 }
 

@@ -1,0 +1,73 @@
+import { expect, type Page } from '@playwright/test';
+
+import { storageKeys } from '../../dev/storageKeys';
+
+type TabName = 'Calls' | 'Contacts' | 'Voicemail' | 'Messages' | 'More';
+
+export function getTab(page: Page, name: TabName) {
+  return page.getByRole('tab', { name: new RegExp(`^${name}(,|$)`) });
+}
+
+export async function openTab(page: Page, name: TabName): Promise<void> {
+  await getTab(page, name).click();
+}
+
+export async function signOut(page: Page): Promise<void> {
+  await openTab(page, 'More');
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
+}
+
+/** Stores a value for a fake, then returns the app to the foreground so that it is read. */
+async function resumeWithValue(page: Page, key: string, value: string): Promise<void> {
+  await page.evaluate(
+    (entry) => {
+      localStorage.setItem(entry.key, entry.value);
+      document.dispatchEvent(new Event('visibilitychange'));
+    },
+    { key, value },
+  );
+}
+
+/** Changes a permission as the user would in Settings. */
+export function setPermission(page: Page, name: string, status: string): Promise<void> {
+  return resumeWithValue(page, storageKeys.permissionPrefix + name, status);
+}
+
+export function tapNotification(page: Page, { route }: { route: string | null }): Promise<void> {
+  return resumeWithValue(page, storageKeys.notificationTap, JSON.stringify({ route }));
+}
+
+/** Restarts the app as a tap on a notification does while the app is terminated. */
+export async function launchFromNotification(page: Page, { route }: { route: string | null }) {
+  const entry = { key: storageKeys.notificationTap, value: JSON.stringify({ route }) };
+  await page.evaluate(({ key, value }) => localStorage.setItem(key, value), entry);
+  await page.goto('/');
+}
+
+/** Waits until the offline cache has been saved with `text` in it. */
+export async function waitForCachedText(page: Page, text: string): Promise<void> {
+  await expect
+    .poll(() => page.evaluate(() => localStorage.getItem('deskline.cache')))
+    .toContain(text);
+}
+
+/** Restarts the app with no network. The bundle still loads, as it does on a phone. */
+export async function restartOffline(page: Page): Promise<void> {
+  await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
+  const apiUrl = await page.evaluate((key) => localStorage.getItem(key), storageKeys.apiUrl);
+  await page.route(`${apiUrl}/**`, (route) => route.abort('internetdisconnected'));
+  await page.routeWebSocket(/\/ws\b/, (socket) => socket.close());
+  await page.reload();
+}
+
+/** Writes `entries` to localStorage before the next launch only, so later launches keep changes. */
+export async function seedStorage(page: Page, entries: Record<string, string>): Promise<void> {
+  await page.addInitScript(
+    ({ marker, values }) => {
+      if (!location.protocol.startsWith('http') || localStorage.getItem(marker)) return;
+      Object.assign(localStorage, values, { [marker]: 'true' });
+    },
+    { marker: `e2e.seeded.${crypto.randomUUID()}`, values: entries },
+  );
+}
