@@ -11,6 +11,7 @@ from deskline.calls.automations import find_automation
 from deskline.calls.changes import change_calls, mark_changed
 from deskline.calls.models import Call, Channel, ChannelStatus, Leg, LegState, Party
 from deskline.calls.queries import IS_LIVE_CHANNEL, list_parties
+from deskline.calls.signals import recording_finished
 from deskline.core.database import db
 from deskline.gateways import telephony
 
@@ -34,6 +35,7 @@ def handle_event(event: telephony.TelephonyEvent) -> None:
         case telephony.PlaybackFinished(target, playback_id):
             _change_channel(target.id, channel_events.handle_playback_finished, playback_id)
         case telephony.RecordingFinished(recording_name):
+            recording_finished.send(recording_name)
             _handle_recording_finished(recording_name)
 
 

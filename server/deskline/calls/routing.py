@@ -1,6 +1,6 @@
 """Connects a caller to a destination, following the callee's ring plan."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from uuid import UUID
 
 from deskline.calls import timeline
@@ -33,10 +33,11 @@ TRUNK_RING_TIMEOUT_SEC = 120
 
 @dataclass(frozen=True)
 class ForwardChain:
-    """The users who have forwarded the call, and the voicemail of the first one."""
+    """The users who have forwarded the call, with the voicemail and timeout of the first one."""
 
     user_ids: tuple[UUID, ...] = ()
     voicemail: AutomatedDestination | None = None
+    ring_timeout_sec: int | None = None
 
 
 def connect_destination(caller: Party, destination: Destination) -> None:
@@ -73,6 +74,7 @@ def _route_to_user(caller: Party, destination: UserDestination, chain: ForwardCh
     call = caller.call
     user = db.session.get_one(User, destination.user_id)
     plan = hooks.get_ring_plan(user)
+    plan = replace(plan, ring_timeout_sec=chain.ring_timeout_sec or plan.ring_timeout_sec)
     voicemail = chain.voicemail or hooks.get_voicemail(user, plan.greeting_id)
     if caller.user_id == user.id:
         _skip_ringing(call, voicemail)
@@ -85,7 +87,8 @@ def _route_to_user(caller: Party, destination: UserDestination, chain: ForwardCh
     if destination.is_voicemail_only or plan.action is RingAction.VOICEMAIL:
         end_unanswered_party(party, EndReason.MISSED)
     elif plan.action is RingAction.FORWARD:
-        _forward_call(caller, party, plan, ForwardChain((*chain.user_ids, user.id), voicemail))
+        chain = ForwardChain((*chain.user_ids, user.id), voicemail, plan.ring_timeout_sec)
+        _forward_call(caller, party, plan, chain)
     elif is_busy:
         end_unanswered_party(party, EndReason.MISSED)
     else:

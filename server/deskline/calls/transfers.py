@@ -1,6 +1,7 @@
 """Blind and attended transfer."""
 
 from deskline.calls import timeline
+from deskline.calls.automations import start_automation
 from deskline.calls.changes import mark_changed
 from deskline.calls.destinations import resolve_dial_target
 from deskline.calls.dial import check_call_limit, start_call
@@ -74,6 +75,9 @@ def complete_transfer(party: Party) -> None:
     transferee.call = consult_call
     mark_changed(consult_call)
     end_call(call)
+    if consult_call.automation and consult_call.recording:
+        # The transferee must hear the greeting, and gets a recording of their own.
+        start_automation(consult_call, consult_call.automation)
 
 
 def resolve_new_party(party: Party, user: User, text: str) -> Destination:

@@ -55,6 +55,8 @@ def mark_voicemail_left(call_id: UUID, user_id: UUID) -> None:
     record = _find_record(call_id, user_id)
     if record and not record.has_voicemail:
         record.has_voicemail = True
+        if record.duration_sec == 0:
+            record.direction = RecordDirection.MISSED
         entry = TimelineEntry(TimelineKind.VOICEMAIL, get_current_time(), "Left a voicemail")
         record.timeline += (entry,)
 

@@ -30,6 +30,10 @@ class CallDriver:
         self.worker = CallWorker(self.app)
         self.run_worker()
 
+    def audit_engine(self):
+        run_isolated(self.worker.audit_engine)
+        self.run_worker()
+
     def advance_time(self, seconds):
         self.clock.advance_time(timedelta(seconds=seconds))
         self.run_worker()
@@ -52,7 +56,6 @@ class CallDriver:
 
     def call_from_trunk(self, to_number, from_number=CALLER_NUMBER):
         """Return the caller's channel ID."""
-        run_isolated(lambda: None)
         return self.act(self.remote.call_from_trunk, from_number, to_number)
 
     def call_from_desk(self, device, text):

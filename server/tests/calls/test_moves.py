@@ -1,0 +1,79 @@
+import pytest
+
+from deskline.gateways.telephony import HangupCause
+
+
+@pytest.fixture
+def desk_channel(calls, maya, desk, active):
+    """The ringing desk phone of a move."""
+    maya.act(active.call, "move", to="desk")
+    return calls.find_channel_id(desk)
+
+
+def test_mobile_keeps_call_until_desk_answers(calls, maya, desk, active, desk_channel):
+    assert maya.get_call(active.call)["movingTo"] == "desk"
+    assert calls.get_audible_ids(active.far_end) == {maya.channel_id}
+
+    calls.answer(desk_channel)
+    assert maya.get_call(active.call)["deviceId"] == str(desk.id)
+    assert calls.get_audible_ids(active.far_end) == {desk_channel}
+    assert calls.find_channel_id(maya.device) is None
+
+
+def test_desk_joins_bridge_before_mobile_leaves(calls, active, desk_channel, monkeypatch):
+    audible_ids = []
+    hang_up_channel = calls.gateway.hang_up_channel
+
+    def record_and_hang_up(*arguments):
+        audible_ids.extend(calls.get_audible_ids(active.far_end))
+        hang_up_channel(*arguments)
+
+    monkeypatch.setattr(calls.gateway, "hang_up_channel", record_and_hang_up)
+    calls.answer(desk_channel)
+
+    assert desk_channel in audible_ids
+    assert calls.remote.get_channel(active.far_end).played_urls == []
+
+
+def test_round_trip_writes_one_record(calls, maya, active, desk_channel):
+    calls.answer(desk_channel)
+    assert maya.act(active.call, "move", to="mobile")["deviceType"] == "mobile"
+    assert calls.get_audible_ids(active.far_end) == {maya.channel_id}
+
+    calls.hang_up(active.far_end)
+    assert len(maya.list_records()) == 1
+    assert maya.list_timeline_titles()[2:4] == ["Moved to desk phone", "Moved to mobile"]
+
+
+@pytest.mark.parametrize("outcome", ["timeout", "decline", "cancel"])
+def test_unanswered_move_leaves_call_untouched(calls, maya, desk, active, desk_channel, outcome):
+    {
+        "timeout": lambda: calls.advance_time(31),
+        "decline": lambda: calls.hang_up(desk_channel, HangupCause.DECLINED),
+        "cancel": lambda: maya.act(active.call, "cancel-move"),
+    }[outcome]()
+
+    assert maya.get_call(active.call)["movingTo"] is None
+    assert calls.find_channel_id(desk) is None
+    assert calls.get_audible_ids(active.far_end) == {maya.channel_id}
+
+
+def test_hang_up_during_move_ends_everything(calls, active, desk_channel):
+    calls.remote.hang_up(active.far_end)
+    calls.answer(desk_channel)
+
+    assert calls.is_engine_idle()
+
+
+def test_move_without_desk_phone_is_refused(maya, active):
+    response = maya.request(f"/calls/{active.call['id']}/move", to="desk")
+
+    assert (response.status_code, response.json["code"]) == (409, "no_desk_phone")
+
+
+def test_star_code_moves_call_to_desk_and_back(calls, maya, desk, active):
+    desk_channel = calls.call_from_desk(desk, "*11")
+    assert calls.get_audible_ids(active.far_end) == {desk_channel}
+
+    assert maya.dial("*11")["id"] == active.call["id"]
+    assert calls.get_audible_ids(active.far_end) == {maya.channel_id}
