@@ -26,6 +26,13 @@ const config: ExpoConfig = {
     'expo-router',
     'expo-font',
     'expo-localization',
+    [
+      'expo-contacts',
+      {
+        contactsPermission:
+          'Deskline shows who is calling, and lets you call and text your contacts. They stay on this phone.',
+      },
+    ],
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
     [
       './plugins/call-task',

@@ -2,6 +2,7 @@ import type { Adapters } from '@/device/adapters';
 
 import { createPreviewCallAdapters } from './adapters/calls/createPreviewCallAdapters';
 import { createBrowserConnectivity } from './adapters/connectivity';
+import { createFakeContacts } from './adapters/contacts';
 import { grantDeniedPermissions } from './adapters/permission';
 import { createBrowserTokenStorage } from './adapters/tokenStorage';
 import { createBrowserUploads } from './adapters/uploads';
@@ -15,6 +16,7 @@ export function createPreviewAdapters(): Adapters {
     ...createPreviewCallAdapters(),
     apiUrl,
     connectivity: createBrowserConnectivity(),
+    contacts: createFakeContacts(),
     notifications: createFakeNotifications(),
     openSettings: grantDeniedPermissions,
     tokenStorage: createBrowserTokenStorage(),

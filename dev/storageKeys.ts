@@ -2,6 +2,7 @@
 export const storageKeys = {
   apiUrl: 'dev.apiUrl',
   session: 'dev.session',
+  deviceContacts: 'dev.deviceContacts',
   pushToken: 'dev.pushToken',
   notificationTap: 'dev.notificationTap',
   headsetName: 'dev.headsetName',

@@ -1,5 +1,6 @@
 import type { CallAdapters } from './calls/types';
 import type { ConnectivityAdapter } from './connectivity';
+import type { ContactsAdapter } from './contacts';
 import type { NotificationsAdapter } from './notifications';
 import type { TokenStorageAdapter } from './tokenStorage';
 import type { UploadsAdapter } from './uploads';
@@ -8,6 +9,7 @@ import type { UploadsAdapter } from './uploads';
 export interface Adapters extends CallAdapters {
   apiUrl: string;
   connectivity: ConnectivityAdapter;
+  contacts: ContactsAdapter;
   notifications: NotificationsAdapter;
   openSettings: () => Promise<void>;
   tokenStorage: TokenStorageAdapter;

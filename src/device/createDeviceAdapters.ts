@@ -4,6 +4,7 @@ import { openSettings } from 'expo-linking';
 import type { Adapters } from './adapters';
 import { createCallAdapters } from './calls/createCallAdapters';
 import { createConnectivity } from './connectivity';
+import { createContacts } from './contacts';
 import { createNotifications } from './notifications';
 import { createTokenStorage } from './tokenStorage';
 import { createUploads } from './uploads';
@@ -19,6 +20,7 @@ export function createDeviceAdapters(apiUrl = getApiUrl()): Adapters {
     ...createCallAdapters(),
     apiUrl,
     connectivity: createConnectivity(),
+    contacts: createContacts(),
     notifications: createNotifications(),
     openSettings,
     tokenStorage: createTokenStorage(),

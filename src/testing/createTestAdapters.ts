@@ -31,6 +31,13 @@ export function createTestAdapters(): Adapters {
     ...createTestCallAdapters(),
     apiUrl: 'https://api.test',
     connectivity: { onChange: mockSubscription() },
+    contacts: {
+      ...mockGrantedPermission(),
+      listContacts: jest.fn(async () => []),
+      presentCreateForm: mockAsyncAction(),
+      presentEditForm: mockAsyncAction(),
+      presentAccessPicker: mockAsyncAction(),
+    },
     notifications: {
       ...mockGrantedPermission(),
       onPushToken: mockSubscription(),
