@@ -2,11 +2,15 @@ import { clearOfflineCache } from '@/api/offlineCache';
 import { startSocket } from '@/api/socket';
 import { startDeviceRegistration } from '@/auth/deviceTokens';
 import type { SessionService } from '@/auth/sessionService';
+import { contactsService } from '@/contacts/contactsService';
 import { notificationService } from '@/notifications/notificationService';
+import { presenceService } from '@/presence/presenceService';
 
 /** Every feature's socket subscriptions and sign-out clean-up. */
 export const sessionServices: SessionService[] = [
   { start: startSocket, clear: clearOfflineCache },
   { start: startDeviceRegistration },
   notificationService,
+  contactsService,
+  presenceService,
 ];

@@ -1,5 +1,1 @@
-import { TabScreen } from '@/ui/TabScreen';
-
-export default function ContactsRoute() {
-  return <TabScreen title="Contacts">{null}</TabScreen>;
-}
+export { ContactsScreen as default } from '@/contacts/ContactsScreen';

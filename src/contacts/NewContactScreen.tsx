@@ -1,0 +1,14 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useCurrentUser } from '@/auth/currentUser';
+
+import { ContactEditor } from './ContactEditor';
+import { getFormValues, getNextLabel } from './contactForm';
+
+export function NewContactScreen(): ReactElement {
+  const { name = '', number = '' } = useLocalSearchParams<{ name?: string; number?: string }>();
+  const { region } = useCurrentUser().company;
+  const numbers = [{ label: getNextLabel([]), e164: number, extension: null }];
+  return <ContactEditor defaultValues={getFormValues({ name, numbers, email: null }, region)} />;
+}

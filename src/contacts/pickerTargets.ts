@@ -1,0 +1,48 @@
+import { parsePhoneNumber } from '@/format/phoneNumber';
+
+import { type Contact, isE164, isExtension } from './contact';
+import { searchContacts } from './search';
+
+/** `dialable` is any extension or number, and `textable` is full numbers only. */
+export type PickerScope = 'coworkers' | 'dialable' | 'textable';
+
+export interface PickerTarget {
+  /** The user ID for a co-worker's extension. */
+  key: string;
+  number: string;
+  name: string | null;
+  label: string | null;
+  userId: string | null;
+}
+
+function getContactTargets(contact: Contact, scope: PickerScope): PickerTarget[] {
+  const { id, name, extension, presenceUserId: userId } = contact;
+  if (extension && scope !== 'textable') {
+    return [{ key: id, number: extension, name, label: null, userId }];
+  }
+  if (scope === 'coworkers') return [];
+  return contact.numbers
+    .map(({ e164, label }, index) => ({ key: `${id}:${index}`, number: e164, name, label, userId }))
+    .filter(({ number }) => isE164(number));
+}
+
+function parseTypedNumber(query: string, scope: PickerScope, region: string): string | null {
+  if (scope === 'coworkers') return null;
+  if (isExtension(query.trim())) return scope === 'dialable' ? query.trim() : null;
+  return parsePhoneNumber(query, region);
+}
+
+/** The matching contacts' numbers, and the typed number if none of them has it. */
+export function findPickerTargets(
+  contacts: Contact[],
+  { query, scope, region }: { query: string; scope: PickerScope; region: string },
+): PickerTarget[] {
+  const targets = searchContacts(contacts, query).flatMap(({ contact }) =>
+    getContactTargets(contact, scope),
+  );
+  const number = parseTypedNumber(query, scope, region);
+  if (!number || targets.some((target) => target.number === number)) return targets;
+  const typedTarget = { key: number, number, name: null, label: null, userId: null };
+  // A few digits are more often the start of a listed number than an unlisted extension.
+  return isExtension(number) ? [...targets, typedTarget] : [typedTarget, ...targets];
+}
