@@ -10,6 +10,7 @@ from deskline.core.clock import Clock
 from deskline.core.database import init_database
 from deskline.core.dependencies import Gateways
 from deskline.core.jobs import init_jobs
+from deskline.core.logs import init_request_log
 from deskline.core.rate_limits import init_rate_limits
 from deskline.core.transactions import finish_request_transaction
 from deskline.features import import_feature_modules
@@ -31,6 +32,8 @@ def create_api() -> Application:
         doc_ui=False,
         static_folder=None,
     )
+    # First, so that its hooks enclose those of the features.
+    init_request_log(app)
     app.register_error_handler(errors.ApiError, errors.render_api_error)
     app.register_error_handler(HTTPException, errors.render_http_error)
     for module in import_feature_modules("routes"):
@@ -50,4 +53,7 @@ def create_app(settings: Settings, gateways: Gateways, clock: Clock) -> Applicat
     init_auth(app)
     init_rate_limits(app, settings.redis_url or "memory://")
     app.after_request(finish_request_transaction)
+    for module in import_feature_modules("commands"):
+        for group in module.groups:
+            app.cli.add_command(group)
     return app

@@ -19,6 +19,7 @@ FEATURE_NAMES = (
     "media",
     "notifications",
     "presence",
+    "provisioning",
     "push",
     "realtime",
     "rules",

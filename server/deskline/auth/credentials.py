@@ -47,10 +47,14 @@ def change_password(device: Device, current_password: str, new_password: str) ->
 
 def end_auth_sessions(user: User, kept_device: Device | None = None) -> None:
     """Revoke the user's mobiles other than `kept_device`, and every outstanding code."""
-    db.session.execute(delete(OneTimeCode).where(OneTimeCode.user_id == user.id))
+    delete_codes(user)
     for device in list_active_devices([user.id]):
         if device.type is DeviceType.MOBILE and device is not kept_device:
             revoke_device(device)
+
+
+def delete_codes(user: User) -> None:
+    db.session.execute(delete(OneTimeCode).where(OneTimeCode.user_id == user.id))
 
 
 def _replace_code(user: User, purpose: CodePurpose) -> None:

@@ -5,6 +5,7 @@ from flask_jwt_extended import JWTManager
 
 from deskline.auth.tokens import InvalidTokenError, authenticate_device
 from deskline.core.api import is_public_view
+from deskline.core.logs import bind_log_fields
 
 
 def init_auth(app: Flask) -> None:
@@ -21,4 +22,5 @@ def authenticate_request() -> None:
     authorization = request.authorization
     if authorization is None or authorization.type != "bearer" or not authorization.token:
         raise InvalidTokenError
-    g.current_device = authenticate_device(authorization.token)
+    g.current_device = device = authenticate_device(authorization.token)
+    bind_log_fields(user_id=device.user_id, device_id=device.id)

@@ -4,13 +4,11 @@ from deskline.companies.emergency import list_emergency_numbers
 from deskline.companies.models import Company, NumberAssignment, User
 from deskline.companies.queries import list_caller_ids, list_number_assignments
 from deskline.companies.schemas import BusinessNumberSchema, CompanySchema, UserSchema
-from deskline.devices.models import DeviceType
-from deskline.devices.queries import list_active_devices
+from deskline.devices.queries import list_desk_phones
 
 
 def serialize_user(user: User) -> UserSchema:
     caller_ids = list_caller_ids(user)
-    devices = list_active_devices([user.id])
     return UserSchema(
         id=user.id,
         domain=user.company.domain,
@@ -25,7 +23,7 @@ def serialize_user(user: User) -> UserSchema:
         primary_caller_id=next(iter(caller_ids), None),
         numbers=[_serialize_number(assignment) for assignment in list_number_assignments(user)],
         contact_center_enabled=user.company.contact_center_enabled,
-        has_desk_phone=any(device.type is DeviceType.DESK for device in devices),
+        has_desk_phone=bool(list_desk_phones(user)),
         company=_serialize_company(user.company),
     )
 

@@ -4,9 +4,11 @@ from datetime import timedelta
 from typing import Any, ParamSpec
 
 from celery import Celery, Task
+from celery.signals import before_task_publish
 from flask import Flask
 from kombu import Queue
 
+from deskline.core.logs import bind_log_fields, get_log_fields
 from deskline.core.transactions import run_after_commit, transaction
 
 TaskParameters = ParamSpec("TaskParameters")
@@ -14,6 +16,7 @@ TaskParameters = ParamSpec("TaskParameters")
 DEFAULT_QUEUE = "default"
 # Has a worker of its own, so that a ring push never waits behind slow jobs.
 RING_QUEUE = "ring"
+LOG_FIELDS_HEADER = "log_fields"
 
 periodic_jobs: dict["Task[[], None]", timedelta] = {}
 
@@ -22,6 +25,7 @@ def init_jobs(app: Flask, broker_url: str) -> None:
     class TransactionalTask(Task):  # type: ignore[type-arg]
         def __call__(self, *args: Any, **kwargs: Any) -> Any:
             with app.app_context(), transaction():
+                bind_log_fields(**self.request.get(LOG_FIELDS_HEADER, {}) | {"job": self.name})
                 return self.run(*args, **kwargs)
 
     celery = Celery(app.name, broker=broker_url, task_cls=TransactionalTask)
@@ -36,6 +40,12 @@ def init_jobs(app: Flask, broker_url: str) -> None:
     app.extensions["celery"] = celery
     for task, interval in periodic_jobs.items():
         celery.add_periodic_task(interval.total_seconds(), task.s())
+
+
+@before_task_publish.connect
+def forward_log_fields(headers: dict[str, Any], **_arguments: Any) -> None:
+    """Let a job's log records carry the IDs of the request or call that enqueued it."""
+    headers[LOG_FIELDS_HEADER] = get_log_fields()
 
 
 def schedule_job(task: "Task[[], None]", interval: timedelta) -> None:

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, select
 
+from deskline.companies.models import User
 from deskline.core.clock import get_current_time
 from deskline.core.database import db
 from deskline.devices.models import AUTH_SESSION_LIFETIME, Device, DeviceType
@@ -23,3 +24,7 @@ def list_active_devices(user_ids: Iterable[UUID]) -> Sequence[Device]:
         .where(~is_auth_session_expired())
         .order_by(Device.created_at)
     ).all()
+
+
+def list_desk_phones(user: User) -> list[Device]:
+    return [device for device in list_active_devices([user.id]) if device.type is DeviceType.DESK]

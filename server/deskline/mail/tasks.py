@@ -6,7 +6,6 @@ from deskline.core.dependencies import get_gateways
 from deskline.gateways.mail import Email
 
 
-# The time limit is there because Flask-Mail sets no socket timeout.
-@shared_task(autoretry_for=(OSError,), retry_backoff=True, max_retries=10, time_limit=60)
+@shared_task(autoretry_for=(OSError,), retry_backoff=True, max_retries=10)
 def deliver_email(email: dict[str, Any]) -> None:
     get_gateways().mail.send_email(Email.model_validate(email))

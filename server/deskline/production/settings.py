@@ -1,0 +1,35 @@
+"""The settings that production requires. docs/configuration.md describes each one."""
+
+from pydantic import Field, HttpUrl, ValidationError
+
+from deskline.settings import Settings
+
+MIN_SECRET_LENGTH = 32
+
+
+class ProductionSettings(Settings):
+    redis_url: str = Field(pattern=r"^(rediss?|unix)://", repr=False)
+    sip_websocket_url: str = Field(pattern=r"^wss?://")
+    asterisk_url: str = Field(pattern=r"^https?://")
+    asterisk_username: str = "deskline"
+    asterisk_password: str = Field(repr=False)
+    mail_server: str
+    mail_port: int = 587
+    mail_use_tls: bool = True
+    mail_use_ssl: bool = False
+    mail_username: str | None = None
+    mail_password: str | None = Field(default=None, repr=False)
+    mail_default_sender: str
+    push_webhook_url: HttpUrl
+    push_webhook_secret: str = Field(min_length=MIN_SECRET_LENGTH, repr=False)
+    trusted_proxy_count: int = Field(default=0, ge=0)
+    log_level: str = Field(default="INFO", pattern=r"^(DEBUG|INFO|WARNING|ERROR)$")
+
+
+def load_settings() -> ProductionSettings:
+    """Exit with one line per missing or invalid environment variable."""
+    try:
+        return ProductionSettings()
+    except ValidationError as error:
+        lines = [f"  {str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
+        raise SystemExit("\n".join(["Invalid configuration:", *lines])) from None

@@ -1,0 +1,47 @@
+"""A company's extensions, which its users and queues share."""
+
+from collections.abc import Iterator
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy import select
+
+from deskline.companies.emergency import list_emergency_numbers
+from deskline.companies.models import Company, DestinationType, User
+from deskline.core.commands import CommandError
+from deskline.core.database import db
+
+
+class ExtensionOwner(NamedTuple):
+    type: DestinationType
+    id: UUID
+    extension: str
+    name: str
+    is_active: bool = True
+
+
+def list_extension_owners(
+    company: Company, extension: str | None = None
+) -> Iterator[ExtensionOwner]:
+    """Yield the owner of `extension`, or of every extension."""
+    users = select(User).where(User.company_id == company.id)
+    for user in db.session.scalars(users.filter_by(extension=extension) if extension else users):
+        yield ExtensionOwner(
+            DestinationType.USER, user.id, user.extension, user.display_name, user.is_active
+        )
+
+
+def get_extension_owner(company: Company, extension: str) -> ExtensionOwner:
+    owner = next(list_extension_owners(company, extension), None)
+    if owner is None or not owner.is_active:
+        raise CommandError(f"No active user or queue has extension {extension}.")
+    return owner
+
+
+def check_extension_available(company: Company, extension: str) -> None:
+    """`company` must come from `lock_company`, so that the answer holds until the commit."""
+    if extension in list_emergency_numbers(company.region):
+        raise CommandError(f"Extension {extension} is an emergency number.")
+    if owner := next(list_extension_owners(company, extension), None):
+        state = "" if owner.is_active else " (deactivated; give them another extension first)"
+        raise CommandError(f"Extension {extension} belongs to {owner.name}{state}.")
