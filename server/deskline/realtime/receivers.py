@@ -16,4 +16,4 @@ def disconnect_sockets(device: Device) -> None:
         delete(DeviceSocket).where(DeviceSocket.device_id == device.id).returning(DeviceSocket.sid)
     )
     for sid in sids:
-        run_after_commit(partial(socketio.server.disconnect, sid))
+        run_after_commit(partial(socketio.server.disconnect, sid))  # type: ignore[attr-defined]

@@ -6,8 +6,7 @@ from uuid import UUID
 from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
 from flask import Flask, request, session
-from flask_socketio import join_room
-from socketio.exceptions import ConnectionRefusedError
+from flask_socketio import ConnectionRefusedError, join_room  # type: ignore[attr-defined]
 from sqlalchemy import delete
 from sqlalchemy.orm import joinedload
 

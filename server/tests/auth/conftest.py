@@ -2,7 +2,7 @@ import re
 
 import pytest
 
-from tests.auth.constants import PASSWORD, PASSWORD_HASH
+from tests.auth.credentials import ACCOUNT, NEW_PASSWORD, PASSWORD, PASSWORD_HASH
 from tests.factories import create_company, create_user
 
 
@@ -15,7 +15,7 @@ def user(app):
 @pytest.fixture
 def log_in(anonymous_client, user):
     def post_login(**overrides):
-        body = {"domain": "harborpine.example", "userId": "maya", "password": PASSWORD}
+        body = ACCOUNT | {"password": PASSWORD}
         return anonymous_client.post("/auth/login", json=body | overrides)
 
     return post_login
@@ -24,3 +24,12 @@ def log_in(anonymous_client, user):
 @pytest.fixture
 def get_emailed_code(gateways):
     return lambda: re.search(r"code is (\d{6})", gateways.mail.messages[-1].body)[1]
+
+
+@pytest.fixture
+def reset_password(anonymous_client, user):
+    def post_reset(code, **overrides):
+        body = ACCOUNT | {"code": code, "newPassword": NEW_PASSWORD}
+        return anonymous_client.post("/auth/password/reset", json=body | overrides)
+
+    return post_reset

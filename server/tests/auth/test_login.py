@@ -1,6 +1,6 @@
 import pytest
 
-from tests.auth.constants import PASSWORD
+from tests.auth.credentials import PASSWORD
 
 
 def test_login_returns_tokens_that_authenticate(log_in, anonymous_client, user):

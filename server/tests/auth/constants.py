@@ -1,4 +1,0 @@
-from deskline.auth.passwords import hash_password
-
-PASSWORD = "correct horse battery"
-PASSWORD_HASH = hash_password(PASSWORD)

@@ -1,0 +1,99 @@
+import pytest
+from sqlalchemy import select
+
+from deskline.core.database import db
+from deskline.core.events import publish_to_company, publish_to_users, socketio
+from deskline.core.transactions import commit_transaction
+from deskline.realtime.models import DeviceSocket
+from deskline.realtime.signals import heartbeat_received, socket_connected
+from tests.factories import create_company, create_user
+from tests.support.api_client import run_isolated
+
+
+class StubEvent:
+    """Not an `Event` subclass, because those are listed in the OpenAPI document."""
+
+    event_name = "test"
+
+    def model_dump(self, mode):
+        return {}
+
+
+@pytest.fixture
+def user(app):
+    return create_user(create_company())
+
+
+@pytest.fixture
+def connect(app):
+    sockets = []
+
+    def open_socket(auth):
+        sockets.append(run_isolated(socketio.test_client, app, auth=auth))
+        return sockets[-1]
+
+    yield open_socket
+    for socket in sockets:
+        if socket.is_connected():
+            run_isolated(socket.disconnect)
+
+
+def get_auth(client):
+    return {"token": client.tokens.access_token}
+
+
+def has_test_event(socket):
+    return any(event["name"] == "test" for event in socket.get_received())
+
+
+@pytest.mark.parametrize("auth", [None, {}, {"token": "invalid"}, {"token": 5}, "token"])
+def test_socket_needs_an_access_token(connect, auth):
+    assert not connect(auth).is_connected()
+
+
+def test_user_event_reaches_only_that_users_sockets(connect, sign_in, user):
+    users = [user, user, create_user(user.company)]
+    sockets = [connect(get_auth(sign_in(item))) for item in users]
+
+    publish_to_users(StubEvent(), [user.id])
+    commit_transaction()
+
+    assert [has_test_event(socket) for socket in sockets] == [True, True, False]
+
+
+def test_company_event_stays_in_the_company(connect, sign_in, user):
+    users = [user, create_user(user.company), create_user(create_company())]
+    sockets = [connect(get_auth(sign_in(item))) for item in users]
+
+    publish_to_company(StubEvent(), user.company_id)
+    commit_transaction()
+
+    assert [has_test_event(socket) for socket in sockets] == [True, True, False]
+
+
+def test_connection_and_heartbeat_are_signalled(connect, sign_in, user):
+    client, connected_ids, heartbeat_ids = sign_in(user), [], []
+
+    with (
+        socket_connected.connected_to(lambda device: connected_ids.append(device.id)),
+        heartbeat_received.connected_to(lambda device: heartbeat_ids.append(device.id)),
+    ):
+        run_isolated(connect(get_auth(client)).emit, "heartbeat")
+
+    assert connected_ids == heartbeat_ids == [client.device.id]
+
+
+def test_revocation_disconnects_only_that_device(connect, sign_in, user):
+    client, revoked_client = sign_in(user), sign_in(user)
+    sockets = [connect(get_auth(item)) for item in (client, revoked_client, revoked_client)]
+
+    client.delete(f"/devices/{revoked_client.device.id}")
+
+    assert [socket.is_connected() for socket in sockets] == [True, False, False]
+    assert not connect(get_auth(revoked_client)).is_connected()
+
+
+def test_closed_socket_leaves_no_row(connect, sign_in, user):
+    run_isolated(connect(get_auth(sign_in(user))).disconnect)
+
+    assert db.session.scalars(select(DeviceSocket)).all() == []
