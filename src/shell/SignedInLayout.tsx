@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { currentUserQuery } from '@/auth/currentUser';
 import { useSessionStore } from '@/auth/sessionStore';
+import { CallOverlay } from '@/calls/CallOverlay';
 import { useNotificationRouting } from '@/notifications/useNotificationRouting';
 import { QueryState } from '@/ui/QueryState';
 import { Screen } from '@/ui/Screen';
@@ -14,6 +15,7 @@ function SignedInScreens() {
   return (
     <>
       <AppStack />
+      <CallOverlay />
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { Tabs } from 'expo-router/js-tabs';
 
+import { ReturnToCallBanner } from '@/calls/ReturnToCallBanner';
 import { useTheme } from '@/ui/theme';
 import { TopBannerLayout } from '@/ui/TopBannerLayout';
 
@@ -8,7 +9,7 @@ import { AppTabBar } from './AppTabBar';
 export function TabLayout() {
   const { colors } = useTheme();
   return (
-    <TopBannerLayout banner={null}>
+    <TopBannerLayout banner={<ReturnToCallBanner />}>
       <Tabs
         tabBar={(props) => <AppTabBar {...props} />}
         screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.background } }}

@@ -3,6 +3,8 @@ import { startSocket } from '@/api/socket';
 import { startDeviceRegistration } from '@/auth/deviceTokens';
 import type { SessionService } from '@/auth/sessionService';
 import { contactsService } from '@/contacts/contactsService';
+import { callService } from '@/calls/callService';
+import { historyService } from '@/history/historyService';
 import { notificationService } from '@/notifications/notificationService';
 import { presenceService } from '@/presence/presenceService';
 
@@ -11,6 +13,8 @@ export const sessionServices: SessionService[] = [
   { start: startSocket, clear: clearOfflineCache },
   { start: startDeviceRegistration },
   notificationService,
+  callService,
+  historyService,
   contactsService,
   presenceService,
 ];

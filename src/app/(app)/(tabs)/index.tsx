@@ -1,10 +1,1 @@
-import { NotificationsOffBanner } from '@/notifications/NotificationsOffBanner';
-import { TabScreen } from '@/ui/TabScreen';
-
-export default function CallsRoute() {
-  return (
-    <TabScreen title="Calls" header={<NotificationsOffBanner />}>
-      {null}
-    </TabScreen>
-  );
-}
+export { CallsScreen as default } from '@/history/CallsScreen';

@@ -1,0 +1,1 @@
+export { AddParticipantScreen as default } from '@/calls/active/AddParticipantScreen';

@@ -1,0 +1,54 @@
+import { Stack, useFocusEffect } from 'expo-router';
+import { type ReactElement, useCallback, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Column } from '@/ui/Flex';
+import { Page } from '@/ui/Page';
+import { navigateBack } from '@/ui/PageHeader';
+import { spacing } from '@/ui/theme';
+import { useAnnouncement } from '@/ui/useAnnouncement';
+
+import { getEndStatus } from '../callStatus';
+import { useCallStore } from '../state/callStore';
+import { selectForegroundCall } from '../state/selectors';
+import { OngoingCallPage } from './OngoingCallPage';
+import { PartySummary } from './PartySummary';
+
+const END_DISPLAY_MS = 1500;
+
+export function ActiveCallScreen(): ReactElement {
+  const call = useCallStore(selectForegroundCall);
+  const [lastCallId, setLastCallId] = useState(call?.id);
+  if (call && call.id !== lastCallId) setLastCallId(call.id);
+  return (
+    <>
+      <Stack.Screen options={{ animation: 'slide_from_bottom' }} />
+      {call ? <OngoingCallPage key={call.id} call={call} /> : <EndedCallPage id={lastCallId} />}
+    </>
+  );
+}
+
+/** Says how the call ended, then closes the screen. */
+function EndedCallPage({ id }: { id: string | undefined }): ReactElement {
+  const call = useCallStore((state) => (id ? state.calls[id] : undefined));
+  const status = call && getEndStatus(call);
+  useAnnouncement(status?.label ?? undefined);
+
+  useFocusEffect(
+    useCallback(() => {
+      const timeoutId = setTimeout(navigateBack, id ? END_DISPLAY_MS : 0);
+      return () => clearTimeout(timeoutId);
+    }, [id]),
+  );
+
+  return (
+    <Page plain backIcon="down" scroll={false}>
+      <Column style={styles.summary}>
+        {call && status && <PartySummary call={call} status={status} />}
+      </Column>
+    </Page>
+  );
+}
+
+// The summary stays about where it was above the controls.
+const styles = StyleSheet.create({ summary: { height: '66%', paddingHorizontal: spacing.lg } });

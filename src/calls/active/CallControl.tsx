@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { IconButton, type IconButtonProps } from '@/ui/IconButton';
+
+import { useIsCompact } from './useIsCompact';
+
+/** A round, captioned button that shares its Row equally. */
+export function CallControl(props: IconButtonProps): ReactElement {
+  const size = useIsCompact() ? 52 : 64;
+  return <IconButton size={size} caption={props.label} haptic style={styles.control} {...props} />;
+}
+
+const styles = StyleSheet.create({ control: { flex: 1 } });

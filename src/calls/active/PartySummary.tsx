@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Avatar } from '@/ui/Avatar';
+import { Column } from '@/ui/Flex';
+import { Text } from '@/ui/Text';
+
+import type { CallStatus } from '../callStatus';
+import { CallStatusText } from '../CallStatusText';
+import type { Call } from '../state/callStore';
+import { useCallParty } from '../useCallParty';
+import { useIsCompact } from './useIsCompact';
+
+interface PartySummaryProps {
+  call: Call;
+  status: CallStatus;
+  /** Leaves room for a second call on the screen. */
+  small?: boolean;
+}
+
+export function PartySummary({ call, status, small }: PartySummaryProps): ReactElement {
+  const { title, name, detail, isGroup } = useCallParty(call);
+  const isCompact = useIsCompact();
+  const avatarSize = isCompact || small ? 88 : 120;
+  return (
+    <Column align="center" justify="center" gap={isCompact ? 'sm' : 'lg'} style={styles.summary}>
+      {!(isCompact && small) && (
+        <Avatar name={name} group={isGroup} size={avatarSize} ringTone={status.tone} />
+      )}
+      <Column align="center" gap="xs">
+        <Text role="heading" variant={small ? 'title' : 'largeTitle'} align="center">
+          {title}
+        </Text>
+        {detail ? (
+          <Text variant="callout" color="muted" align="center">
+            {detail}
+          </Text>
+        ) : null}
+      </Column>
+      <CallStatusText status={status} variant="heading" align="center" />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ summary: { flexGrow: 1 } });

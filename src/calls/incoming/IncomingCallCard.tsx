@@ -1,0 +1,93 @@
+import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
+import { PhoneDisconnectIcon } from 'phosphor-react-native/src/icons/PhoneDisconnect';
+import { type ReactElement, useEffect } from 'react';
+import { Vibration } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Avatar } from '@/ui/Avatar';
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { Column, Row } from '@/ui/Flex';
+import { FADE_TIMING } from '@/ui/motion';
+import { Text } from '@/ui/Text';
+import { createStyles, spacing } from '@/ui/theme';
+import { useAnnouncement } from '@/ui/useAnnouncement';
+
+import { answerCall } from '../actions/answerCall';
+import { declineCall } from '../actions/endCall';
+import type { Call } from '../state/callStore';
+import { useCallParty } from '../useCallParty';
+import { useHasLiveCall } from '../useHasLiveCall';
+import { usePendingAction } from '../usePendingAction';
+import { CallWaitingActions } from './CallWaitingActions';
+
+export function IncomingCallCard({ call }: { call: Call }): ReactElement {
+  const styles = useStyles();
+  const top = useSafeAreaInsets().top + spacing.sm;
+  const { title, name, detail } = useCallParty(call);
+  const isWaiting = useHasLiveCall();
+  const { isPending, runAction } = usePendingAction();
+  const heading = isWaiting ? 'Call waiting' : 'Incoming call';
+  const line = call.queueName ? `${call.queueName} queue` : call.lineLabel;
+  useAnnouncement(`${heading} from ${title}`);
+
+  // The phone may be at the user's ear, where the card is not visible.
+  useEffect(() => {
+    if (isWaiting) Vibration.vibrate();
+  }, [isWaiting]);
+
+  const decline = () => void declineCall(call.id);
+  const answer = (endCurrent: boolean) => runAction(() => answerCall(call.id, { endCurrent }));
+
+  return (
+    <Animated.View entering={FadeIn.duration(FADE_TIMING.duration)} style={[styles.host, { top }]}>
+      <Card role="dialog" aria-label={heading} style={styles.card}>
+        <Row gap="md">
+          <Avatar name={name} size={48} ringTone="success" />
+          <Column flex>
+            <Text variant="secondaryStrong" color="success" numberOfLines={1}>
+              {line ? `${heading} · ${line}` : heading}
+            </Text>
+            <Text variant="heading" numberOfLines={2}>
+              {title}
+            </Text>
+            {detail ? (
+              <Text variant="secondary" color="muted" numberOfLines={1}>
+                {detail}
+              </Text>
+            ) : null}
+          </Column>
+        </Row>
+        {isWaiting ? (
+          <CallWaitingActions disabled={isPending} onAnswer={answer} onDecline={decline} />
+        ) : (
+          <Row gap="md">
+            <Button
+              flex
+              haptic
+              label="Decline"
+              tone="danger"
+              icon={PhoneDisconnectIcon}
+              onPress={decline}
+            />
+            <Button
+              flex
+              haptic
+              label="Answer"
+              tone="success"
+              icon={PhoneIcon}
+              loading={isPending}
+              onPress={() => answer(false)}
+            />
+          </Row>
+        )}
+      </Card>
+    </Animated.View>
+  );
+}
+
+const useStyles = createStyles((theme) => ({
+  host: { position: 'absolute', left: spacing.md, right: spacing.md },
+  card: { gap: spacing.lg, borderColor: theme.colors.inactive },
+}));

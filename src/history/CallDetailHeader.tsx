@@ -1,0 +1,50 @@
+import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
+import type { ReactElement } from 'react';
+
+import { useCurrentUser } from '@/auth/currentUser';
+import { useStartCall } from '@/calls/useStartCall';
+import { useRemoteParty } from '@/contacts/names';
+import { Avatar } from '@/ui/Avatar';
+import { Button } from '@/ui/Button';
+import { Column, Row } from '@/ui/Flex';
+import { Text } from '@/ui/Text';
+
+import type { CallRecord } from './queries';
+
+export function CallDetailHeader({ record }: { record: CallRecord }): ReactElement {
+  const { title, name, detail } = useRemoteParty(record.remote, record.remoteName);
+  const { startCall, isStarting } = useStartCall();
+  // The other party knows the line that this call used, so Call back shows it again.
+  const callerId = useCurrentUser().businessNumbers.find((number) => number === record.lineNumber);
+
+  return (
+    <>
+      <Column align="center" gap="md">
+        <Avatar name={name} size={88} />
+        <Column gap="xs">
+          <Text role="heading" variant="title" align="center" selectable>
+            {title}
+          </Text>
+          {name ? (
+            <Text variant="callout" color="muted" align="center" selectable>
+              {detail}
+            </Text>
+          ) : null}
+        </Column>
+      </Column>
+      {record.remote ? (
+        <Row gap="md">
+          <Button
+            flex
+            haptic
+            label="Call back"
+            tone="success"
+            icon={PhoneIcon}
+            loading={isStarting}
+            onPress={() => startCall(record.remote, { callerId })}
+          />
+        </Row>
+      ) : null}
+    </>
+  );
+}

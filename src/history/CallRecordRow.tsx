@@ -1,0 +1,30 @@
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+
+import { useRemoteParty } from '@/contacts/names';
+import { formatTime } from '@/format/time';
+import { Avatar } from '@/ui/Avatar';
+import { ListRow } from '@/ui/ListRow';
+
+import type { CallRecord } from './queries';
+import { describeRecord, DIRECTION_ICONS } from './recordSummary';
+
+export const CallRecordRow = memo(function CallRecordRow({
+  record,
+}: {
+  record: CallRecord;
+}): ReactElement {
+  const { title, name, formattedNumber } = useRemoteParty(record.remote, record.remoteName);
+  const isNamedExtension = name !== null && /^\d+$/.test(record.remote);
+  return (
+    <ListRow
+      leading={<Avatar name={name} />}
+      title={title}
+      titleColor={record.direction === 'missed' ? 'danger' : undefined}
+      subtitle={describeRecord(record, isNamedExtension ? formattedNumber : undefined)}
+      subtitleIcon={DIRECTION_ICONS[record.direction]}
+      meta={formatTime(record.startedAt)}
+      onPress={() => router.push(`/history/${record.id}`)}
+    />
+  );
+});
