@@ -23,3 +23,4 @@ jest.mock('expo-localization', () => ({
   getCalendars: () => [{ uses24hourClock: false, timeZone: 'America/Los_Angeles' }],
   getLocales: () => [{ languageTag: 'en-US', regionCode: 'US' }],
 }));
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
