@@ -40,7 +40,7 @@ export function MfaScreen() {
         onChangeText={changeCode}
         onComplete={verification.mutate}
       />
-      <Column gap="sm">
+      <Column gap="lg">
         {!isExpired && (
           <Button
             label="Verify"
@@ -49,13 +49,18 @@ export function MfaScreen() {
             onPress={() => verification.mutate(code)}
           />
         )}
-        <Button
-          label={isResendDelayed ? `New code in ${formatTimer(resendDelaySec)}` : 'Send a new code'}
-          variant={isExpired ? 'solid' : 'text'}
-          disabled={isResendDelayed}
-          loading={resend.isPending}
-          onPress={() => resend.mutate()}
-        />
+        {isResendDelayed ? (
+          <Text variant="callout" color="muted" align="center" tabular>
+            You can ask for a new code in {formatTimer(resendDelaySec)}
+          </Text>
+        ) : (
+          <Button
+            label="Send a new code"
+            variant={isExpired ? 'solid' : 'text'}
+            loading={resend.isPending}
+            onPress={() => resend.mutate()}
+          />
+        )}
       </Column>
     </AuthStep>
   );

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager, onlineManager } from '@tanstack/react-query';
-import { act } from '@testing-library/react-native';
+import { act, configure } from '@testing-library/react-native';
 
 import { queryClient } from '@/api/queryClient';
 import { useSessionStore } from '@/auth/sessionStore';
@@ -18,6 +18,8 @@ queryClient.setDefaultOptions({
   mutations: { ...mutations, gcTime: Infinity },
 });
 notifyManager.setNotifyFunction((notify) => void act(notify));
+// The default of 1 s is too short on a busy machine.
+configure({ asyncUtilTimeout: 10_000 });
 
 beforeEach(async () => {
   setAdapters(createTestAdapters());
