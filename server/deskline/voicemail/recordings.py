@@ -36,7 +36,7 @@ def import_recording(name: str) -> Voicemail | None:
     # The engine keeps its copy until the message is committed, so a crash loses nothing.
     run_after_commit(lambda: telephony.delete_recording(name))
     audio = run_in_thread(_decode_speech, content)
-    return _create_voicemail(pending, audio) if audio else None
+    return create_voicemail(pending, audio) if audio else None
 
 
 def audit_recordings() -> list[str]:
@@ -64,7 +64,7 @@ def _decode_speech(content: bytes) -> Audio | None:
     return audio if has_speech(audio) else None
 
 
-def _create_voicemail(pending: PendingRecording, audio: Audio) -> Voicemail:
+def create_voicemail(pending: PendingRecording, audio: Audio) -> Voicemail:
     voicemail = Voicemail(
         user_id=pending.user_id,
         from_number=pending.from_number,

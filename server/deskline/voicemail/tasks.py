@@ -48,7 +48,7 @@ retried_task = shared_task(
 @retried_task
 def collect_recording(recording_name: str) -> None:
     if voicemail := import_recording(recording_name):
-        _enqueue_processing(voicemail.id)
+        enqueue_processing(voicemail.id)
 
 
 @retried_task
@@ -89,7 +89,7 @@ def resume_lost_processing() -> None:
         Voicemail.received_at < get_current_time() - LOST_JOB_AGE,
     )
     for voicemail_id in db.session.scalars(statement):
-        _enqueue_processing(voicemail_id)
+        enqueue_processing(voicemail_id)
 
 
 @retried_task
@@ -107,7 +107,7 @@ def purge_trash() -> None:
         enqueue_job(purge_trash)
 
 
-def _enqueue_processing(voicemail_id: UUID) -> None:
+def enqueue_processing(voicemail_id: UUID) -> None:
     enqueue_job(transcode_voicemail, str(voicemail_id))
     enqueue_job(transcribe_voicemail, str(voicemail_id))
 
