@@ -80,8 +80,13 @@ def sign_in(app):
 
 
 @pytest.fixture
-def user(app):
-    return create_user(create_company())
+def company(app):
+    return create_company()
+
+
+@pytest.fixture
+def user(company):
+    return create_user(company)
 
 
 @pytest.fixture
@@ -100,6 +105,21 @@ def socket_events(app, monkeypatch):
 @pytest.fixture
 def calls(app, gateways, clock):
     return CallDriver(app, gateways.telephony, clock)
+
+
+@pytest.fixture
+def maya(calls, company):
+    return calls.create_employee(company, "201", "Maya Okafor")
+
+
+@pytest.fixture
+def daniel(calls, company):
+    return calls.create_employee(company, "204", "Daniel Reyes")
+
+
+@pytest.fixture
+def desk(calls, maya):
+    return calls.create_desk_phone(maya.user)
 
 
 def delete_all_rows():

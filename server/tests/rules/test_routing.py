@@ -7,7 +7,6 @@ from tests.rules.factories import (
     TUESDAY_MORNING,
     create_rule,
 )
-
 from tests.voicemail.factories import leave_message, list_voicemails
 
 BUILT_IN_GREETING = "voicemail-greeting"

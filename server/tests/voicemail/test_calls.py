@@ -110,4 +110,6 @@ def test_withheld_caller_can_leave_message(calls, maya):
 
     leave_message(calls, caller)
 
-    assert [(item["from"], item["fromName"]) for item in list_voicemails(maya.client)] == [("", None)]
+    assert [(item["from"], item["fromName"]) for item in list_voicemails(maya.client)] == [
+        ("", None)
+    ]

@@ -32,4 +32,7 @@ def test_declined_call_goes_to_voicemail_without_push(list_pushes, calls, maya):
 
     maya.act(maya.list_calls()[0], "decline")
 
-    assert (calls.get_sound(caller), list_pushes(PushKind.MISSED_CALL)) == ("voicemail-greeting", [])
+    assert (calls.get_sound(caller), list_pushes(PushKind.MISSED_CALL)) == (
+        "voicemail-greeting",
+        [],
+    )

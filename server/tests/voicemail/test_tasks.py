@@ -88,7 +88,9 @@ def test_trash_is_purged_with_its_files_30_days_after_deletion(client, user, clo
     monkeypatch.setattr(tasks, "PURGE_BATCH_SIZE", 1)
     paths = list_media_paths()
     for _ in range(2):
-        voicemail = create_voicemail(user, received_at=clock.get_current_time() - timedelta(days=90))
+        voicemail = create_voicemail(
+            user, received_at=clock.get_current_time() - timedelta(days=90)
+        )
         run_isolated(tasks.transcode_voicemail.delay, str(voicemail.id))
         client.delete(f"/voicemail/{voicemail.id}")
 
