@@ -4,6 +4,7 @@ from collections.abc import Callable
 from typing import ParamSpec, TypeVar
 
 from gevent import get_hub
+from gevent.util import wrap_errors
 
 Parameters = ParamSpec("Parameters")
 Result = TypeVar("Result")
@@ -13,4 +14,10 @@ def run_in_thread(
     function: Callable[Parameters, Result], *args: Parameters.args, **kwargs: Parameters.kwargs
 ) -> Result:
     """Run `function` in a native thread, which has no application context."""
-    return get_hub().threadpool.apply(function, args, kwargs)
+    # The pool prints the traceback of any exception that it sees, even one that the caller handles.
+    result: Result | Exception = get_hub().threadpool.apply(
+        wrap_errors((Exception,), function), args, kwargs
+    )
+    if isinstance(result, Exception):
+        raise result
+    return result
