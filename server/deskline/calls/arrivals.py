@@ -16,9 +16,9 @@ from deskline.calls.destinations import (
 from deskline.calls.dial import dial, start_call
 from deskline.calls.legs import add_leg, create_inbound_channel
 from deskline.calls.lines import select_line
-from deskline.calls.models import CallDirection, Channel, LegState, Party
+from deskline.calls.models import CallDirection, Channel, Leg, LegState, Party
 from deskline.calls.parties import add_party, create_call
-from deskline.calls.queries import IS_LIVE_PARTY, find_mobile_channel, list_parties
+from deskline.calls.queries import IS_LIVE_PARTY, find_mobile_channel
 from deskline.calls.routing import connect_destination
 from deskline.calls.values import Destination, Line, UserDestination
 from deskline.core.database import db
@@ -105,11 +105,14 @@ def _is_forwarding_loop(caller_number: str, destination: Destination) -> bool:
     """Return whether this is the callee's own forwarded call, which an outside phone sent back."""
     if not isinstance(destination, UserDestination):
         return False
-    parties = list_parties(Party.user_id == destination.user_id, IS_LIVE_PARTY, Party.is_forwarded)
-    channels = [leg.channel for party in parties for leg in party.ringing_legs if leg.channel]
-    return any(
-        channel.caller_id and channel.caller_id.number == caller_number for channel in channels
+    caller_ids = db.session.scalars(
+        select(Channel.caller_id)
+        .join(Leg)
+        .join(Party)
+        .where(Party.user_id == destination.user_id, IS_LIVE_PARTY, Party.is_forwarded)
+        .where(Leg.state == LegState.RINGING)
     )
+    return any(caller_id and caller_id.number == caller_number for caller_id in caller_ids)
 
 
 def _hang_up_after_commit(engine_id: str, cause: HangupCause) -> None:

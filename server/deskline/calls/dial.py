@@ -8,7 +8,7 @@ from deskline.calls.lines import select_line
 from deskline.calls.models import CallDirection, Channel, ChannelStatus, LegState, Party
 from deskline.calls.moves import get_movable_party, move_to_channel
 from deskline.calls.parties import MAX_CALLS_PER_USER, add_party, create_call
-from deskline.calls.queries import find_party, list_live_parties
+from deskline.calls.queries import count_live_parties, find_party
 from deskline.calls.routing import connect_destination
 from deskline.calls.values import Destination, ExternalDestination, Line
 from deskline.companies.models import User
@@ -49,7 +49,7 @@ def dial(device: Device, channel: Channel, text: str, line: Line | None) -> Part
 
 
 def check_call_limit(user: User) -> None:
-    if len(list_live_parties(user.id)) >= MAX_CALLS_PER_USER:
+    if count_live_parties(user.id) >= MAX_CALLS_PER_USER:
         raise ConflictError("too_many_calls", "You already have two calls. End one first.")
 
 

@@ -49,11 +49,12 @@ def add_party(call: Call, direction: CallDirection, user: User | None, **values:
         legs=[],
         **values,
     )
-    call.parties.append(party)
     if user:
         party.user_id, party.number, party.name = user.id, user.extension, user.display_name
         set_remote(party, party.remote_number, party.remote_name)
+    if user and party.state is CallState.DIALING:
         get_change_set().users.add(user)
+    call.parties.append(party)
     mark_changed(call)
     return party
 

@@ -2,9 +2,10 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ColumnExpressionArgument, Select, literal_column, select
+from sqlalchemy import ColumnElement, ColumnExpressionArgument, Select, func, literal_column, select
+from sqlalchemy.orm import joinedload
 
-from deskline.calls.models import Call, Channel, ChannelStatus, Party
+from deskline.calls.models import Call, Channel, ChannelStatus, Leg, LegState, Party
 from deskline.calls.states import CallState
 from deskline.core.database import db
 from deskline.core.errors import NotFoundError
@@ -17,8 +18,14 @@ IS_LIVE_CHANNEL: ColumnElement[bool] = Channel.status != literal_column(f"'{Chan
 def list_parties(*conditions: ColumnExpressionArgument[bool]) -> list[Party]:
     """Return the matching parties, with their whole calls loaded by the same query."""
     statement = select(Call, Party.id).join(Call.parties).where(*conditions)
-    rows = db.session.execute(statement.order_by(Party.started_at)).unique()
-    return [party for call, party_id in rows for party in call.parties if party.id == party_id]
+    channel_legs = (
+        joinedload(Call.parties).joinedload(Party.legs).joinedload(Leg.channel).joinedload(Channel.legs)
+    )
+    statement = statement.options(channel_legs.lazyload("*")).order_by(Party.started_at)
+    rows = db.session.execute(statement).unique().all()
+    # Reading party.call keeps the call in the session, which refers to rows only weakly.
+    parties = {party.id: party for call, _ in rows for party in call.parties if party.call}
+    return [parties[party_id] for _, party_id in rows]
 
 
 def find_party(*conditions: ColumnExpressionArgument[bool]) -> Party | None:
@@ -34,6 +41,17 @@ def get_user_party(user_id: UUID, party_id: UUID) -> Party:
 
 def list_live_parties(user_id: UUID) -> list[Party]:
     return list_parties(Party.user_id == user_id, IS_LIVE_PARTY, ~Party.is_forwarded)
+
+
+def count_live_parties(user_id: UUID) -> int:
+    statement = select(func.count()).where(Party.user_id == user_id, IS_LIVE_PARTY, ~Party.is_forwarded)
+    return db.session.scalars(statement).one()
+
+
+def list_busy_device_ids(user_id: UUID) -> set[UUID | None]:
+    """Return the user's devices that ring or carry a call."""
+    statement = select(Leg.device_id).join(Party).where(Party.user_id == user_id, IS_LIVE_PARTY)
+    return set(db.session.scalars(statement.where(Leg.state != LegState.ENDED)))
 
 
 def find_linked_party(party: Party) -> Party | None:

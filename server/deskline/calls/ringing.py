@@ -7,9 +7,9 @@ from deskline.calls.endings import end_unanswered_party
 from deskline.calls.legs import add_leg, dial_desk_phone, end_ringing_legs, get_deadline
 from deskline.calls.models import CallDirection, LegState, Party
 from deskline.calls.parties import add_party
-from deskline.calls.queries import list_live_parties
+from deskline.calls.queries import list_busy_device_ids
 from deskline.calls.ring_push import send_ring_push
-from deskline.calls.values import RingAction, RingPlan
+from deskline.calls.values import AutomatedDestination, RingAction, RingPlan
 from deskline.companies.models import User
 from deskline.devices.models import Device, DeviceType
 from deskline.devices.queries import list_active_devices
@@ -17,7 +17,7 @@ from deskline.gateways.telephony import CallerId
 from deskline.history.values import EndReason
 
 
-def add_callee(caller: Party, user: User) -> Party:
+def add_callee(caller: Party, user: User, voicemail: AutomatedDestination | None = None) -> Party:
     return add_party(
         caller.call,
         CallDirection.IN,
@@ -25,6 +25,7 @@ def add_callee(caller: Party, user: User) -> Party:
         remote_number=caller.number,
         remote_name=caller.name,
         line=None if caller.user_id else caller.line,
+        voicemail=voicemail,
     )
 
 
@@ -61,10 +62,9 @@ def _ring_devices(party: Party, devices: Sequence[Device], timeout_sec: int) -> 
     if not devices:
         end_unanswered_party(party, EndReason.MISSED)
         return
+    busy_device_ids = list_busy_device_ids(devices[0].user_id)
     party.deadline_at = get_deadline(timeout_sec)
     timeline.add_ring_entry(party, devices)
-    other_legs = [leg for other in list_live_parties(devices[0].user_id) for leg in other.legs]
-    busy_device_ids = {leg.device_id for leg in other_legs if leg.state is not LegState.ENDED}
     for device in devices:
         if device.type is DeviceType.DESK:
             dial_desk_phone(party, device, get_desk_caller_id(party))

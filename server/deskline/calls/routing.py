@@ -12,7 +12,7 @@ from deskline.calls.legs import dial_trunk, get_deadline
 from deskline.calls.lines import select_line
 from deskline.calls.models import Call, CallDirection, Party
 from deskline.calls.parties import MAX_CALLS_PER_USER, add_party, end_party
-from deskline.calls.queries import list_live_parties
+from deskline.calls.queries import count_live_parties
 from deskline.calls.ringing import add_callee, start_ringing
 from deskline.calls.values import (
     AutomatedDestination,
@@ -79,9 +79,8 @@ def _route_to_user(caller: Party, destination: UserDestination, chain: ForwardCh
     if caller.user_id == user.id:
         _skip_ringing(call, voicemail)
         return
-    is_busy = len(list_live_parties(user.id)) >= MAX_CALLS_PER_USER
-    party = add_callee(caller, user)
-    party.voicemail = voicemail
+    is_busy = count_live_parties(user.id) >= MAX_CALLS_PER_USER
+    party = add_callee(caller, user, voicemail)
     if plan.rule_name and not destination.is_voicemail_only:
         timeline.add_entry(party, TimelineKind.RULE, "Answering rule applied", plan.rule_name)
     if destination.is_voicemail_only or plan.action is RingAction.VOICEMAIL:

@@ -39,8 +39,8 @@ ENGINE_TIMEOUT_SEC = 30
 class CallWorker:
     def __init__(self, app: Flask) -> None:
         self._app = app
-        # None stands for a notification that a transaction has changed a call.
-        self._inbox: Queue[TelephonyEvent | None] = Queue()
+        self._inbox: Queue[Callable[[], None]] = Queue()
+        self._has_changes = Event()
         self._is_stopped = Event()
         self._is_connected = False
         self._engine_deadline: datetime | None = None
@@ -57,7 +57,7 @@ class CallWorker:
         poll_time = audit_time = time.monotonic()
         while all(thread.is_alive() for thread in threads):
             with suppress(Empty):
-                self.process_event(self._inbox.get(timeout=POLL_INTERVAL_SEC))
+                self._inbox.get(timeout=POLL_INTERVAL_SEC)()
             if time.monotonic() >= poll_time:
                 self.process_deadlines()
                 poll_time = time.monotonic() + POLL_INTERVAL_SEC
@@ -70,7 +70,7 @@ class CallWorker:
     def stop(self) -> None:
         self._is_stopped.set()
 
-    def process_event(self, event: TelephonyEvent | None) -> None:
+    def process_event(self, event: TelephonyEvent) -> None:
         match event:
             case EngineConnected(has_restarted):
                 self._is_connected, self._engine_deadline = True, None
@@ -80,10 +80,11 @@ class CallWorker:
                 self.audit_engine()
             case EngineDisconnected():
                 self._is_connected = False
-            case None:
-                pass
             case _:
                 self._run(partial(handle_event, event))
+
+    def process_changes(self) -> None:
+        self._has_changes.clear()
         if self._is_connected:
             self._run(reconcile_channels)
 
@@ -93,6 +94,7 @@ class CallWorker:
         for poller in hooks.pollers:
             self._run(poller)
         if self._is_connected:
+            # Also retries the commands that failed, for which no notification comes.
             self._run(reconcile_channels)
             self._run(release_bridges)
         elif self._run(self._is_engine_dead):
@@ -129,7 +131,7 @@ class CallWorker:
             gateway = get_gateways().telephony
         while not self._is_stopped.is_set():
             if event := gateway.receive_event(POLL_INTERVAL_SEC):
-                self._inbox.put(event)
+                self._inbox.put(partial(self.process_event, event))
 
     def _receive_notifications(self) -> None:
         with self._app.app_context():
@@ -138,6 +140,6 @@ class CallWorker:
             connection.execute(f"LISTEN {NOTIFICATION_CHANNEL}")
             while not self._is_stopped.is_set():
                 for _ in connection.notifies(timeout=POLL_INTERVAL_SEC):
-                    # Any waiting entry causes a reconcile, which then covers this change too.
-                    if self._inbox.empty():
-                        self._inbox.put(None)
+                    if not self._has_changes.is_set():
+                        self._has_changes.set()
+                        self._inbox.put(self.process_changes)

@@ -104,6 +104,7 @@ class CallDriver:
     def _process_events(self):
         while event := self.gateway.receive_event(0):
             self.worker.process_event(event)
+            self.worker.process_changes()
 
 
 class Mobile:
