@@ -14,6 +14,7 @@ from deskline.calls.views import build_call_view
 from deskline.companies.models import User
 from deskline.core.database import db
 from deskline.core.events import publish_to_users
+from deskline.core.logs import bind_log_fields
 from deskline.core.transactions import acquire_advisory_lock
 
 NOTIFICATION_CHANNEL = "call_changes"
@@ -54,6 +55,7 @@ def get_change_set() -> ChangeSet:
 
 def mark_changed(call: Call) -> None:
     get_change_set().calls.add(call)
+    bind_log_fields(call_id=call.id)
 
 
 def _apply_changes(changes: ChangeSet) -> None:

@@ -13,8 +13,8 @@ from deskline.calls.routing import connect_destination
 from deskline.calls.values import Destination, ExternalDestination, Line
 from deskline.companies.models import User
 from deskline.core.errors import ConflictError
-from deskline.devices.models import Device
-from deskline.dialing.targets import StarCode, parse_dial_target
+from deskline.devices.models import Device, DeviceType
+from deskline.dialing.targets import EmergencyNumber, StarCode, parse_dial_target
 from deskline.history.values import TimelineKind
 
 MOVE_STAR_CODE = StarCode("*11", "")
@@ -38,6 +38,12 @@ def dial_from_mobile(
 def dial(device: Device, channel: Channel, text: str, line: Line | None) -> Party:
     user = device.user
     target = parse_dial_target(text, user.company.region)
+    if isinstance(target, EmergencyNumber) and device.type is DeviceType.DESK:
+        # The engine sends these to the trunk itself, but its list may lack a regional number.
+        destination: Destination = ExternalDestination(
+            number=target.digits, caller_line=line or Line("", "")
+        )
+        return start_call(user, channel, destination, line)
     if target == MOVE_STAR_CODE:
         party = get_movable_party(device)
         move_to_channel(party, channel)

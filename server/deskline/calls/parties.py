@@ -1,5 +1,6 @@
 """The life cycle of one party: creation, state transitions and its call record."""
 
+import logging
 from typing import Any
 
 from deskline.calls import timeline
@@ -13,10 +14,13 @@ from deskline.calls.states import Action, CallState, get_next_state
 from deskline.companies.models import Company, User
 from deskline.core.clock import get_current_time
 from deskline.core.database import db
+from deskline.core.transactions import run_after_commit
 from deskline.gateways.telephony import HangupCause
 from deskline.history.models import CallRecord
 from deskline.history.service import save_record
 from deskline.history.values import EndReason, RecordDirection
+
+logger = logging.getLogger(__name__)
 
 MAX_CALLS_PER_USER = 2
 HANGUP_CAUSES = {
@@ -55,6 +59,7 @@ def add_party(call: Call, direction: CallDirection, user: User | None, **values:
     if user and party.state is CallState.DIALING:
         get_change_set().users.add(user)
     call.parties.append(party)
+    _log_state(party, "add")
     mark_changed(call)
     return party
 
@@ -68,6 +73,7 @@ def set_remote(party: Party, number: str, name: str | None) -> None:
 def apply_action(party: Party, action: Action) -> None:
     """Make the transition for `action`, or raise a 409 error if the table has none."""
     party.state = get_next_state(party.state, action)
+    _log_state(party, action)
     current_time = get_current_time()
     party.held_at = (party.held_at or current_time) if party.is_held else None
     if action in (Action.ANSWER, Action.CONNECT):
@@ -93,6 +99,16 @@ def end_party(
         record = save_record(_build_record(party))
         if record.direction is RecordDirection.MISSED:
             call_missed.send(record)
+
+
+def _log_state(party: Party, action: str) -> None:
+    fields = {
+        "call_id": party.call.id,
+        "party_id": party.id,
+        "action": action,
+        "state": party.state,
+    }
+    run_after_commit(lambda: logger.info("Call changed", extra={"fields": fields}))
 
 
 def _unlink_consult_call(party: Party) -> None:

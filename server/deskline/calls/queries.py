@@ -19,7 +19,10 @@ def list_parties(*conditions: ColumnExpressionArgument[bool]) -> list[Party]:
     """Return the matching parties, with their whole calls loaded by the same query."""
     statement = select(Call, Party.id).join(Call.parties).where(*conditions)
     channel_legs = (
-        joinedload(Call.parties).joinedload(Party.legs).joinedload(Leg.channel).joinedload(Channel.legs)
+        joinedload(Call.parties)
+        .joinedload(Party.legs)
+        .joinedload(Leg.channel)
+        .joinedload(Channel.legs)
     )
     statement = statement.options(channel_legs.lazyload("*")).order_by(Party.started_at)
     rows = db.session.execute(statement).unique().all()
@@ -44,7 +47,9 @@ def list_live_parties(user_id: UUID) -> list[Party]:
 
 
 def count_live_parties(user_id: UUID) -> int:
-    statement = select(func.count()).where(Party.user_id == user_id, IS_LIVE_PARTY, ~Party.is_forwarded)
+    statement = select(func.count()).where(
+        Party.user_id == user_id, IS_LIVE_PARTY, ~Party.is_forwarded
+    )
     return db.session.scalars(statement).one()
 
 

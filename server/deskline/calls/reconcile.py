@@ -58,7 +58,8 @@ def _apply_channel(gateway: TelephonyGateway, channel: Channel) -> None:
         gateway.hang_up_channel(engine_id, channel.hangup_cause or HangupCause.NORMAL)
         return
     if channel.kind is not ChannelKind.OUTBOUND:
-        if channel.audio.is_answered:
+        was_answered = channel.applied_audio and channel.applied_audio.is_answered
+        if channel.audio.is_answered and not was_answered:
             gateway.answer_channel(engine_id)
         elif channel.audio.is_ringing:
             gateway.ring_channel(engine_id)

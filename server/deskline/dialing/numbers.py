@@ -6,6 +6,8 @@ import unicodedata
 import phonenumbers
 from phonenumbers import PhoneNumberFormat, ValidationResult
 
+from deskline.companies.emergency import list_emergency_numbers
+
 EXTENSION_PATTERN = re.compile(r"[0-9]{2,6}")
 # Invisible format characters, dashes, brackets and spaces.
 SEPARATOR_CATEGORIES = {"Cf", "Pd", "Ps", "Pe", "Zs"}
@@ -40,7 +42,7 @@ def normalize_number(text: str, region: str) -> str | None:
 
 def format_number(number: str, region: str) -> str:
     """Return an E.164 number or an extension as a user in `region` reads it."""
-    if is_extension(number):
+    if is_extension(number) and number not in list_emergency_numbers(region):
         return f"Ext. {number}"
     try:
         parsed_number = phonenumbers.parse(number)

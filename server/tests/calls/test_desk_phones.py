@@ -39,3 +39,10 @@ def test_hold_key_plays_hold_music(calls, maya, desk):
 
     calls.act(calls.remote.set_hold, desk_channel, is_held=False)
     assert calls.get_audible_ids(caller) == {desk_channel}
+
+
+def test_emergency_number_goes_to_trunk_despite_call_limit(calls, maya, desk, active):
+    maya.dial(NUMBER)
+    calls.call_from_desk(desk, "911")
+
+    assert calls.remote.get_channel(calls.find_channel_id("911")).caller_id.number == maya.number

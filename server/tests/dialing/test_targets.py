@@ -93,6 +93,7 @@ def test_toll_limits(e164, region, allows_international, is_allowed):
         ("+14155550142", "(415) 555-0142"),
         ("+442079460958", "+44 20 7946 0958"),
         ("*72", "*72"),
+        ("911", "911"),
         ("", "Unknown caller"),
     ],
 )

@@ -7,6 +7,7 @@ from deskline.history.models import CallRecord
 from deskline.history.service import mark_voicemail_left
 from deskline.history.values import EndReason, RecordDirection
 from tests.factories import add_row, create_company, create_user
+from tests.support.query_log import record_queries
 
 START_TIME = datetime(2027, 1, 5, tzinfo=UTC)
 
@@ -80,3 +81,13 @@ def test_voicemail_is_marked_once(user, sign_in):
     detail = sign_in(user).get(f"/history/{record.id}").json
     assert detail["hasVoicemail"]
     assert [entry["kind"] for entry in detail["timeline"]] == ["voicemail"]
+
+
+def test_page_takes_one_query_after_authentication(user, sign_in):
+    for minute in range(20):
+        create_record(user, minute)
+    client = sign_in(user)
+    with record_queries() as statements:
+        assert len(client.get("/history").json["items"]) == 20
+
+    assert len(statements) <= 2
