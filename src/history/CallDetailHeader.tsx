@@ -1,8 +1,11 @@
+import { type Href, router } from 'expo-router';
+import { ChatCircleIcon } from 'phosphor-react-native/src/icons/ChatCircle';
 import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
 import type { ReactElement } from 'react';
 
 import { useCurrentUser } from '@/auth/currentUser';
 import { useStartCall } from '@/calls/useStartCall';
+import { getChatRoute, getTextRoute } from '@/contacts/messagingRoutes';
 import { useRemoteParty } from '@/contacts/names';
 import { Avatar } from '@/ui/Avatar';
 import { Button } from '@/ui/Button';
@@ -11,8 +14,14 @@ import { Text } from '@/ui/Text';
 
 import type { CallRecord } from './queries';
 
+function getMessageRoute(remote: string, userId: string | null): Href | null {
+  if (userId) return getChatRoute(userId);
+  return remote.startsWith('+') ? getTextRoute(remote) : null;
+}
+
 export function CallDetailHeader({ record }: { record: CallRecord }): ReactElement {
-  const { title, name, detail } = useRemoteParty(record.remote, record.remoteName);
+  const { title, name, detail, userId } = useRemoteParty(record.remote, record.remoteName);
+  const messageRoute = getMessageRoute(record.remote, userId);
   const { startCall, isStarting } = useStartCall();
   // The other party knows the line that this call used, so Call back shows it again.
   const callerId = useCurrentUser().businessNumbers.find((number) => number === record.lineNumber);
@@ -43,6 +52,15 @@ export function CallDetailHeader({ record }: { record: CallRecord }): ReactEleme
             loading={isStarting}
             onPress={() => startCall(record.remote, { callerId })}
           />
+          {messageRoute && (
+            <Button
+              flex
+              label="Message"
+              variant="neutral"
+              icon={ChatCircleIcon}
+              onPress={() => router.push(messageRoute)}
+            />
+          )}
         </Row>
       ) : null}
     </>

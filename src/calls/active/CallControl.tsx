@@ -3,11 +3,11 @@ import { StyleSheet } from 'react-native';
 
 import { IconButton, type IconButtonProps } from '@/ui/IconButton';
 
-import { useIsCompact } from './useIsCompact';
+import { useIsShortWindow } from './useIsShortWindow';
 
 /** A round, captioned button that shares its Row equally. */
 export function CallControl(props: IconButtonProps): ReactElement {
-  const size = useIsCompact() ? 52 : 64;
+  const size = useIsShortWindow() ? 52 : 64;
   return <IconButton size={size} caption={props.label} haptic style={styles.control} {...props} />;
 }
 

@@ -5,12 +5,12 @@ import { Column } from '@/ui/Flex';
 import { SurfaceContext } from '@/ui/surface';
 import { createStyles, radii, spacing } from '@/ui/theme';
 
-import { useIsCompact } from './useIsCompact';
+import { useIsShortWindow } from './useIsShortWindow';
 
 export function ControlPanel({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const gap = useIsCompact() ? 'md' : 'xl';
+  const gap = useIsShortWindow() ? 'md' : 'xl';
   const padding = { paddingTop: spacing[gap], paddingBottom: bottom + spacing[gap] };
   return (
     <SurfaceContext value="surface">

@@ -13,7 +13,7 @@ import { spacing } from '@/ui/theme';
 
 import { removeParticipant } from '../actions/controlCall';
 import type { Call } from '../state/callStore';
-import { useIsCompact } from './useIsCompact';
+import { useIsShortWindow } from './useIsShortWindow';
 
 interface ParticipantTileProps {
   callId: string;
@@ -31,7 +31,7 @@ export function ParticipantTile({
   small,
 }: ParticipantTileProps): ReactElement {
   const { title, name, formattedNumber } = useRemoteParty(participant.number, participant.name);
-  const avatarSize = useIsCompact() || small ? 44 : 72;
+  const avatarSize = useIsShortWindow() || small ? 44 : 72;
   const stateLabel = STATE_LABELS[participant.state];
   const identity = participant.isSelf ? 'You' : name && formattedNumber;
   const detail = [identity, participant.isHost && 'Host'].filter(Boolean).join(' · ');

@@ -9,7 +9,7 @@ import type { CallStatus } from '../callStatus';
 import { CallStatusText } from '../CallStatusText';
 import type { Call } from '../state/callStore';
 import { useCallParty } from '../useCallParty';
-import { useIsCompact } from './useIsCompact';
+import { useIsShortWindow } from './useIsShortWindow';
 
 interface PartySummaryProps {
   call: Call;
@@ -20,11 +20,16 @@ interface PartySummaryProps {
 
 export function PartySummary({ call, status, small }: PartySummaryProps): ReactElement {
   const { title, name, detail, isGroup } = useCallParty(call);
-  const isCompact = useIsCompact();
-  const avatarSize = isCompact || small ? 88 : 120;
+  const isShortWindow = useIsShortWindow();
+  const avatarSize = isShortWindow || small ? 88 : 120;
   return (
-    <Column align="center" justify="center" gap={isCompact ? 'sm' : 'lg'} style={styles.summary}>
-      {!(isCompact && small) && (
+    <Column
+      align="center"
+      justify="center"
+      gap={isShortWindow ? 'sm' : 'lg'}
+      style={styles.summary}
+    >
+      {!(isShortWindow && small) && (
         <Avatar name={name} group={isGroup} size={avatarSize} ringTone={status.tone} />
       )}
       <Column align="center" gap="xs">
