@@ -1,5 +1,7 @@
 """gunicorn reads this file from its working directory. WEB_CONCURRENCY sets the worker count."""
 
+from gunicorn.workers.base import Worker
+
 wsgi_app = "wsgi:app"
 bind = "127.0.0.1:8000"
 # The application must load after gevent's patching, so preload_app stays off.
@@ -8,3 +10,10 @@ worker_connections = 10_000
 # Longer than the proxy keeps an idle connection, so that it never reuses a closed one.
 keepalive = 130
 graceful_timeout = 20
+
+
+def post_worker_init(worker: Worker) -> None:
+    # Imported here, because the master process must not load the application before patching.
+    from deskline.production.shutdown import close_sockets_on_shutdown
+
+    close_sockets_on_shutdown(lambda: worker.alive)
