@@ -59,15 +59,15 @@ services:
 
   jobs:
     <<: *server
-    command: celery -A deskline.production.jobs worker --queues default --concurrency 4
+    command: celery --quiet -A deskline.production.jobs worker --queues default --concurrency 4
 
   ring-jobs:
     <<: *server
-    command: celery -A deskline.production.jobs worker --queues ring --concurrency 4
+    command: celery --quiet -A deskline.production.jobs worker --queues ring --concurrency 4
 
   scheduler:
     <<: *server
-    command: celery -A deskline.production.jobs beat --schedule /tmp/schedule
+    command: celery --quiet -A deskline.production.jobs beat --schedule /tmp/schedule
 
   postgres:
     <<: *service
@@ -101,6 +101,7 @@ services:
     environment:
       ASTERISK_PASSWORD: ${ASTERISK_PASSWORD:?}
       ASTERISK_PUBLIC_IP: ${PUBLIC_IP:?}
+      ASTERISK_LOCAL_NETWORKS: ${ASTERISK_LOCAL_NETWORKS:-}
       ASTERISK_RTP_END_PORT: ${RTP_END_PORT:-10999}
       EMERGENCY_NUMBERS: ${EMERGENCY_NUMBERS:?}
       TRUNK_HOST: ${TRUNK_HOST:?}

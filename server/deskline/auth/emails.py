@@ -24,7 +24,7 @@ INVITATION_BODY = """Hi {user.display_name},
 
 {company.name} has set up extension {user.extension} for you on Deskline.
 
-Open the Deskline app, choose the invitation link on the sign-in screen, and enter:
+Open the Deskline app, tap “I have an invitation”, and enter:
 
 Company domain: {company.domain}
 User ID: {user.username}

@@ -23,7 +23,8 @@ CHALLENGE_LIFETIME = timedelta(minutes=30)
 
 
 def log_in(credentials: LoginRequest) -> TokensSchema | MfaChallengeSchema:
-    user = find_active_user(credentials.domain, credentials.user_id)
+    # The lock makes a concurrent password change or deactivation revoke this sign-in too.
+    user = find_active_user(credentials.domain, credentials.user_id, lock=True)
     is_password_correct = verify_password(
         user.password_hash if user else None, credentials.password
     )

@@ -6,12 +6,13 @@ from deskline.companies.models import Company, NumberAssignment, User
 from deskline.core.database import db
 
 
-def find_active_user(domain: str, username: str) -> User | None:
-    return db.session.scalar(
+def find_active_user(domain: str, username: str, *, lock: bool = False) -> User | None:
+    statement = (
         select(User)
         .join(User.company)
         .where(Company.domain == domain, User.username == username, User.is_active)
     )
+    return db.session.scalar(statement.with_for_update(of=User, read=True) if lock else statement)
 
 
 def list_number_assignments(user: User) -> list[NumberAssignment]:

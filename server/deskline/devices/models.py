@@ -5,7 +5,7 @@ from enum import StrEnum
 from secrets import token_hex
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from deskline.companies.models import User
@@ -28,6 +28,11 @@ def generate_sip_password() -> str:
 
 class Device(Entity):
     __tablename__ = "devices"
+    # Partial, so that a token update takes no key lock, which would deadlock with a new call leg.
+    __table_args__ = tuple(
+        Index(None, name, unique=True, postgresql_where=text(f"{name} IS NOT NULL"))
+        for name in ("push_token", "voip_token")
+    )
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     type: Mapped[DeviceType]
@@ -36,8 +41,8 @@ class Device(Entity):
     sip_username: Mapped[str] = mapped_column(unique=True)
     sip_password: Mapped[str] = mapped_column(default=generate_sip_password)
     platform: Mapped[Platform | None]
-    push_token: Mapped[str | None] = mapped_column(unique=True)
-    voip_token: Mapped[str | None] = mapped_column(unique=True)
+    push_token: Mapped[str | None]
+    voip_token: Mapped[str | None]
     # Counts refresh token rotations; a refresh token is valid for one generation.
     refresh_generation: Mapped[int] = mapped_column(default=0)
     refreshed_at: Mapped[datetime] = mapped_column(default=get_current_time)

@@ -31,10 +31,9 @@ class JsonFormatter(logging.Formatter):
 def configure_logging(level: str) -> None:
     handler = logging.StreamHandler()
     handler.setFormatter(JsonFormatter())
-    logging.basicConfig(level=level, handlers=[handler], force=True)
-    # These log URLs with secrets, or job arguments, below the WARNING level.
-    for name in ("httpx", "httpcore", "celery.pool", "celery.worker.strategy"):
-        logging.getLogger(name).setLevel(logging.WARNING)
+    # Below WARNING, libraries log URLs with secrets, job arguments and typed user IDs.
+    logging.basicConfig(level=logging.WARNING, handlers=[handler], force=True)
+    logging.getLogger("deskline").setLevel(level)
 
 
 def _get_first_line(text: str) -> str:

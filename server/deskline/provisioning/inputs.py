@@ -1,6 +1,7 @@
 """The rules for an operator's input, from command options and CSV files alike."""
 
 import re
+import unicodedata
 from collections.abc import Callable
 from typing import Annotated, Any
 
@@ -15,7 +16,7 @@ from deskline.dialing.numbers import EXTENSION_PATTERN
 
 def require_pattern(pattern: str | re.Pattern[str], message: str) -> Callable[[str], str]:
     def validate_text(text: str) -> str:
-        if not re.fullmatch(pattern, text) or not text.isprintable():
+        if not re.fullmatch(pattern, text):
             raise ValueError(message)
         return text
 
@@ -38,8 +39,8 @@ Username = Annotated[
 Name = Annotated[
     str,
     StringConstraints(min_length=1, max_length=100),
-    BeforeValidator(lambda text: " ".join(text.split())),
-    AfterValidator(require_pattern(".+", "Remove the control characters.")),
+    BeforeValidator(lambda text: " ".join(unicodedata.normalize("NFC", text).split())),
+    AfterValidator(require_pattern(r"[^\x00-\x1f\x7f-\x9f]+", "Remove the control characters.")),
 ]
 Extension = Annotated[str, AfterValidator(require_pattern(EXTENSION_PATTERN, "Use 2 to 6 digits."))]
 Region = Annotated[str, AfterValidator(validate_region)]

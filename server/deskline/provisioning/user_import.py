@@ -16,7 +16,7 @@ DIRECT_LINE_LABEL = "Direct line"
 TEXT_MARKER = re.compile(r"""^'|^="|"$""")
 ZERO_FRACTION = re.compile(r"([0-9]+)[.,]00?")
 # 201.000 is left alone, because it may be 201 or 201000.
-GROUPED_DIGITS = re.compile(r"([1-9][0-9]{0,2})(?:[\s'’]|[.,](?!000))([0-9]{3})")
+GROUPED_DIGITS = re.compile(r"[1-9][0-9]{0,2}(?![.,]000$)([\s'’.,][0-9]{3})+")
 SCIENTIFIC_NOTATION = re.compile(r"[0-9.,]+e\+?[0-9]+", re.IGNORECASE)
 
 
@@ -42,8 +42,9 @@ def remove_number_format(cell: str) -> str:
     text = TEXT_MARKER.sub("", cell)
     if SCIENTIFIC_NOTATION.fullmatch(text):
         raise CommandError(f"{cell!r} is in scientific notation. Format its column as text.")
-    match = ZERO_FRACTION.fullmatch(text) or GROUPED_DIGITS.fullmatch(text)
-    return "".join(match.groups()) if match else text
+    if match := ZERO_FRACTION.fullmatch(text):
+        return match[1]
+    return re.sub(r"[^0-9]", "", text) if GROUPED_DIGITS.fullmatch(text) else text
 
 
 def _import_row(company: Company, row: Row) -> User:

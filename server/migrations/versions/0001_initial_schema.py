@@ -345,11 +345,23 @@ def upgrade() -> None:
         sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_devices_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_devices")),
-        sa.UniqueConstraint("push_token", name=op.f("uq_devices_push_token")),
         sa.UniqueConstraint("sip_username", name=op.f("uq_devices_sip_username")),
-        sa.UniqueConstraint("voip_token", name=op.f("uq_devices_voip_token")),
+    )
+    op.create_index(
+        op.f("ix_devices_push_token"),
+        "devices",
+        ["push_token"],
+        unique=True,
+        postgresql_where=sa.text("push_token IS NOT NULL"),
     )
     op.create_index(op.f("ix_devices_user_id"), "devices", ["user_id"], unique=False)
+    op.create_index(
+        op.f("ix_devices_voip_token"),
+        "devices",
+        ["voip_token"],
+        unique=True,
+        postgresql_where=sa.text("voip_token IS NOT NULL"),
+    )
     op.create_table(
         "greetings",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -822,7 +834,17 @@ def downgrade() -> None:
         "ix_greetings_default", table_name="greetings", postgresql_where=sa.text("is_default")
     )
     op.drop_table("greetings")
+    op.drop_index(
+        op.f("ix_devices_voip_token"),
+        table_name="devices",
+        postgresql_where=sa.text("voip_token IS NOT NULL"),
+    )
     op.drop_index(op.f("ix_devices_user_id"), table_name="devices")
+    op.drop_index(
+        op.f("ix_devices_push_token"),
+        table_name="devices",
+        postgresql_where=sa.text("push_token IS NOT NULL"),
+    )
     op.drop_table("devices")
     op.drop_index(op.f("ix_call_records_user_id_started_at_id"), table_name="call_records")
     op.drop_index(op.f("ix_call_records_user_id_remote_started_at"), table_name="call_records")

@@ -5,8 +5,10 @@ import pytest
 from sqlalchemy import select
 
 from deskline.auth.models import OneTimeCode
+from deskline.auth.tasks import purge_expired_codes
 from deskline.core.database import db
 from tests.auth.credentials import get_other_code
+from tests.support.api_client import run_isolated
 
 
 @pytest.fixture
@@ -99,3 +101,12 @@ def test_logins_and_resends_share_one_email_limit(log_in, resend_code, clock, ga
 
 def test_mfa_code_cannot_reset_the_password(challenge, reset_password, get_emailed_code):
     assert reset_password(get_emailed_code()).status_code == 422
+
+
+@pytest.mark.parametrize(("minutes", "expected_count"), [(20, 1), (60, 0)])
+def test_purge_keeps_a_challenge_that_can_be_resent(challenge, clock, minutes, expected_count):
+    clock.advance_time(timedelta(minutes=minutes))
+
+    run_isolated(purge_expired_codes)
+
+    assert len(db.session.scalars(select(OneTimeCode)).all()) == expected_count

@@ -1,5 +1,6 @@
 import csv
 import io
+import unicodedata
 
 import pytest
 from hypothesis import given
@@ -26,6 +27,7 @@ SAVED_FILES = {
     "semicolons": CLEAN_FILE.replace(",", ";"),
     "tabs": CLEAN_FILE.replace(",", "\t"),
     "byte order mark and CRLF": "\ufeff" + CLEAN_FILE.replace("\n", "\r\n"),
+    "decomposed accents": unicodedata.normalize("NFD", CLEAN_FILE),
     "header wording": "User ID,Full Name,E-Mail,EXT.,Direct line\n" + JOSE_ROW + BEN_ROW,
     "title and blank rows": "Staff; 2027,,,,\n\n" + HEADER + ",,,,\n" + JOSE_ROW + "\n" + BEN_ROW,
     "spaces": CLEAN_FILE.replace(",", " , ").replace("Ben C", "Ben\u00a0 C"),
@@ -120,7 +122,13 @@ def test_unknown_columns_are_reported(import_file):
 
 @pytest.mark.parametrize(
     ("cell", "expected_text"),
-    [('="007"', "007"), ("201.0", "201"), ("1 201", "1201"), ("201.000", "201.000")],
+    [
+        ('="007"', "007"),
+        ("201.0", "201"),
+        ("1 201", "1201"),
+        ("4,155,550,000", "4155550000"),
+        ("201.000", "201.000"),
+    ],
 )
 def test_number_format_is_removed_unless_ambiguous(cell, expected_text):
     assert remove_number_format(cell) == expected_text
