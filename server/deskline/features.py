@@ -17,12 +17,14 @@ FEATURE_NAMES = (
     "history",
     "mail",
     "media",
+    "messages",
     "notifications",
     "presence",
     "provisioning",
     "push",
     "realtime",
     "rules",
+    "sms",
     "voicemail",
 )
 

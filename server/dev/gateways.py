@@ -7,6 +7,7 @@ from deskline.gateways.asterisk.gateway import AsteriskGateway
 from dev.mail import FakeMailGateway
 from dev.push import FakePushGateway
 from dev.settings import DevSettings
+from dev.sms import FakeSmsGateway
 from dev.telephony import FakeTelephonyGateway
 from dev.transcription import FakeTranscriptionGateway
 
@@ -16,6 +17,7 @@ def create_fake_gateways() -> Gateways:
         telephony=FakeTelephonyGateway(),
         mail=FakeMailGateway(),
         push=FakePushGateway(),
+        sms=FakeSmsGateway(),
         transcription=FakeTranscriptionGateway(),
     )
 

@@ -6,6 +6,7 @@ from flask import current_app
 
 from deskline.gateways.mail import MailGateway
 from deskline.gateways.push import PushGateway
+from deskline.gateways.sms import SmsGateway
 from deskline.gateways.telephony import TelephonyGateway
 from deskline.gateways.transcription import TranscriptionGateway
 from deskline.settings import Settings
@@ -18,6 +19,7 @@ class Gateways:
     telephony: TelephonyGateway
     mail: MailGateway
     push: PushGateway
+    sms: SmsGateway | None
     transcription: TranscriptionGateway | None
 
 

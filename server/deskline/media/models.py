@@ -14,9 +14,14 @@ class MediaType(StrEnum):
 
     WAV = "wav"
     MP3 = "mp3"
+    JPEG = "jpg"
 
 
-CONTENT_TYPES = {MediaType.WAV: "audio/wav", MediaType.MP3: "audio/mpeg"}
+CONTENT_TYPES = {
+    MediaType.WAV: "audio/wav",
+    MediaType.MP3: "audio/mpeg",
+    MediaType.JPEG: "image/jpeg",
+}
 
 
 class MediaFile(Entity):

@@ -1,6 +1,6 @@
 """The settings that production requires. docs/configuration.md describes each one."""
 
-from pydantic import Field, HttpUrl, ValidationError
+from pydantic import Field, HttpUrl, ValidationError, ValidationInfo, field_validator
 
 from deskline.settings import Settings
 
@@ -22,8 +22,17 @@ class ProductionSettings(Settings):
     mail_default_sender: str
     push_webhook_url: HttpUrl
     push_webhook_secret: str = Field(min_length=MIN_SECRET_LENGTH, repr=False)
+    sms_webhook_url: HttpUrl | None = None
+    sms_webhook_secret: str = Field(default="", validate_default=True, repr=False)
     trusted_proxy_count: int = Field(default=0, ge=0)
     log_level: str = Field(default="INFO", pattern=r"^(DEBUG|INFO|WARNING|ERROR)$")
+
+    @field_validator("sms_webhook_secret")
+    @classmethod
+    def require_sms_secret(cls, secret: str, info: ValidationInfo) -> str:
+        if info.data.get("sms_webhook_url") and len(secret) < MIN_SECRET_LENGTH:
+            raise ValueError(f"SMS_WEBHOOK_URL needs a secret of {MIN_SECRET_LENGTH} characters")
+        return secret
 
 
 def load_settings() -> ProductionSettings:

@@ -15,6 +15,7 @@ from deskline.devices.endpoints import schedule_endpoint_sync
 from deskline.devices.queries import list_desk_phones
 from deskline.dialing.numbers import normalize_number
 from deskline.provisioning.extensions import get_extension_owner
+from deskline.sms.threads import sync_sms_membership
 
 
 def get_number(company: Company, text: str) -> BusinessNumber:
@@ -63,6 +64,7 @@ def assign_number(
     if is_primary and not assignment.allows_voice:
         raise CommandError("A primary number must allow voice.")
     _update_primary_number(user, assignment if is_primary else None)
+    sync_sms_membership(user, number)
 
 
 def unassign_number(user: User, number: BusinessNumber) -> None:
@@ -71,6 +73,7 @@ def unassign_number(user: User, number: BusinessNumber) -> None:
         raise CommandError(f"{number.e164} is not assigned to {user.username}.")
     user.number_assignments.remove(assignment)
     _update_primary_number(user, None)
+    sync_sms_membership(user, number)
 
 
 def _update_primary_number(user: User, requested: NumberAssignment | None) -> None:

@@ -28,7 +28,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
             "type",
-            sa.Enum("wav", "mp3", name="mediatype", native_enum=False, length=32),
+            sa.Enum("wav", "mp3", "jpg", name="mediatype", native_enum=False, length=32),
             nullable=False,
         ),
         sa.Column("size_bytes", sa.Integer(), nullable=False),
@@ -36,6 +36,12 @@ def upgrade() -> None:
         sa.Column("amplitudes", sa.ARRAY(sa.Float()), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_media_files")),
+    )
+    op.create_table(
+        "sms_webhook_events",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sms_webhook_events")),
     )
     op.create_table(
         "business_numbers",
@@ -147,6 +153,30 @@ def upgrade() -> None:
         op.f("ix_hold_music_tracks_media_file_id"),
         "hold_music_tracks",
         ["media_file_id"],
+        unique=False,
+    )
+    op.create_table(
+        "message_images",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("file_id", sa.Uuid(), nullable=False),
+        sa.Column("thumbnail_file_id", sa.Uuid(), nullable=False),
+        sa.Column("width", sa.Integer(), nullable=False),
+        sa.Column("height", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["file_id"], ["media_files.id"], name=op.f("fk_message_images_file_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["thumbnail_file_id"],
+            ["media_files.id"],
+            name=op.f("fk_message_images_thumbnail_file_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_message_images")),
+    )
+    op.create_index(op.f("ix_message_images_file_id"), "message_images", ["file_id"], unique=False)
+    op.create_index(
+        op.f("ix_message_images_thumbnail_file_id"),
+        "message_images",
+        ["thumbnail_file_id"],
         unique=False,
     )
     op.create_table(
@@ -528,6 +558,34 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "threads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("chat", "sms", name="threadkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("chat_member_ids", postgresql.ARRAY(sa.Uuid()), nullable=True),
+        sa.Column("title", sa.Text(), nullable=True),
+        sa.Column("business_number_id", sa.Uuid(), nullable=True),
+        sa.Column("remote_number", sa.Text(), nullable=True),
+        sa.Column("is_opted_out", sa.Boolean(), nullable=False),
+        sa.Column("last_sequence", sa.Integer(), nullable=False),
+        sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["business_number_id"],
+            ["business_numbers.id"],
+            name=op.f("fk_threads_business_number_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_threads")),
+        sa.UniqueConstraint(
+            "business_number_id",
+            "remote_number",
+            name=op.f("uq_threads_business_number_id_remote_number"),
+        ),
+        sa.UniqueConstraint("chat_member_ids", name=op.f("uq_threads_chat_member_ids")),
+    )
+    op.create_table(
         "voicemails",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -745,6 +803,100 @@ def upgrade() -> None:
         op.f("ix_device_sockets_device_id"), "device_sockets", ["device_id"], unique=False
     )
     op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=True),
+        sa.Column("client_id", sa.Text(), nullable=True),
+        sa.Column("text", sa.Text(), nullable=True),
+        sa.Column("image_id", sa.Uuid(), nullable=True),
+        sa.Column("meeting_title", sa.Text(), nullable=True),
+        sa.Column("meeting_starts_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("search_vector", postgresql.TSVECTOR(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "sending",
+                "sent",
+                "delivered",
+                "failed",
+                name="messagestatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("status_changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("submission_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["image_id"], ["message_images.id"], name=op.f("fk_messages_image_id")
+        ),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id")),
+        sa.ForeignKeyConstraint(["thread_id"], ["threads.id"], name=op.f("fk_messages_thread_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint(
+            "thread_id",
+            "sender_id",
+            "client_id",
+            name=op.f("uq_messages_thread_id_sender_id_client_id"),
+        ),
+        sa.UniqueConstraint("thread_id", "sequence", name=op.f("uq_messages_thread_id_sequence")),
+    )
+    op.create_index(
+        op.f("ix_messages_search_vector"),
+        "messages",
+        ["search_vector"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_index(op.f("ix_messages_sent_at_id"), "messages", ["sent_at", "id"], unique=False)
+    op.create_index(
+        op.f("ix_messages_submission_id"),
+        "messages",
+        ["submission_id"],
+        unique=True,
+        postgresql_where=sa.text("submission_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_messages_undelivered",
+        "messages",
+        ["status", "thread_id", "sequence"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('sending', 'sent')"),
+    )
+    op.create_table(
+        "thread_members",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("unread_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["thread_id"], ["threads.id"], name=op.f("fk_thread_members_thread_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_thread_members_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_thread_members")),
+        sa.UniqueConstraint(
+            "thread_id", "user_id", name=op.f("uq_thread_members_thread_id_user_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_thread_members_user_id_last_message_at_id"),
+        "thread_members",
+        ["user_id", "last_message_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_thread_members_user_id_unread_count"),
+        "thread_members",
+        ["user_id", "unread_count"],
+        unique=False,
+        postgresql_where=sa.text("unread_count > 0"),
+    )
+    op.create_table(
         "call_legs",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("party_id", sa.Uuid(), nullable=False),
@@ -778,6 +930,26 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_call_legs_party_id"), table_name="call_legs")
     op.drop_index(op.f("ix_call_legs_channel_id"), table_name="call_legs")
     op.drop_table("call_legs")
+    op.drop_index(
+        op.f("ix_thread_members_user_id_unread_count"),
+        table_name="thread_members",
+        postgresql_where=sa.text("unread_count > 0"),
+    )
+    op.drop_index(op.f("ix_thread_members_user_id_last_message_at_id"), table_name="thread_members")
+    op.drop_table("thread_members")
+    op.drop_index(
+        "ix_messages_undelivered",
+        table_name="messages",
+        postgresql_where=sa.text("status IN ('sending', 'sent')"),
+    )
+    op.drop_index(
+        op.f("ix_messages_submission_id"),
+        table_name="messages",
+        postgresql_where=sa.text("submission_id IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_messages_sent_at_id"), table_name="messages")
+    op.drop_index(op.f("ix_messages_search_vector"), table_name="messages", postgresql_using="gin")
+    op.drop_table("messages")
     op.drop_index(op.f("ix_device_sockets_device_id"), table_name="device_sockets")
     op.drop_table("device_sockets")
     op.drop_index(
@@ -812,6 +984,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_voicemails_purge_at"), table_name="voicemails")
     op.drop_index(op.f("ix_voicemails_mp3_file_id"), table_name="voicemails")
     op.drop_table("voicemails")
+    op.drop_table("threads")
     op.drop_index(op.f("ix_presences_company_id_updated_at"), table_name="presences")
     op.drop_table("presences")
     op.drop_index(op.f("ix_personal_contacts_owner_id_id"), table_name="personal_contacts")
@@ -867,6 +1040,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_call_parties_call_id"), table_name="call_parties")
     op.drop_table("call_parties")
     op.drop_table("users")
+    op.drop_index(op.f("ix_message_images_thumbnail_file_id"), table_name="message_images")
+    op.drop_index(op.f("ix_message_images_file_id"), table_name="message_images")
+    op.drop_table("message_images")
     op.drop_index(op.f("ix_hold_music_tracks_media_file_id"), table_name="hold_music_tracks")
     op.drop_index(op.f("ix_hold_music_tracks_company_id"), table_name="hold_music_tracks")
     op.drop_table("hold_music_tracks")
@@ -887,5 +1063,6 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_business_numbers_destination_id"), table_name="business_numbers")
     op.drop_index(op.f("ix_business_numbers_company_id"), table_name="business_numbers")
     op.drop_table("business_numbers")
+    op.drop_table("sms_webhook_events")
     op.drop_table("media_files")
     op.drop_table("companies")

@@ -1,14 +1,11 @@
 import hmac
 import time
-from threading import Thread
-from types import SimpleNamespace
 from uuid import uuid4
 
 import httpx
 import pytest
 import time_machine
-from werkzeug import Request, Response
-from werkzeug.serving import make_server
+from werkzeug import Request
 
 from deskline.gateways.push import PushMessage, PushTarget, PushTokenGoneError
 from deskline.gateways.push_webhook import WebhookPushGateway
@@ -18,6 +15,7 @@ from deskline.gateways.webhooks import (
     build_signature_headers,
     has_valid_signature,
 )
+from tests.support.relay import start_relay
 
 SECRET = "webhook-secret"
 TARGET = PushTarget(device_id=uuid4(), platform="ios", token_type="alert", token="token")
@@ -26,19 +24,9 @@ MESSAGE = PushMessage(kind="chat", title="José", body="Photo", image_url="https
 
 @pytest.fixture
 def relay():
-    relay = SimpleNamespace(requests=[], status_code=204)
-
-    @Request.application
-    def record_request(request):
-        request.get_data()
-        relay.requests.append(request)
-        return Response(status=relay.status_code)
-
-    server = make_server("127.0.0.1", 0, record_request)
-    Thread(target=server.serve_forever, kwargs={"poll_interval": 0.01}).start()
-    relay.gateway = WebhookPushGateway(WebhookClient(f"http://127.0.0.1:{server.port}", SECRET))
-    yield relay
-    server.shutdown()
+    with start_relay() as relay:
+        relay.gateway = WebhookPushGateway(WebhookClient(relay.url, SECRET))
+        yield relay
 
 
 def test_each_method_posts_its_action(relay):

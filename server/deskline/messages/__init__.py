@@ -1,0 +1,1 @@
+"""Chat and SMS threads, their messages, receipts and search."""

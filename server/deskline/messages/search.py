@@ -1,0 +1,95 @@
+"""Search of a user's threads by name, and of their messages by word prefix."""
+
+import re
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, cast, func, or_, select
+from sqlalchemy.dialects.postgresql import TSQUERY
+from sqlalchemy.orm import contains_eager
+
+from deskline.companies.models import User
+from deskline.contacts.models import PersonalContact
+from deskline.core.database import db
+from deskline.core.pagination import fetch_page
+from deskline.dialing.numbers import remove_separators
+from deskline.messages.models import Message, Thread, ThreadMember
+from deskline.messages.schemas import SearchPage, SearchQuery, SearchResultSchema
+from deskline.messages.serializers import serialize_message, serialize_threads
+from deskline.messages.terms import extract_terms, matches_terms
+
+MAX_NAME_MATCH_COUNT = 20
+
+
+def search_messages(user: User, device_id: UUID, query: SearchQuery) -> SearchPage:
+    """The first page starts with the threads whose name matches."""
+    terms = extract_terms(query.query)
+    if not terms:
+        return SearchPage(items=[], next_cursor=None)
+    named_members = [] if query.cursor else _find_threads_by_name(user, query.query, terms)
+    messages, next_cursor = fetch_page(_select_messages(user, terms), Message.sent_at, query)
+    thread_ids = {row.thread_id for row in named_members} | {row.thread_id for row in messages}
+    members = db.session.scalars(
+        select(ThreadMember)
+        .filter_by(user_id=user.id)
+        .where(ThreadMember.thread_id.in_(thread_ids))
+    ).all()
+    threads = {thread.id: thread for thread in serialize_threads(members, device_id)}
+    name_results = [
+        SearchResultSchema(thread=threads[member.thread_id], message=None)
+        for member in named_members
+    ]
+    text_results = [
+        SearchResultSchema(
+            thread=threads[message.thread_id], message=serialize_message(message, device_id)
+        )
+        for message in messages
+    ]
+    return SearchPage(items=name_results + text_results, next_cursor=next_cursor)
+
+
+def _select_messages(user: User, terms: list[str]) -> Select[Message]:
+    # A term has only letters and digits, so it needs no escaping.
+    prefix_query = cast(" & ".join(f"'{term}':*" for term in terms), TSQUERY)
+    return select(Message).where(
+        Message.thread_id.in_(select(ThreadMember.thread_id).filter_by(user_id=user.id)),
+        Message.search_vector.bool_op("@@")(prefix_query),
+    )
+
+
+def _find_threads_by_name(user: User, text: str, terms: list[str]) -> Sequence[ThreadMember]:
+    conditions = [*_match_chats(user, terms), _match_contact_numbers(user, terms)]
+    # Leading zeros are a national or international prefix, which E.164 omits.
+    if digits := re.fullmatch(r"\+?0*([0-9]{3,})", remove_separators(text)):
+        conditions.append(Thread.remote_number.contains(digits[1]))
+    return db.session.scalars(
+        select(ThreadMember)
+        .join(ThreadMember.thread)
+        .options(contains_eager(ThreadMember.thread))
+        .where(ThreadMember.user_id == user.id, Thread.last_sequence > 0, or_(*conditions))
+        .order_by(ThreadMember.last_message_at.desc())
+        .limit(MAX_NAME_MATCH_COUNT)
+    ).all()
+
+
+def _match_chats(user: User, terms: list[str]) -> list[ColumnElement[bool]]:
+    own_threads = select(Thread).join(ThreadMember).where(ThreadMember.user_id == user.id)
+    titles = db.session.execute(
+        own_threads.with_only_columns(Thread.id, Thread.title).where(Thread.title.is_not(None))
+    )
+    partner_ids = own_threads.with_only_columns(func.unnest(Thread.chat_member_ids))
+    names = db.session.execute(
+        select(User.id, User.display_name).where(User.id.in_(partner_ids), User.id != user.id)
+    )
+    return [
+        Thread.id.in_([row.id for row in titles if matches_terms(row.title, terms)]),
+        Thread.chat_member_ids.overlap(
+            [row.id for row in names if matches_terms(row.display_name, terms)]
+        ),
+    ]
+
+
+def _match_contact_numbers(user: User, terms: list[str]) -> ColumnElement[bool]:
+    contacts = db.session.scalars(select(PersonalContact).filter_by(owner_id=user.id))
+    matches = [contact for contact in contacts if matches_terms(contact.name, terms)]
+    return Thread.remote_number.in_([item["e164"] for match in matches for item in match.numbers])

@@ -1,0 +1,1 @@
+"""What is particular to SMS: shared numbers, the carrier, and opt-outs."""
