@@ -1,5 +1,4 @@
 import axios from 'axios';
-import { type AudioPlayer, createAudioPlayer } from 'expo-audio';
 
 import { resolveMediaUrl } from '@/api/mediaUrl';
 import { getAdapters } from '@/device/adapters';
@@ -10,6 +9,8 @@ import type {
   CallJoin,
 } from '@/device/calls/types';
 
+import type { PlayLoop } from './loopPlayers';
+
 const POLL_INTERVAL_MS = 400;
 
 interface FakeChannel {
@@ -18,19 +19,19 @@ interface FakeChannel {
 }
 
 /** Joins the fake telephony gateway and plays whichever file it is playing into the channel. */
-function connectFakeAudio({ token }: CallJoin, listener: CallAudioListener): CallAudioSession {
+function connectFakeAudio(
+  { token }: CallJoin,
+  listener: CallAudioListener,
+  playLoop: PlayLoop,
+): CallAudioSession {
   const client = axios.create({ baseURL: `${getAdapters().apiUrl}/dev/calls` });
-  let playback: { url: string; player: AudioPlayer } | null = null;
+  let playback: { url: string; stop: () => void } | null = null;
   let isClosed = false;
 
   function setPlayback(url: string | null): void {
     if (url === (playback?.url ?? null)) return;
-    playback?.player.pause();
-    playback?.player.remove();
-    playback = url ? { url, player: createAudioPlayer(resolveMediaUrl(url)) } : null;
-    if (!playback) return;
-    playback.player.loop = true;
-    playback.player.play();
+    playback?.stop();
+    playback = url ? { url, stop: playLoop(resolveMediaUrl(url)) } : null;
   }
 
   async function runChannel(): Promise<void> {
@@ -58,9 +59,14 @@ function connectFakeAudio({ token }: CallJoin, listener: CallAudioListener): Cal
 }
 
 /** Uses `sipAudio` when the server has Asterisk; the fake gateway offers no SIP WebSocket. */
-export function createDevCallAudio(sipAudio: CallAudioAdapter): CallAudioAdapter {
+export function createDevCallAudio(
+  sipAudio: CallAudioAdapter,
+  playLoop: PlayLoop,
+): CallAudioAdapter {
   return {
     connect: (join, listener) =>
-      join.websocketUrl ? sipAudio.connect(join, listener) : connectFakeAudio(join, listener),
+      join.websocketUrl
+        ? sipAudio.connect(join, listener)
+        : connectFakeAudio(join, listener, playLoop),
   };
 }

@@ -8,6 +8,7 @@ import { createFakePermission } from '../permission';
 import { createFakeAudioRoute } from './audioRoute';
 import { createBrowserWebRtc } from './browserWebRtc';
 import { createDevCallAudio } from './callAudio';
+import { playLoopInBrowser } from './loopPlayers';
 import { createFakeSystemCall } from './systemCall';
 
 export function createPreviewCallAdapters(): CallAdapters {
@@ -16,7 +17,7 @@ export function createPreviewCallAdapters(): CallAdapters {
     // One token serves alerts and calls, as on Android.
     voipToken: { get: getPushToken, subscribe: () => () => undefined },
     audioRoute: createFakeAudioRoute(),
-    callAudio: createDevCallAudio(createSipAudioAdapter(createBrowserWebRtc())),
+    callAudio: createDevCallAudio(createSipAudioAdapter(createBrowserWebRtc()), playLoopInBrowser),
     microphone: createFakePermission('microphone'),
     promptPlayer: createPromptPlayer(),
     phoneDialer: {
