@@ -2,8 +2,7 @@
 
 from deskline.calls import timeline
 from deskline.calls.automations import find_automation, stop_automation
-from deskline.calls.endings import hang_up
-from deskline.calls.holding import find_current_party, hold_call
+from deskline.calls.holding import release_channel
 from deskline.calls.legs import add_leg, end_ringing_legs, get_or_create_mobile_channel
 from deskline.calls.models import Leg, LegState, Party
 from deskline.calls.parties import apply_action
@@ -20,11 +19,7 @@ def answer_on_mobile(party: Party, device: Device, end_current: bool) -> None:
         raise InvalidCallStateError("This call was answered on another phone.")
     check_action_allowed(party.state, Action.ANSWER)
     channel = get_or_create_mobile_channel(device)
-    if current_party := find_current_party(channel):
-        if end_current or current_party.state is CallState.DIALING:
-            hang_up(current_party)
-        else:
-            hold_call(current_party)
+    release_channel(channel, end_current=end_current)
     answer_leg(add_leg(party, LegState.RINGING, device, channel))
 
 

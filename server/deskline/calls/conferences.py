@@ -5,7 +5,7 @@ from uuid import UUID
 from deskline.calls import timeline
 from deskline.calls.endings import leave_call
 from deskline.calls.models import Party
-from deskline.calls.parties import apply_action
+from deskline.calls.parties import apply_action, check_not_consulting
 from deskline.calls.routing import connect_destination
 from deskline.calls.states import Action, CallState, InvalidCallStateError
 from deskline.calls.transfers import resolve_new_party
@@ -19,8 +19,9 @@ MAX_PARTY_COUNT = 6
 
 def add_to_conference(party: Party, user: User, text: str) -> None:
     apply_action(party, Action.ADD_PARTY)
+    check_not_consulting(party)
     call = party.call
-    if call.automation or party.linked_party_id:
+    if call.automation:
         raise InvalidCallStateError("You can’t add someone to this call right now.")
     if len(call.live_parties) >= MAX_PARTY_COUNT:
         message = f"A conference holds up to {MAX_PARTY_COUNT} people, including you."

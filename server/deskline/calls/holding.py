@@ -1,6 +1,7 @@
 """Hold, resume and DTMF."""
 
 from deskline.calls.automations import send_digits
+from deskline.calls.endings import hang_up
 from deskline.calls.models import Channel, LegState, Party
 from deskline.calls.parties import apply_action
 from deskline.calls.states import Action, CallState, InvalidCallStateError
@@ -21,6 +22,15 @@ def resume_call(party: Party) -> None:
 def hold_current_call(channel: Channel) -> None:
     if current_party := find_current_party(channel):
         hold_call(current_party)
+
+
+def release_channel(channel: Channel, *, end_current: bool = False) -> None:
+    """Free `channel` for another call. An outgoing call that is unanswered cannot be held."""
+    if current_party := find_current_party(channel):
+        if end_current or current_party.state is CallState.DIALING:
+            hang_up(current_party)
+        else:
+            hold_call(current_party)
 
 
 def find_current_party(channel: Channel) -> Party | None:

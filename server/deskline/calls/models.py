@@ -186,6 +186,8 @@ class Channel(Entity):
     # The state that the call worker last applied; `applied_audio` is None until it has done so.
     applied_audio: Mapped[AudioState | None] = mapped_column(TypedJson(AudioState))
     applied_version: Mapped[int] = mapped_column(default=0)
+    # Set after a failed command or a restart, when `applied_audio` may name the wrong bridge.
+    needs_bridge_check: Mapped[bool] = mapped_column(default=False)
 
     device: Mapped[Device | None] = relationship()
     legs: Mapped[list["Leg"]] = relationship(back_populates="channel")

@@ -3,8 +3,7 @@
 from deskline.audio.library import Sound
 from deskline.calls import timeline
 from deskline.calls.destinations import DialRefusedError
-from deskline.calls.endings import hang_up
-from deskline.calls.holding import find_current_party, hold_call
+from deskline.calls.holding import release_channel
 from deskline.calls.legs import (
     add_leg,
     dial_desk_phone,
@@ -14,7 +13,7 @@ from deskline.calls.legs import (
     get_or_create_mobile_channel,
 )
 from deskline.calls.models import Channel, ChannelStatus, Leg, LegState, Party
-from deskline.calls.parties import apply_action
+from deskline.calls.parties import apply_action, check_not_consulting
 from deskline.calls.queries import list_live_parties
 from deskline.calls.ringing import get_desk_caller_id, list_devices
 from deskline.calls.states import Action, CallState, InvalidCallStateError
@@ -59,11 +58,8 @@ def cancel_move(party: Party) -> None:
 
 def complete_move(leg: Leg) -> None:
     party = leg.party
-    if leg.channel and (current_party := find_current_party(leg.channel)):
-        if current_party.state is CallState.DIALING:
-            hang_up(current_party)
-        else:
-            hold_call(current_party)
+    if leg.channel:
+        release_channel(leg.channel)
     if old_leg := party.connected_leg:
         end_leg(old_leg)
     leg.state = LegState.CONNECTED
@@ -91,8 +87,7 @@ def get_movable_party(device: Device) -> Party:
 
 def _start_move(party: Party) -> None:
     apply_action(party, Action.START_MOVE)
-    if party.linked_party_id:
-        raise InvalidCallStateError("Finish or cancel the transfer first.")
+    check_not_consulting(party)
     # A second move replaces one that is still unanswered.
     end_ringing_legs(party)
 

@@ -10,7 +10,7 @@ from deskline.calls.legs import end_leg, end_ringing_legs
 from deskline.calls.models import Call, CallDirection, Party
 from deskline.calls.queries import find_linked_party
 from deskline.calls.signals import call_missed
-from deskline.calls.states import Action, CallState, get_next_state
+from deskline.calls.states import Action, CallState, InvalidCallStateError, get_next_state
 from deskline.companies.models import Company, User
 from deskline.core.clock import get_current_time
 from deskline.core.database import db
@@ -81,6 +81,11 @@ def apply_action(party: Party, action: Action) -> None:
     if party.user and (action is Action.ANSWER or party.state is CallState.ENDED):
         get_change_set().users.add(party.user)
     mark_changed(party.call)
+
+
+def check_not_consulting(party: Party) -> None:
+    if party.linked_party_id:
+        raise InvalidCallStateError("Finish or cancel the transfer first.")
 
 
 def end_party(

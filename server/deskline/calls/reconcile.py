@@ -10,6 +10,7 @@ from deskline.calls.values import AudioState
 from deskline.core.database import db
 from deskline.core.dependencies import get_gateways
 from deskline.gateways.telephony import (
+    Bridge,
     ChannelTarget,
     EndpointDestination,
     HangupCause,
@@ -28,18 +29,17 @@ def reconcile_channels() -> None:
         .options(joinedload(Channel.device))
         .execution_options(populate_existing=True)
     ).all()
-    applied_channels = []
+    gateway = get_gateways().telephony
+    needs_bridges = any(channel.needs_bridge_check for channel in channels)
+    bridges = gateway.list_bridges() if needs_bridges else []
     # Additions to a bridge come first, so the far end of a move is never alone in it.
-    for channel in sorted(channels, key=lambda channel: channel.audio.bridge_id is None):
-        try:
-            _apply_channel(get_gateways().telephony, channel)
-            applied_channels.append(channel)
-        except TelephonyUnavailableError as error:
-            logger.warning(
-                "Reconciling channel %s failed and will be retried: %s", channel.id, error
-            )
-    for channel in applied_channels:
-        _save_applied_state(channel)
+    channels = sorted(channels, key=lambda channel: channel.audio.bridge_id is None)
+    results = [_reconcile_channel(gateway, channel, bridges) for channel in channels]
+    for channel, values in zip(channels, results, strict=True):
+        statement = update(Channel).where(Channel.id == channel.id).values(values)
+        db.session.execute(statement.execution_options(synchronize_session=False))
+        # One row per commit: holding several row locks could deadlock with a request.
+        db.session.commit()
 
 
 def release_bridges() -> None:
@@ -50,7 +50,33 @@ def release_bridges() -> None:
         db.session.commit()
 
 
-def _apply_channel(gateway: TelephonyGateway, channel: Channel) -> None:
+def _reconcile_channel(
+    gateway: TelephonyGateway, channel: Channel, bridges: list[Bridge]
+) -> dict[str, object]:
+    """Return the column values that record the outcome."""
+    try:
+        _apply_channel(gateway, channel, _find_bridge_id(channel, bridges))
+    except TelephonyUnavailableError as error:
+        logger.warning("Reconciling channel %s failed and will be retried: %s", channel.id, error)
+        return {"needs_bridge_check": True}
+    return {
+        "applied_version": channel.version,
+        "applied_audio": channel.audio,
+        "needs_bridge_check": False,
+        "pending_dtmf": func.substr(Channel.pending_dtmf, len(channel.pending_dtmf) + 1),
+    }
+
+
+def _find_bridge_id(channel: Channel, bridges: list[Bridge]) -> str | None:
+    if channel.needs_bridge_check:
+        return next((item.id for item in bridges if channel.engine_id in item.channel_ids), None)
+    bridge_id = channel.applied_audio.bridge_id if channel.applied_audio else None
+    return str(bridge_id) if bridge_id else None
+
+
+def _apply_channel(
+    gateway: TelephonyGateway, channel: Channel, current_bridge_id: str | None
+) -> None:
     engine_id = channel.engine_id
     if engine_id is None:
         return
@@ -70,12 +96,14 @@ def _apply_channel(gateway: TelephonyGateway, channel: Channel) -> None:
             else TrunkDestination(channel.dialed_number or "")
         )
         gateway.create_channel(engine_id, destination, channel.caller_id)
-    _apply_audio(gateway, engine_id, channel)
+    _apply_audio(gateway, engine_id, channel, current_bridge_id)
     if channel.pending_dtmf:
         gateway.send_dtmf(engine_id, channel.pending_dtmf)
 
 
-def _apply_audio(gateway: TelephonyGateway, engine_id: str, channel: Channel) -> None:
+def _apply_audio(
+    gateway: TelephonyGateway, engine_id: str, channel: Channel, current_bridge_id: str | None
+) -> None:
     audio, applied = channel.audio, channel.applied_audio or AudioState()
     target = ChannelTarget(engine_id)
     if applied.recording and applied.recording != audio.recording:
@@ -85,8 +113,8 @@ def _apply_audio(gateway: TelephonyGateway, engine_id: str, channel: Channel) ->
     if audio.bridge_id:
         gateway.create_bridge(str(audio.bridge_id))
         gateway.add_to_bridge(str(audio.bridge_id), engine_id)
-    elif applied.bridge_id:
-        gateway.remove_from_bridge(str(applied.bridge_id), engine_id)
+    elif current_bridge_id:
+        gateway.remove_from_bridge(current_bridge_id, engine_id)
     if (playback := audio.playback) and channel.playback_id:
         gateway.play_audio(target, channel.playback_id, playback.url, loop=playback.is_looped)
     if recording := audio.recording:
@@ -96,18 +124,3 @@ def _apply_audio(gateway: TelephonyGateway, engine_id: str, channel: Channel) ->
             max_duration_sec=recording.max_duration_sec,
             max_silence_sec=recording.max_silence_sec,
         )
-
-
-def _save_applied_state(channel: Channel) -> None:
-    db.session.execute(
-        update(Channel)
-        .where(Channel.id == channel.id)
-        .values(
-            applied_version=channel.version,
-            applied_audio=channel.audio,
-            pending_dtmf=func.substr(Channel.pending_dtmf, len(channel.pending_dtmf) + 1),
-        )
-        .execution_options(synchronize_session=False)
-    )
-    # One row per commit: holding several row locks could deadlock with a request.
-    db.session.commit()

@@ -1,11 +1,10 @@
 """Repairs differences between the rows and the engine that lost events or commands leave."""
 
 from collections.abc import Sequence
-from dataclasses import replace
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 
 from deskline.calls.changes import change_calls
 from deskline.calls.endings import end_call
@@ -65,22 +64,13 @@ def list_company_ids_with_calls() -> Sequence[UUID]:
 
 
 def reapply_channels(company_id: UUID) -> None:
-    """Have every live channel reconciled again, from the bridge that it is really in."""
-    bridges = get_gateways().telephony.list_bridges()
+    """Have every live channel reconciled again, which also repeats lost playback events."""
     with change_calls(company_id):
-        call_ids = db.session.scalars(select(Call.id).where(IS_LIVE_CALL))
-        call_ids_by_bridge_id = {str(call_id): call_id for call_id in call_ids}
-        bridge_ids: dict[str | None, UUID | None] = {
-            engine_id: call_ids_by_bridge_id.get(bridge.id)
-            for bridge in bridges
-            for engine_id in bridge.channel_ids
-        }
-        statement = select(Channel).where(Channel.company_id == company_id, IS_LIVE_CHANNEL)
-        for channel in db.session.scalars(statement):
-            channel.version += 1
-            if channel.applied_audio:
-                bridge_id = bridge_ids.get(channel.engine_id)
-                channel.applied_audio = replace(channel.applied_audio, bridge_id=bridge_id)
+        db.session.execute(
+            update(Channel)
+            .where(Channel.company_id == company_id, IS_LIVE_CHANNEL)
+            .values(version=Channel.version + 1, needs_bridge_check=True)
+        )
 
 
 def end_all_calls(company_id: UUID) -> None:

@@ -10,7 +10,7 @@ from deskline.calls.holding import get_connected_channel
 from deskline.calls.legs import end_ringing_legs
 from deskline.calls.lines import select_party_line
 from deskline.calls.models import Party
-from deskline.calls.parties import apply_action, end_party, set_remote
+from deskline.calls.parties import apply_action, check_not_consulting, end_party, set_remote
 from deskline.calls.queries import find_linked_party
 from deskline.calls.routing import connect_destination, is_in_call
 from deskline.calls.states import Action, CallState, InvalidCallStateError, check_action_allowed
@@ -25,7 +25,7 @@ VOICEMAIL_STAR_CODE = "*99"
 
 def transfer_blind(party: Party, user: User, text: str) -> None:
     check_action_allowed(party.state, Action.BLIND_TRANSFER)
-    _check_not_consulting(party)
+    check_not_consulting(party)
     transferee = _get_transferee(party)
     destination = resolve_new_party(party, user, text)
     _add_transfer_entries(party, transferee, destination)
@@ -109,11 +109,6 @@ def _get_consult_party(party: Party, action: Action) -> Party:
     if consult_party is None:
         raise InvalidCallStateError
     return consult_party
-
-
-def _check_not_consulting(party: Party) -> None:
-    if party.linked_party_id:
-        raise InvalidCallStateError("Finish or cancel the transfer first.")
 
 
 def _add_transfer_entries(party: Party, transferee: Party, target: Party | Destination) -> None:

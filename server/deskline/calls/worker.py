@@ -34,6 +34,7 @@ Result = TypeVar("Result")
 POLL_INTERVAL_SEC = 0.25
 AUDIT_INTERVAL_SEC = 5
 ENGINE_TIMEOUT_SEC = 30
+RECONNECT_DELAY_SEC = 1
 
 
 class CallWorker:
@@ -136,7 +137,15 @@ class CallWorker:
     def _receive_notifications(self) -> None:
         with self._app.app_context():
             url = db.engine.url.set(drivername="postgresql").render_as_string(hide_password=False)
-        with psycopg.connect(url, autocommit=True) as connection:
+        while not self._is_stopped.is_set():
+            try:
+                self._listen_for_changes(url)
+            except psycopg.OperationalError as error:
+                logger.warning("Listening for call changes failed and will be retried: %s", error)
+                self._is_stopped.wait(RECONNECT_DELAY_SEC)
+
+    def _listen_for_changes(self, database_url: str) -> None:
+        with psycopg.connect(database_url, autocommit=True) as connection:
             connection.execute(f"LISTEN {NOTIFICATION_CHANNEL}")
             while not self._is_stopped.is_set():
                 for _ in connection.notifies(timeout=POLL_INTERVAL_SEC):

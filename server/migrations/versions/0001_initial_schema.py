@@ -759,6 +759,7 @@ def upgrade() -> None:
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("applied_audio", postgresql.JSONB(), nullable=True),
         sa.Column("applied_version", sa.Integer(), nullable=False),
+        sa.Column("needs_bridge_check", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(
             ["company_id"], ["companies.id"], name=op.f("fk_call_channels_company_id")
         ),

@@ -1,10 +1,10 @@
+import logging
 from dataclasses import dataclass
 
 import pytest
 
 from deskline.calls.announcements import ANNOUNCEMENT, Announcement
 from deskline.calls.hooks import CallHooks, hooks
-from tests.factories import create_company
 
 
 @pytest.fixture(autouse=True)
@@ -14,24 +14,12 @@ def default_hooks(app, monkeypatch):
         monkeypatch.setattr(hooks, name, value)
 
 
-@pytest.fixture
-def company(app):
-    return create_company()
-
-
-@pytest.fixture
-def maya(calls, company):
-    return calls.create_employee(company, "201", "Maya Okafor")
-
-
-@pytest.fixture
-def daniel(calls, company):
-    return calls.create_employee(company, "204", "Daniel Reyes")
-
-
-@pytest.fixture
-def desk(calls, maya):
-    return calls.create_desk_phone(maya.user)
+@pytest.fixture(autouse=True)
+def fail_on_worker_error(caplog):
+    """The call worker logs an exception and continues, which must not pass unnoticed."""
+    yield
+    records = caplog.get_records("setup") + caplog.get_records("call")
+    assert [record.exc_info for record in records if record.levelno >= logging.ERROR] == []
 
 
 @dataclass

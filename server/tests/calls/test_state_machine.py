@@ -102,6 +102,14 @@ class CallMachine(RuleBasedStateMachine):
             remote.set_hold(channel_id, is_held=event == "hold")
 
     @rule()
+    def answer_mobiles_and_complete_transfers(self):
+        for state, action in (("ringing", "answer"), ("transferring", "complete")):
+            for mobile in self.mobiles:
+                for call in mobile.list_calls():
+                    if call["state"] == state:
+                        mobile.request(f"/calls/{call['id']}/{action}")
+
+    @rule()
     def answer_all_phones(self):
         for channel in self.calls.remote.list_channels():
             self.calls.answer(channel.id)
@@ -144,7 +152,7 @@ class CallMachine(RuleBasedStateMachine):
         self.check_engine(live_calls)
 
     def check_engine(self, live_calls):
-        """A bridge holds only parties of its call who are not held, and no channel is an orphan."""
+        """The parties who are not held hear each other and nobody else, and nothing is orphaned."""
         listeners = {str(call.id): set() for call in live_calls}
         channel_ids = set()
         for party in (party for call in live_calls for party in call.live_parties):
@@ -152,9 +160,16 @@ class CallMachine(RuleBasedStateMachine):
             channel_ids |= {leg.channel.engine_id for leg in legs}
             if party.connected_leg and not party.is_held:
                 listeners[str(party.call_id)].add(party.connected_leg.channel.engine_id)
-        assert {channel.id for channel in self.calls.gateway.list_channels()} <= channel_ids
-        for bridge in self.calls.gateway.list_bridges():
-            assert bridge.channel_ids <= listeners[bridge.id]
+        engine_ids = {channel.id for channel in self.calls.gateway.list_channels()}
+        members = {bridge.id: bridge.channel_ids for bridge in self.calls.gateway.list_bridges()}
+        assert engine_ids <= channel_ids
+        assert members.keys() <= listeners.keys()
+        for call_id, listener_ids in listeners.items():
+            expected_ids = listener_ids & engine_ids
+            member_ids = members.get(call_id, set())
+            assert (
+                member_ids == expected_ids if len(expected_ids) > 1 else member_ids <= expected_ids
+            )
 
     def teardown(self):
         for channel in self.calls.remote.list_channels():
