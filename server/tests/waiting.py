@@ -3,13 +3,13 @@ import time
 DEFAULT_TIMEOUT_SEC = 20
 
 
-def wait_until(get_result, description, timeout_sec=DEFAULT_TIMEOUT_SEC):
+def wait_until(get_result, description, timeout_sec=DEFAULT_TIMEOUT_SEC, interval_sec=0.02):
     """Poll `get_result` and return its first truthy value."""
     deadline = time.monotonic() + timeout_sec
     while not (result := get_result()):
         if time.monotonic() > deadline:
             raise TimeoutError(f"Waited {timeout_sec} s for {description}")
-        time.sleep(0.02)
+        time.sleep(interval_sec)
     return result
 
 

@@ -15,11 +15,16 @@ for program in baresip chromium ip redis-server unshare; do
   command -v "$program" >/dev/null || fail "$program is not on PATH."
 done
 
-# Asterisk offers no ICE candidate on 127.0.0.0/8, so the loopback device gets private addresses.
+# With only a loopback device, Chromium reports that it is offline and Asterisk offers no ICE
+# candidate. Both ends of the veth pair stay inside the namespace.
 exec unshare --net --uts --pid --fork --kill-child --mount-proc sh -ec '
   hostname localhost
   mount -t tmpfs tmpfs "$ASTERISK_ROOT/tmp"
-  ip link set lo up
-  for host_number in 1 2 3; do ip address add "10.77.0.$host_number/32" dev lo; done
+  ip link add name office type veth peer name office-peer
+  for device in lo office office-peer; do ip link set dev "$device" up; done
+  for host_number in 1 2 3; do ip address add "10.77.0.$host_number/24" dev office; done
+  # Rules that simulate packet loss must come before the local routes.
+  ip rule add priority 100 lookup local
+  ip rule delete priority 0
   DESKLINE_IS_ISOLATED=1 "$@"
 ' sh "$@"

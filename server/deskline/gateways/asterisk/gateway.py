@@ -29,6 +29,7 @@ from deskline.gateways.telephony import (
     HangupCause,
     PlaybackFinished,
     TelephonyEvent,
+    TelephonyUnavailableError,
     TrunkDestination,
 )
 
@@ -45,12 +46,12 @@ class AsteriskGateway(AsteriskEndpoints, AsteriskPlaybacks, AsteriskRecordings):
     def receive_event(self, timeout_sec: float) -> TelephonyEvent | None:
         deadline = time.monotonic() + timeout_sec
         while event := self._event_stream.receive_event(deadline - time.monotonic()):
-            if isinstance(event, ChannelEnded):
-                self._set_latest_ari_id(ChannelTarget(event.channel_id), None)
-            if isinstance(event, PlaybackFinished):
-                event = self._resolve_playback_event(event)
-            if event is not None:
-                return event
+            try:
+                if resolved_event := self._resolve_event(event):
+                    return resolved_event
+            except TelephonyUnavailableError:
+                # The reconnect that follows makes the caller look for what it has missed.
+                self._event_stream.close()
         return None
 
     def close(self) -> None:
@@ -133,6 +134,11 @@ class AsteriskGateway(AsteriskEndpoints, AsteriskPlaybacks, AsteriskRecordings):
         if bridge and channel_id in bridge.channel_ids:
             self.stop_audio(ChannelTarget(channel_id))
             self._change_membership(f"/bridges/{bridge_id}/removeChannel", {"channel": channel_id})
+
+    def _resolve_event(self, event: TelephonyEvent) -> TelephonyEvent | None:
+        if isinstance(event, ChannelEnded):
+            self._set_latest_ari_id(ChannelTarget(event.channel_id), None)
+        return self._resolve_playback_event(event) if isinstance(event, PlaybackFinished) else event
 
     def _dial_channel(self, channel_id: str) -> None:
         # A new channel enters the application on its own thread, and ARI returns 409 until then.

@@ -45,6 +45,9 @@ class Asterisk(ManagedProcess):
     def create_gateway(self):
         return AsteriskGateway(self.url, self.username, self.password)
 
+    def has_event_consumer(self):
+        return "deskline" in self.run_command("ari show websocket sessions")
+
     def run_command(self, command):
         """Run an Asterisk CLI command, such as `pjsip set logger on`, and return its output."""
         config_path = self._chroot_path / "config" / "asterisk.conf"

@@ -24,7 +24,7 @@ audio_player aubridge,speaker
 audio_alert aubridge,alert
 audio_path {directory}
 snd_path {directory}
-rtp_ports 30000-39999
+rtp_ports {rtp_ports.start}-{rtp_ports.stop}
 module_path /usr/lib/baresip/modules
 module g711.so
 module aufile.so
@@ -35,8 +35,8 @@ module_app menu.so
 module_app ctrl_tcp.so
 """
 WAV_HEADER_SIZE = 44
-# baresip also binds sip_port + 1, for TLS.
-sip_ports = itertools.count(6000, 4)
+PORTS_PER_PHONE = 40
+sip_ports = itertools.count(12000, PORTS_PER_PHONE)
 
 
 class SipPhone(Listener):
@@ -50,13 +50,18 @@ class SipPhone(Listener):
         self._events = []
         self._responses = {}
         control_port = self.sip_port + 2
+        self.rtp_ports = range(self.sip_port + 4, self.sip_port + PORTS_PER_PHONE - 2)
         write_tone(self._directory / "tone.wav", tone, duration_sec=300)
         (self._directory / "accounts").write_text(
             f"<sip:{username}@{ASTERISK_IP}>;{account_parameters}\n"
         )
         (self._directory / "config").write_text(
             CONFIG_TEMPLATE.format(
-                ip=ip, sip_port=self.sip_port, control_port=control_port, directory=self._directory
+                ip=ip,
+                sip_port=self.sip_port,
+                control_port=control_port,
+                rtp_ports=self.rtp_ports,
+                directory=self._directory,
             )
         )
         self._process = ManagedProcess(
@@ -120,7 +125,7 @@ class SipPhone(Listener):
         self._run_command("transfer", f"sip:{number}@{ASTERISK_IP}")
 
     def wait_for_transfer_failure(self):
-        return self._take_event("CALL_TRANSFER_FAILED")["param"]
+        return self._take_event("TRANSFER_FAILED")["param"]
 
     def forward_calls(self, number):
         """Answer each INVITE with 302. baresip has no such setting, so a socket takes its port."""

@@ -17,9 +17,9 @@ class PhoneFactory:
     def allocate_tone(self):
         return self._unused_tones.pop(0)
 
-    def start_outside_phone(self, number):
+    def start_outside_phone(self, number, answer_mode="manual"):
         """Start a phone behind the trunk, with the E.164 `number`."""
-        phone = self._start_phone(CARRIER_IP, number, "regint=0")
+        phone = self._start_phone(CARRIER_IP, number, f"regint=0;answermode={answer_mode}")
         self._carrier.add_route(number, phone.sip_port)
         return phone
 
@@ -34,8 +34,8 @@ class PhoneFactory:
         return self._start_phone(OFFICE_IP, username, f"auth_pass={password};regint=0")
 
     def close(self):
-        for phone in self._phones:
-            phone.close()
+        while self._phones:
+            self._phones.pop().close()
 
     def _start_phone(self, ip, username, account_parameters):
         phone = SipPhone(self._directory, ip, username, self.allocate_tone(), account_parameters)

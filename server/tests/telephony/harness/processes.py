@@ -29,18 +29,23 @@ class ManagedProcess:
 
     def start(self):
         """Start the process unless it is running, and wait until it is ready."""
-        if not self.is_running:
-            with self.log_path.open("ab") as log_file:
-                self._process = subprocess.Popen(
-                    self._command,
-                    stdin=subprocess.DEVNULL,
-                    stdout=log_file,
-                    stderr=subprocess.STDOUT,
-                    env=self._environment,
-                    cwd=self._directory,
-                    start_new_session=True,
-                )
-            wait_until(self._check_ready, f"{self.log_path.stem} to start", START_TIMEOUT_SEC)
+        start_processes(self)
+
+    def spawn(self):
+        with self.log_path.open("ab") as log_file:
+            self._process = subprocess.Popen(
+                self._command,
+                stdin=subprocess.DEVNULL,
+                stdout=log_file,
+                stderr=subprocess.STDOUT,
+                env=self._environment,
+                cwd=self._directory,
+                start_new_session=True,
+            )
+
+    def wait_until_ready(self):
+        description = f"{self.log_path.stem} to start"
+        wait_until(self._check_ready, description, START_TIMEOUT_SEC, interval_sec=0.1)
 
     def kill(self):
         """Send SIGKILL to the process and its children, as a crash would end them."""
@@ -64,3 +69,12 @@ class ManagedProcess:
         if not self.is_running:
             raise RuntimeError(f"{self._command} exited:\n{self.read_log()[-3000:]}")
         return self._is_ready()
+
+
+def start_processes(*processes):
+    """Start those of `processes` that are not running, in parallel, and wait for them."""
+    stopped_processes = [process for process in processes if not process.is_running]
+    for process in stopped_processes:
+        process.spawn()
+    for process in stopped_processes:
+        process.wait_until_ready()
