@@ -14,6 +14,7 @@ from deskline.core.logs import init_request_log
 from deskline.core.rate_limits import init_rate_limits
 from deskline.core.transactions import finish_request_transaction
 from deskline.features import import_feature_modules
+from deskline.media.uploads import prepare_upload
 from deskline.realtime.server import init_socket
 from deskline.settings import Settings
 
@@ -52,6 +53,7 @@ def create_app(settings: Settings, gateways: Gateways, clock: Clock) -> Applicat
     init_socket(app, settings.redis_url)
     init_auth(app)
     init_rate_limits(app, settings.redis_url or "memory://")
+    app.before_request(prepare_upload)
     app.after_request(finish_request_transaction)
     for module in import_feature_modules("commands"):
         for group in module.groups:

@@ -1,5 +1,7 @@
 """The automation that answers the main number with the company greeting and takes an extension."""
 
+from dataclasses import replace
+
 from sqlalchemy import exists, select
 
 from deskline.audio.library import Sound
@@ -13,11 +15,12 @@ from deskline.calls.endings import end_call
 from deskline.calls.hooks import Automation
 from deskline.calls.models import Call
 from deskline.calls.routing import connect_destination
-from deskline.calls.values import AutomatedDestination, Destination
+from deskline.calls.values import AutomatedDestination, Destination, UserDestination
 from deskline.companies.models import BusinessNumber, User
 from deskline.company_audio.queries import get_company_greeting_url
 from deskline.core.database import db
 from deskline.greetings.service import GREETING_TIMEOUT_SEC
+from deskline.history.values import EndReason
 from deskline.media.urls import build_internal_sound_url
 
 COMPANY_GREETING = "companyGreeting"
@@ -82,9 +85,21 @@ def _submit_digits(call: Call) -> None:
         automations.update_data(call, attempt_count=attempt_count)
         _play_prompt(call, build_internal_sound_url(Sound.EXTENSION_NOT_FOUND))
     elif destination := destination or find_default_destination(call.company):
-        connect_destination(automations.get_caller(call), destination)
+        connect_destination(automations.get_caller(call), _prevent_loop(call, destination))
     else:
         end_call(call)
+
+
+def _prevent_loop(call: Call, destination: Destination) -> Destination:
+    """Send the call to voicemail if the user's own rule forwarded it to the main number."""
+    forwarder_ids = {
+        party.user_id
+        for party in call.parties
+        if party.end_reason is EndReason.TRANSFERRED and party.answered_at is None
+    }
+    if isinstance(destination, UserDestination) and destination.user_id in forwarder_ids:
+        return replace(destination, is_voicemail_only=True)
+    return destination
 
 
 def _find_extension(call: Call, digits: str) -> Destination | None:

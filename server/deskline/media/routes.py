@@ -14,7 +14,6 @@ from deskline.core.schemas import IdPath, RequestSchema
 from deskline.devices.models import Device
 from deskline.media.models import CONTENT_TYPES, MediaFile, MediaType
 from deskline.media.storage import get_media_path
-from deskline.media.uploads import apply_upload_limit
 from deskline.media.urls import (
     URL_PERIOD_SEC,
     compute_device_signature,
@@ -22,7 +21,6 @@ from deskline.media.urls import (
 )
 
 blueprint = create_blueprint("media")
-blueprint.before_app_request(apply_upload_limit)
 
 
 class MediaQuery(RequestSchema):

@@ -11,6 +11,7 @@ from deskline.core.api import View
 from deskline.core.errors import ApiError, InvalidFieldError
 from deskline.core.schemas import RequestSchema
 from deskline.core.threads import run_in_thread
+from deskline.core.transactions import commit_transaction
 from deskline.media.audio import Audio
 from deskline.media.codecs import UndecodableAudioError, decode_audio
 
@@ -54,13 +55,15 @@ def accept_upload(view: View) -> View:
     return view
 
 
-def apply_upload_limit() -> None:
+def prepare_upload() -> None:
     """Refuse an oversized upload from its Content-Length, before its body is read."""
     view = current_app.view_functions.get(request.endpoint or "")
     if getattr(view, "accepts_upload", False):
         request.max_content_length = MAX_UPLOAD_SIZE_BYTES + MULTIPART_OVERHEAD_BYTES
         if (request.content_length or 0) > request.max_content_length:
             raise UploadTooLargeError
+        # Ends the read-only transaction of authentication, so a slow upload holds no connection.
+        commit_transaction()
 
 
 def read_upload(file: FileStorage) -> bytes:

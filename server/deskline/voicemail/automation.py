@@ -41,8 +41,7 @@ def create_voicemail_destination(user: User, greeting_id: UUID | None) -> Automa
 
 class VoicemailAutomation(Automation):
     def on_start(self, call: Call) -> None:
-        # The user's call record has this ID, even if an attended transfer later merges two calls.
-        automations.update_data(call, step=Step.GREETING, call_id=str(call.id))
+        automations.update_data(call, step=Step.GREETING)
         automations.play_audio(call, _get_greeting_url(call))
         automations.set_deadline(call, GREETING_TIMEOUT_SEC)
 
@@ -96,7 +95,7 @@ def _start_recording(call: Call) -> None:
         PendingRecording(
             name=recording_name,
             user_id=UUID(data["user_id"]),
-            call_id=UUID(data["call_id"]),
+            call_id=call.id,
             from_number=caller.number,
             from_name=caller.name,
         )

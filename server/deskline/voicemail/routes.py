@@ -4,10 +4,10 @@ from sqlalchemy import select
 
 from deskline.auth.current import get_current_device, get_current_user
 from deskline.core.api import create_blueprint
+from deskline.core.database import db
+from deskline.core.errors import NotFoundError
 from deskline.core.pagination import fetch_page
-from deskline.core.queries import get_or_404
 from deskline.core.schemas import IdPath
-from deskline.core.transactions import acquire_advisory_lock
 from deskline.media.urls import build_media_url
 from deskline.voicemail.models import Voicemail, VoicemailFolder
 from deskline.voicemail.schemas import (
@@ -16,7 +16,12 @@ from deskline.voicemail.schemas import (
     VoicemailQuery,
     VoicemailSchema,
 )
-from deskline.voicemail.service import count_unread_voicemails, move_voicemail, publish_change
+from deskline.voicemail.service import (
+    count_unread_voicemails,
+    lock_voicemail,
+    move_voicemail,
+    publish_change,
+)
 
 blueprint = create_blueprint("voicemail")
 
@@ -35,7 +40,7 @@ def list_voicemails(query: VoicemailQuery) -> VoicemailPage:
 
 @blueprint.get("/voicemail/<uuid:id>", responses={200: VoicemailSchema})
 def get_voicemail(path: IdPath) -> VoicemailSchema:
-    return _serialize_voicemail(_get_own_voicemail(path.id))
+    return _serialize_voicemail(_require_own_voicemail(db.session.get(Voicemail, path.id)))
 
 
 @blueprint.patch("/voicemail/<uuid:id>", responses={200: VoicemailSchema})
@@ -64,15 +69,15 @@ def restore_voicemail(path: IdPath) -> VoicemailSchema:
     return _serialize_voicemail(voicemail)
 
 
-def _get_own_voicemail(voicemail_id: UUID) -> Voicemail:
-    user_id = get_current_user().id
-    return get_or_404(Voicemail, Voicemail.id == voicemail_id, Voicemail.user_id == user_id)
+def _require_own_voicemail(voicemail: Voicemail | None) -> Voicemail:
+    if voicemail is None or voicemail.user_id != get_current_user().id:
+        raise NotFoundError
+    return voicemail
 
 
 def _begin_update(voicemail_id: UUID) -> Voicemail:
     """Lock the message, and announce its change to the user's devices after the commit."""
-    acquire_advisory_lock(voicemail_id)
-    voicemail = _get_own_voicemail(voicemail_id)
+    voicemail = _require_own_voicemail(lock_voicemail(voicemail_id))
     publish_change(voicemail)
     return voicemail
 

@@ -22,6 +22,13 @@ def count_unread_voicemails(user_id: UUID) -> int:
     ).scalar_one()
 
 
+def lock_voicemail(voicemail_id: UUID) -> Voicemail | None:
+    """Return the current row, locked against other changes and the purge."""
+    return db.session.get(
+        Voicemail, voicemail_id, with_for_update={"of": Voicemail}, populate_existing=True
+    )
+
+
 def move_voicemail(voicemail: Voicemail, folder: VoicemailFolder) -> None:
     if folder is VoicemailFolder.TRASH:
         voicemail.purge_at = voicemail.purge_at or get_current_time() + TRASH_RETENTION

@@ -13,7 +13,6 @@ from deskline.core.database import db
 from deskline.core.dependencies import get_gateways
 from deskline.core.jobs import enqueue_job, schedule_job
 from deskline.core.threads import run_in_thread
-from deskline.core.transactions import acquire_advisory_lock
 from deskline.gateways.telephony import TelephonyUnavailableError
 from deskline.gateways.transcription import (
     TranscriptionRejectedError,
@@ -25,7 +24,7 @@ from deskline.media.models import MediaType
 from deskline.media.storage import read_media, store_media
 from deskline.voicemail.models import TranscriptState, Voicemail
 from deskline.voicemail.recordings import audit_recordings, import_recording
-from deskline.voicemail.service import publish_change, purge_voicemail
+from deskline.voicemail.service import lock_voicemail, publish_change, purge_voicemail
 
 logger = logging.getLogger(__name__)
 
@@ -57,9 +56,7 @@ def transcode_voicemail(voicemail_id: str) -> None:
     if voicemail is None:
         return
     content = run_in_thread(encode_mp3, read_wav(read_media(voicemail.wav_file)))
-    acquire_advisory_lock(voicemail.id)
-    db.session.refresh(voicemail)
-    if voicemail.mp3_file is None:
+    if lock_voicemail(voicemail.id) and voicemail.mp3_file_id is None:
         voicemail.mp3_file = store_media(content, MediaType.MP3)
 
 

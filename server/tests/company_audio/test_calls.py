@@ -2,6 +2,7 @@ import pytest
 
 from deskline.companies.models import DestinationType, Role
 from tests.factories import create_number
+from tests.rules.factories import create_rule
 from tests.support.audio_files import encode_tone
 from tests.support.uploads import fetch_tone_frequency, upload_file
 
@@ -99,6 +100,17 @@ def test_caller_cannot_dial_out_or_use_star_codes(calls, caller, press_keys, may
 
     assert [channel.id for channel in calls.remote.list_channels()] == [caller]
     assert maya.client.get("/rules").json["items"] == []
+
+
+def test_forward_loop_through_main_number_ends_in_voicemail(calls, maya, main_number):
+    create_rule(maya.client, action="forward", forwardTo=main_number)
+    caller = calls.call_from_trunk(maya.number)
+    assert calls.get_sound(caller) == "company-greeting"
+
+    calls.finish_playbacks()
+    calls.advance_time(4)
+
+    assert calls.get_sound(caller) == "voicemail-greeting"
 
 
 def test_held_caller_hears_selected_track(calls, maya, main_number):

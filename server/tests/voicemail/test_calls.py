@@ -104,6 +104,18 @@ def test_caller_can_be_transferred_to_voicemail(calls, maya, daniel):
     assert [voicemail["from"] for voicemail in list_voicemails(daniel.client)] == [CALLER_NUMBER]
 
 
+def test_attended_transfer_during_recording_restarts_greeting(calls, maya, daniel):
+    create_rule(daniel.client, action="voicemail")
+    caller = calls.call_from_trunk(maya.number)
+    call = maya.act(maya.answer(), "transfer", to="204", mode="attended")
+    start_message(calls, maya.channel_id)
+
+    maya.act(call, "complete")
+    leave_message(calls, caller)
+
+    assert [item["from"] for item in list_voicemails(daniel.client)] == [CALLER_NUMBER, "201"]
+
+
 def test_withheld_caller_can_leave_message(calls, maya):
     caller = calls.call_from_trunk(maya.number, from_number="anonymous")
     calls.advance_time(30)

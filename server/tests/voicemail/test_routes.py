@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from tests.factories import create_user
+from tests.support.query_log import record_queries
 from tests.support.uploads import fetch_tone_frequency
 from tests.voicemail.factories import create_voicemail, list_voicemails
 
@@ -37,6 +38,18 @@ def test_list_is_paginated_newest_first(client, user, clock):
     second_page = client.get("/voicemail", query_string={"cursor": first_page["nextCursor"]}).json
 
     assert [item["fromName"] for item in first_page["items"] + second_page["items"]] == list("012")
+
+
+def test_query_count_of_list_does_not_grow_with_messages(client, user):
+    query_counts = []
+    for message_count in (1, 5):
+        for _ in range(message_count):
+            create_voicemail(user)
+        with record_queries() as statements:
+            list_voicemails(client)
+        query_counts.append(len(statements))
+
+    assert query_counts[0] == query_counts[1]
 
 
 def test_unread_count_follows_read_flag(client, path):
