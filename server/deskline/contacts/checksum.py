@@ -5,6 +5,7 @@ from typing import Any
 from sqlalchemy import ScalarSelect, SQLColumnExpression, func, select
 
 from deskline.companies.models import BusinessNumber, User
+from deskline.contacts.directory import IS_DIRECT_LINE
 from deskline.contacts.models import PersonalContact
 from deskline.core.database import db
 
@@ -15,7 +16,7 @@ def compute_contacts_checksum(user: User) -> str:
     )
     numbers = _sum_row_hashes(
         BusinessNumber.destination_id, BusinessNumber.label, BusinessNumber.e164
-    ).where(BusinessNumber.company_id == user.company_id)
+    ).where((BusinessNumber.company_id == user.company_id) & IS_DIRECT_LINE)
     contacts = _sum_row_hashes(
         PersonalContact.id, PersonalContact.name, PersonalContact.numbers, PersonalContact.email
     ).where(PersonalContact.owner_id == user.id)

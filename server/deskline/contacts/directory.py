@@ -3,11 +3,17 @@
 from collections import defaultdict
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import exists, select
 
-from deskline.companies.models import BusinessNumber, User
+from deskline.companies.models import BusinessNumber, NumberAssignment, User
 from deskline.contacts.schemas import ContactNumberSchema, ContactSchema, ContactSource
 from deskline.core.database import db
+
+# A number that rings a user identifies them, unless it is shared or only for texting.
+IS_DIRECT_LINE = ~exists().where(
+    NumberAssignment.number_id == BusinessNumber.id,
+    (NumberAssignment.user_id != BusinessNumber.destination_id) | ~NumberAssignment.allows_voice,
+)
 
 
 def list_directory(company_id: UUID, after_id: UUID, limit: int) -> list[ContactSchema]:
@@ -42,8 +48,9 @@ def _get_direct_lines(
         .where(
             BusinessNumber.company_id == company_id,
             BusinessNumber.destination_id.between(first_user_id, last_user_id),
+            IS_DIRECT_LINE,
         )
-        .order_by(BusinessNumber.e164)
+        .order_by(BusinessNumber.label.icontains("direct").desc(), BusinessNumber.e164)
     )
     numbers_by_user_id = defaultdict(list)
     for user_id, label, e164 in rows:

@@ -61,6 +61,13 @@ class ContactNumberRequest(RequestSchema):
     label: str = Field(min_length=1, max_length=30)
     e164: str = Field(max_length=100, description="As typed; the server normalizes it.")
 
+    @field_validator("e164")
+    @classmethod
+    def require_text(cls, text: str) -> str:
+        if not text.strip():
+            raise ValueError("Enter a phone number.")
+        return text
+
 
 class ContactRequest(RequestSchema):
     name: str

@@ -1,6 +1,6 @@
 import pytest
 
-from deskline.companies.models import DestinationType
+from deskline.companies.models import DestinationType, NumberAssignment
 from deskline.contacts.checksum import compute_contacts_checksum
 from deskline.contacts.models import PersonalContact
 from deskline.contacts.names import find_contact_name
@@ -29,9 +29,13 @@ def test_directory_has_only_the_companys_active_users(user, sign_in):
     ]
 
 
-def test_directory_entry_has_direct_lines_but_no_shared_lines(user, sign_in):
+def test_directory_entry_has_direct_lines_but_no_shared_or_text_lines(user, sign_in):
     direct_line = create_number(user)
     create_number(user, destination_type=DestinationType.COMPANY_GREETING, destination_id=None)
+    create_number(user)
+    user.number_assignments[-1].allows_voice = False
+    former_coworker = create_user(user.company, is_active=False)
+    add_row(NumberAssignment(user=former_coworker, number=create_number(user)))
 
     [entry] = sign_in(user).get("/contacts").json["items"]
 

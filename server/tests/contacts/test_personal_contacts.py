@@ -65,7 +65,7 @@ def test_number_is_normalized(text, expected_e164, expected_extension):
     assert number == {"label": "Work", "e164": expected_e164, "extension": expected_extension}
 
 
-@given(st.text("0123456789+()-. x,", max_size=20))
+@given(st.text("0123456789+()-. x,", min_size=1, max_size=20).filter(str.strip))
 def test_normalized_number_parses_to_itself(text):
     number = parse_contact_number(ContactNumberRequest(label="Work", e164=text), "US")
 
@@ -77,7 +77,7 @@ def test_normalized_number_parses_to_itself(text):
 @pytest.mark.parametrize(
     ("body", "expected_fields"),
     [
-        (build_body(name="  "), ["name"]),
+        (build_body("", name="  "), ["name", "numbers.0.e164"]),
         (build_body(name="x" * 101), ["name"]),
         (build_body(numbers=[]), ["numbers"]),
         (build_body(email="elena@"), ["email"]),
