@@ -41,7 +41,7 @@ export function MobileContacts({ query }: { query: string }): ReactElement {
       <EmptyState
         icon={AddressBookIcon}
         title="Allow contacts access"
-        message="Call and text people in your phone’s contacts from your business number. They stay on this phone."
+        message="Call and text people in your phone’s contacts from your business number."
         action={permission === 'denied' ? SETTINGS_ACTION : REQUEST_ACTION}
       />
     );

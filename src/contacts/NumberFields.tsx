@@ -1,18 +1,12 @@
-import { MinusCircleIcon } from 'phosphor-react-native/src/icons/MinusCircle';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { type ReactElement, useState } from 'react';
 import { useFieldArray, type UseFormReturn, useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '@/ui/Button';
 import { Column, Row } from '@/ui/Flex';
-import { FormTextField } from '@/ui/FormTextField';
-import { IconButton } from '@/ui/IconButton';
-import { PillButton } from '@/ui/PillButton';
 import { SelectRow } from '@/ui/SelectRow';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
-import { spacing } from '@/ui/theme';
 
 import {
   type ContactFormValues,
@@ -20,6 +14,7 @@ import {
   MAX_NUMBER_COUNT,
   NUMBER_LABELS,
 } from './contactForm';
+import { NumberField } from './NumberField';
 
 export function NumberFields({ form }: { form: UseFormReturn<ContactFormValues> }): ReactElement {
   const { control } = form;
@@ -38,40 +33,16 @@ export function NumberFields({ form }: { form: UseFormReturn<ContactFormValues> 
       <Text variant="secondaryStrong" color="muted">
         Phone numbers
       </Text>
-      {fields.map((field, index) => {
-        const { label } = numbers[index] ?? field;
-        return (
-          <Row key={field.id} gap="xs" align="flex-start">
-            <Column flex>
-              <FormTextField
-                control={control}
-                name={`numbers.${index}.e164`}
-                label={`Phone number ${index + 1}`}
-                hideLabel
-                placeholder="Phone number"
-                keyboardType="phone-pad"
-                autoComplete="off"
-              />
-            </Column>
-            <Row gap="xs" style={styles.controls}>
-              <PillButton
-                label={label}
-                aria-label={`Label of number ${index + 1}: ${label}`}
-                onPress={() => setLabelIndex(index)}
-              />
-              {fields.length > 1 && (
-                <IconButton
-                  icon={MinusCircleIcon}
-                  label={`Remove number ${index + 1}`}
-                  variant="plain"
-                  tone="danger"
-                  onPress={() => remove(index)}
-                />
-              )}
-            </Row>
-          </Row>
-        );
-      })}
+      {fields.map((field, index) => (
+        <NumberField
+          key={field.id}
+          control={control}
+          index={index}
+          label={(numbers[index] ?? field).label}
+          onEditLabel={() => setLabelIndex(index)}
+          onRemove={fields.length > 1 ? () => remove(index) : undefined}
+        />
+      ))}
       {fields.length < MAX_NUMBER_COUNT && (
         <Row>
           <Button
@@ -106,5 +77,3 @@ export function NumberFields({ form }: { form: UseFormReturn<ContactFormValues> 
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ controls: { minHeight: 48, paddingLeft: spacing.xs } });

@@ -25,6 +25,7 @@ test.each([
   ['ext. 234', ['José Álvarez']],
   ['(415) 555-01', ['José Álvarez']],
   ['020 7946', ['Søren O’Neill']],
+  ['e', ['émile Roy', 'Aisha Bello', 'José Álvarez', 'Søren O’Neill']],
   ['3d', ['3D Prints']],
   ['.*', []],
 ])('searching for %s finds %j', (query, expectedNames) => {

@@ -55,16 +55,26 @@ export const getSearchIndex = memoizeByReference((contacts: Contact[]) =>
   contacts.map(createEntry).sort(compareEntries),
 );
 
-/** Matches all words of `query` in the name, or its digits in the extension or a number. */
+/**
+ * Matches all words of `query` in the name, or its digits in the extension or a number.
+ * Matches at the start of a word or an extension come first.
+ */
 export function searchContacts(contacts: Contact[], query: string): SearchEntry[] {
   const text = normalizeText(query);
   const words = text.split(/\s+/);
   const isNumber = /^(ext\.?|x)?[^a-z]+$/.test(text);
   // Leading zeros are a national or international prefix, which E.164 omits.
   const digits = isNumber ? text.replace(/\D/g, '').replace(/^0+(?=\d{3})/, '') : '';
-  return getSearchIndex(contacts).filter(
+  const matches = getSearchIndex(contacts).filter(
     ({ normalizedName, numberText }) =>
       words.every((word) => normalizedName.includes(word)) ||
       (digits !== '' && numberText.includes(digits)),
   );
+  if (!text) return matches;
+  const wordStart = ` ${words[0]}`;
+  const isPrefixMatch = ({ normalizedName, numberText }: SearchEntry) =>
+    digits
+      ? numberText.startsWith(digits)
+      : normalizedName.startsWith(text) || normalizedName.includes(wordStart);
+  return [...matches.filter(isPrefixMatch), ...matches.filter((entry) => !isPrefixMatch(entry))];
 }

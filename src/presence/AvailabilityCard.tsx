@@ -1,11 +1,13 @@
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/ui/Card';
 import { Column, Row } from '@/ui/Flex';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
+import { spacing } from '@/ui/theme';
 
 import { type Availability, getAvailability } from './availability';
 import { usePresence } from './presenceStore';
@@ -14,8 +16,8 @@ export function AvailabilityCard({ userId }: { userId: string | null }): ReactEl
   const presence = usePresence(userId);
   if (!presence) return null;
   return (
-    <Card>
-      <Row wrap justify="space-around" gap="md">
+    <Card padded={false}>
+      <Row wrap justify="space-evenly" gap="xs" style={styles.row}>
         {getAvailability(presence.state).map((availability) => (
           <AvailabilityItem key={availability.channel} {...availability} />
         ))}
@@ -46,3 +48,5 @@ function AvailabilityItem({ channel, isAvailable }: Availability): ReactElement 
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ row: { paddingVertical: spacing.md } });

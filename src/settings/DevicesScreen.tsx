@@ -7,7 +7,7 @@ import { api } from '@/api/client';
 import { OfflineNotice } from '@/api/OfflineNotice';
 import type { Schemas } from '@/api/types';
 import { useApiMutation } from '@/api/useApiMutation';
-import { formatDayAndTime } from '@/format/time';
+import { formatTimeOrDay } from '@/format/time';
 import { Button } from '@/ui/Button';
 import { confirmAction } from '@/ui/dialog';
 import { MenuGroup } from '@/ui/MenuGroup';
@@ -86,7 +86,7 @@ function MobileRow({ device }: { device: Device }): ReactElement {
     <MenuRow
       icon={DeviceMobileIcon}
       label={label}
-      description={lastActiveAt && `Last active: ${formatDayAndTime(lastActiveAt)}`}
+      description={lastActiveAt && `Last used: ${formatTimeOrDay(lastActiveAt)}`}
       trailing={
         <Button
           label="Sign out"

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useCalendars } from 'expo-localization';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { api } from '@/api/client';
 import { queryClient } from '@/api/queryClient';
@@ -14,6 +15,7 @@ import { Page } from '@/ui/Page';
 import { QueryState } from '@/ui/QueryState';
 import { SearchField } from '@/ui/SearchField';
 import { SelectRow } from '@/ui/SelectRow';
+import { spacing } from '@/ui/theme';
 
 import { describeTimeZone, getCityName, searchTimeZones } from './timeZones';
 
@@ -51,6 +53,7 @@ export function TimeZoneScreen(): ReactElement {
       >
         <List
           data={zones}
+          contentContainerStyle={styles.list}
           keyExtractor={({ name }) => name}
           renderItem={({ item }) => (
             <SelectRow
@@ -66,3 +69,5 @@ export function TimeZoneScreen(): ReactElement {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ list: { paddingTop: spacing.sm } });

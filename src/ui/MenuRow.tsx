@@ -57,7 +57,7 @@ export function MenuRow({
           <Column style={styles.labels}>
             <RowDescription>{overline}</RowDescription>
             <Row gap="sm" wrap>
-              <Text variant="label" color={color}>
+              <Text variant="label" color={color} style={styles.label}>
                 {label}
               </Text>
               {labelAccessory}
@@ -91,6 +91,7 @@ const styles = StyleSheet.create({
   },
   content: { columnGap: spacing.sm },
   labels: { flexGrow: 1, flexShrink: 1, gap: spacing.xxs },
+  label: { maxWidth: '100%' },
   leading: { paddingLeft: spacing.md },
   afterLeading: { paddingLeft: spacing.md },
   beforeTrailing: { paddingRight: spacing.sm },

@@ -56,6 +56,6 @@ export function TabScreen({
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.xs },
-  titleRow: { minHeight: MIN_TOUCH_SIZE, columnGap: spacing.md },
+  titleRow: { minHeight: MIN_TOUCH_SIZE, alignContent: 'center', columnGap: spacing.md },
   floatingButton: { position: 'absolute', right: spacing.lg },
 });
