@@ -1,9 +1,13 @@
 """Configuration, read from environment variables of the same name in upper case."""
 
 from pathlib import Path
+from typing import Annotated, TypeVar
 
-from pydantic import Field
+from pydantic import Field, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+DatabaseUrl = Annotated[str, Field(pattern=r"^postgres(ql)?(\+\w+)?://")]
+SettingsType = TypeVar("SettingsType", bound=BaseSettings)
 
 
 class DatabaseSettings(BaseSettings):
@@ -11,7 +15,7 @@ class DatabaseSettings(BaseSettings):
 
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
-    database_url: str
+    database_url: DatabaseUrl
 
 
 class Settings(DatabaseSettings):
@@ -32,3 +36,12 @@ class Settings(DatabaseSettings):
     transcription_model: str = "whisper-1"
     transcription_api_key: str | None = Field(default=None, repr=False)
     auth_rate_limit_per_address: str = "60/minute;600/hour"
+
+
+def load_settings(settings_class: type[SettingsType]) -> SettingsType:
+    """Exit with one line per missing or invalid environment variable."""
+    try:
+        return settings_class()
+    except ValidationError as error:
+        lines = [f"  {str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
+        raise SystemExit("\n".join(["Invalid configuration:", *lines])) from None

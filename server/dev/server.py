@@ -18,6 +18,7 @@ from deskline.app import create_app
 from deskline.core.transactions import transaction
 from deskline.devices.endpoints import sync_all_endpoints
 from deskline.gateways.telephony import TelephonyUnavailableError
+from deskline.settings import load_settings
 from dev.accounts import ACCOUNTS
 from dev.clock import FakeClock
 from dev.console.page import register_console
@@ -32,7 +33,7 @@ from dev.workers import start_workers
 @click.option("--temporary-database", is_flag=True, help="Use a database that is dropped on exit.")
 def run_dev_server(temporary_database: bool) -> None:
     logging.basicConfig(format="%(levelname)s %(name)s: %(message)s")
-    settings = DevSettings()
+    settings = load_settings(DevSettings)
     server = bind_server(settings)
     stop_event = Event()
     for signal_number in (signal.SIGINT, signal.SIGTERM):

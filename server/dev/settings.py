@@ -3,7 +3,7 @@
 from pydantic import Field
 from pydantic_settings import BaseSettings
 
-from deskline.settings import Settings
+from deskline.settings import DatabaseUrl, Settings
 from dev.databases import DEFAULT_DATABASE_URL
 
 
@@ -15,7 +15,7 @@ class AddressSettings(BaseSettings):
 
 # The fields of the last base come first, and the default of public_url reads them.
 class DevSettings(Settings, AddressSettings):
-    database_url: str = DEFAULT_DATABASE_URL
+    database_url: DatabaseUrl = DEFAULT_DATABASE_URL
     secret_key: str = "deskline-development-only-secret-key"
     public_url: str = Field(default_factory=lambda values: f"http://localhost:{values['api_port']}")
     # Parallel end-to-end tests all sign in from one address.

@@ -7,6 +7,7 @@ from sqlalchemy import select
 from deskline.companies.models import User
 from deskline.core.clock import get_current_time
 from deskline.core.database import db
+from deskline.core.transactions import acquire_advisory_lock
 from deskline.devices.endpoints import schedule_endpoint_sync
 from deskline.devices.models import Device, DeviceType
 from deskline.devices.schemas import RegisterDeviceRequest
@@ -47,6 +48,8 @@ def register_device(device: Device, registration: RegisterDeviceRequest) -> None
 
 def revoke_device(device: Device) -> None:
     """End the device's auth session, push tokens, SIP credentials, sockets and call legs."""
+    # Receivers take this lock for call control, so it must come before the device's row lock.
+    acquire_advisory_lock(device.user.company_id)
     device.revoked_at = get_current_time()
     clear_push_tokens(device)
     db.session.flush()

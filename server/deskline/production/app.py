@@ -8,11 +8,12 @@ from deskline.app import create_app
 from deskline.core.clock import SystemClock
 from deskline.production.gateways import create_gateways
 from deskline.production.json_logs import configure_logging
-from deskline.production.settings import load_settings
+from deskline.production.settings import ProductionSettings
+from deskline.settings import load_settings
 
 
 def create_production_app() -> Flask:
-    settings = load_settings()
+    settings = load_settings(ProductionSettings)
     configure_logging(settings.log_level)
     app = create_app(settings, create_gateways(settings), SystemClock())
     app.config.update({name.upper(): value for name, value in settings if name.startswith("mail_")})

@@ -1,6 +1,6 @@
 """The settings that production requires. docs/configuration.md describes each one."""
 
-from pydantic import Field, HttpUrl, ValidationError, ValidationInfo, field_validator
+from pydantic import Field, HttpUrl, ValidationInfo, field_validator
 
 from deskline.settings import Settings
 
@@ -33,12 +33,3 @@ class ProductionSettings(Settings):
         if info.data.get("sms_webhook_url") and len(secret) < MIN_SECRET_LENGTH:
             raise ValueError(f"SMS_WEBHOOK_URL needs a secret of {MIN_SECRET_LENGTH} characters")
         return secret
-
-
-def load_settings() -> ProductionSettings:
-    """Exit with one line per missing or invalid environment variable."""
-    try:
-        return ProductionSettings()
-    except ValidationError as error:
-        lines = [f"  {str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
-        raise SystemExit("\n".join(["Invalid configuration:", *lines])) from None

@@ -3,7 +3,8 @@ from pathlib import Path
 
 import pytest
 
-from deskline.production.settings import ProductionSettings, load_settings
+from deskline.production.settings import ProductionSettings
+from deskline.settings import load_settings
 
 CONFIGURATION_PAGE = Path(__file__).parents[3] / "docs" / "configuration.md"
 
@@ -21,14 +22,14 @@ def test_production_needs_redis_and_secrets(name, monkeypatch):
     monkeypatch.setenv(name, "")
 
     with pytest.raises(SystemExit, match=f"{name}: Field required"):
-        load_settings()
+        load_settings(ProductionSettings)
 
 
 def test_short_secret_is_refused_without_being_printed(monkeypatch):
     monkeypatch.setenv("SECRET_KEY", "hunter2")
 
     with pytest.raises(SystemExit, match=r"SECRET_KEY: .* at least 32") as raised:
-        load_settings()
+        load_settings(ProductionSettings)
 
     assert "hunter2" not in str(raised.value)
 
