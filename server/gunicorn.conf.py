@@ -10,6 +10,8 @@ worker_connections = 10_000
 # Must exceed the proxy's idle timeout. It is short because shutdown waits for idle connections.
 keepalive = 4
 graceful_timeout = 20
+# It needs a writable home directory, which the image's user lacks.
+control_socket_disable = True
 
 
 def post_worker_init(worker: Worker) -> None:

@@ -42,7 +42,7 @@ def run_dev_server(temporary_database: bool) -> None:
         open_storage(settings, cleanup, is_temporary=temporary_database)
         app = create_dev_app(settings)
         load_sample_data(app)
-        start_workers(app)
+        start_workers(app, cleanup)
         server.application = app
         server.start()
         print_addresses(settings)

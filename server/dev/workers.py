@@ -1,5 +1,7 @@
 """Runs the background processes of production as greenlets of the dev server."""
 
+from contextlib import ExitStack
+
 import gevent
 from celery import Celery
 from celery.beat import Scheduler, Service
@@ -7,8 +9,10 @@ from flask import Flask
 
 from deskline.calls.worker import CallWorker
 
+STOP_TIMEOUT_SEC = 3
 
-def start_workers(app: Flask) -> None:
+
+def start_workers(app: Flask, cleanup: ExitStack) -> None:
     celery: Celery = app.extensions["celery"]
     celery.conf.update(
         broker_transport_options={"polling_interval": 0.02},
@@ -17,5 +21,7 @@ def start_workers(app: Flask) -> None:
     )
     worker = celery.WorkController(pool_cls="gevent", concurrency=8)
     gevent.spawn(worker.start)
-    gevent.spawn(CallWorker(app).run)
+    call_worker = CallWorker(app)
+    cleanup.callback(gevent.spawn(call_worker.run).join, timeout=STOP_TIMEOUT_SEC)
+    cleanup.callback(call_worker.stop)
     gevent.spawn(Service(celery, scheduler_cls=Scheduler).start)

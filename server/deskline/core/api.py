@@ -1,13 +1,16 @@
 """The Flask application class and the blueprint factory of the REST API."""
 
+import logging
 from collections.abc import Callable
 from typing import Any, TypeVar
 
-from flask import Response
+from flask import Response, request
 from flask_openapi3 import APIBlueprint, OpenAPI, Tag
 
 from deskline.core.errors import ErrorResponse
 from deskline.core.schemas import Schema
+
+logger = logging.getLogger(__name__)
 
 BEARER_SCHEME = "accessToken"
 
@@ -24,6 +27,10 @@ class Application(OpenAPI):
         if isinstance(body, Schema):
             body = body.to_response()
         return super().make_response((body, *status_and_headers) if status_and_headers else body)
+
+    def log_exception(self, exc_info: Any) -> None:
+        # Flask's own message has the request path, which can hold a signature.
+        logger.error("Unhandled exception in %s", request.endpoint, exc_info=exc_info)
 
 
 def create_blueprint(name: str) -> APIBlueprint:

@@ -8,6 +8,7 @@ from deskline.core.jobs import LOG_FIELDS_HEADER, forward_log_fields
 from deskline.core.logs import bind_log_fields
 from deskline.production.json_logs import JsonFormatter
 from tests.factories import create_company, create_user
+from tests.support.api_client import ApiClient
 
 logger = logging.getLogger("deskline.test")
 
@@ -56,3 +57,15 @@ def test_job_message_carries_the_bound_fields(app):
     forward_log_fields(headers)
 
     assert headers[LOG_FIELDS_HEADER] == {"call_id": "call-1"}
+
+
+def test_unhandled_exception_is_logged_without_the_path(app, read_entries, monkeypatch):
+    monkeypatch.setitem(app.config, "PROPAGATE_EXCEPTIONS", False)
+    monkeypatch.setitem(app.view_functions, "media.get_sound", lambda name: 1 / 0)
+    app.view_functions["media.get_sound"].allows_anonymous = True
+
+    response = ApiClient(app).get("/sounds/secret.wav")
+
+    assert (response.status_code, response.json["code"]) == (500, "internal_server_error")
+    assert read_entries()[0]["error"] == "ZeroDivisionError: division by zero"
+    assert "secret" not in json.dumps(read_entries())

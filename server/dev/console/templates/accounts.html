@@ -1,6 +1,6 @@
 <p>
-  Domain <strong>{{ accounts[0].domain }}</strong>, password
-  <strong>{{ accounts[0].password }}</strong>
+  Domain <strong>{{ accounts[0].domain }}</strong><br />
+  Password <strong>{{ accounts[0].password }}</strong>
 </p>
 <div>
   {% for account in accounts %}
