@@ -1,6 +1,5 @@
-from tests.telephony.calls.steps import answer_call, connect_call
-
 from tests.support.audio_files import MP3
+from tests.telephony.calls.steps import answer_call, connect_call
 from tests.telephony.calls.uploads import M4A, upload_tone
 from tests.telephony.harness.audio import wait_for_conversation
 

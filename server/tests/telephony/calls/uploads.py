@@ -1,8 +1,7 @@
 from types import SimpleNamespace
 
-from tests.telephony.harness.company import parse_response
-
 from tests.support.audio_files import encode_tone
+from tests.telephony.harness.company import parse_response
 
 M4A = {"container": "mp4", "codec": "aac", "rate": 44_100}
 
