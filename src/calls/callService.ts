@@ -6,6 +6,7 @@ import { getAdapters } from '@/device/adapters';
 
 import { closeAudio, recoverAudio } from './engine/audioSession';
 import { syncAudio } from './engine/syncAudio';
+import { syncProximityLock } from './engine/syncProximityLock';
 import { syncSystemCall } from './engine/syncSystemCall';
 import { handleSystemCallEvent, refreshPushedCall } from './engine/systemCallEvents';
 import { applyCall, resetCallStore, useCallStore } from './state/callStore';
@@ -38,6 +39,8 @@ export const callService = {
       audioRoute.subscribe((route) => useCallStore.setState({ audioRoute: route })),
       voipToken.subscribe(registerVoipToken),
       closeAudio,
+      // Stopped after closeAudio, which releases the lock through this subscription.
+      useCallStore.subscribe(syncProximityLock),
     );
   },
   async clear() {

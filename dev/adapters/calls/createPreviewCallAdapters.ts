@@ -19,6 +19,7 @@ export function createPreviewCallAdapters(): CallAdapters {
     audioRoute: createFakeAudioRoute(),
     callAudio: createDevCallAudio(createSipAudioAdapter(createBrowserWebRtc()), playLoopInBrowser),
     microphone: createFakePermission('microphone'),
+    proximityLock: { setEnabled: () => undefined },
     promptPlayer: createPromptPlayer(),
     phoneDialer: {
       open: async (number) =>

@@ -88,6 +88,7 @@ export function closeAudio(): void {
   channel?.session.close();
   channel = null;
   useCallStore.setState({ audioStatus: 'idle', isMuted: false, systemHeldCallId: null });
+  if (useCallStore.getState().audioRoute.isSpeakerOn) getAdapters().audioRoute.setSpeakerOn(false);
 }
 
 export function setMicrophoneMuted(isMuted: boolean): void {

@@ -1,3 +1,4 @@
+import { requireNativeModule } from 'expo';
 import { addVoIPPushTokenUpdatedListener, getVoIPPushToken } from 'expo-callkit-telecom';
 import { openURL } from 'expo-linking';
 
@@ -25,6 +26,7 @@ export function createCallAdapters(): CallAdapters {
     audioRoute: createAudioRouteAdapter(),
     callAudio: createSipAudioAdapter(createNativeWebRtc()),
     microphone: createMicrophone(),
+    proximityLock: requireNativeModule('ProximityLock'),
     promptPlayer: createPromptPlayer(),
     phoneDialer: {
       async open(number) {

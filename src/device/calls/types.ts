@@ -81,6 +81,7 @@ export interface CallAdapters {
   audioRoute: AudioRouteAdapter;
   callAudio: CallAudioAdapter;
   microphone: PermissionAdapter;
+  proximityLock: { setEnabled(isEnabled: boolean): void };
   promptPlayer: { play(url: string): void };
   phoneDialer: { open(number: string): Promise<void> };
 }

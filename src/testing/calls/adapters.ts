@@ -28,6 +28,7 @@ export function createTestCallAdapters(): CallAdapters {
       getPermission: jest.fn().mockResolvedValue('granted'),
       requestPermission: jest.fn().mockResolvedValue('granted'),
     },
+    proximityLock: { setEnabled: jest.fn() },
     promptPlayer: { play: jest.fn() },
     phoneDialer: { open: jest.fn().mockResolvedValue(undefined) },
   };
