@@ -5,8 +5,7 @@ import { PhoneXIcon } from 'phosphor-react-native/src/icons/PhoneX';
 import { type ReactElement, useState } from 'react';
 
 import { OfflineNotice } from '@/api/OfflineNotice';
-import { MicrophoneOffBanner } from '@/calls/MicrophoneOffBanner';
-import { NotificationsOffBanner } from '@/notifications/NotificationsOffBanner';
+import { CallPermissionBanner } from '@/calls/CallPermissionBanner';
 import { StatusChip } from '@/presence/StatusChip';
 import { EmptyState } from '@/ui/EmptyState';
 import { FloatingButton } from '@/ui/FloatingButton';
@@ -51,8 +50,7 @@ export function CallsScreen(): ReactElement {
       header={
         <>
           <OfflineNotice subject="calls" updatedAt={history.dataUpdatedAt} />
-          <NotificationsOffBanner />
-          <MicrophoneOffBanner />
+          <CallPermissionBanner />
           <SegmentedControl label="Filter" options={FILTERS} value={filter} onChange={setFilter} />
         </>
       }

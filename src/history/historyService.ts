@@ -1,5 +1,6 @@
 import { queryClient } from '@/api/queryClient';
-import type { SessionService } from '@/auth/sessionService';
+import { onSocketEvent } from '@/api/socketEvents';
+import { combineCleanups, type SessionService } from '@/auth/sessionService';
 import { type CallStoreState, useCallStore } from '@/calls/state/callStore';
 
 import { HISTORY_KEY } from './queries';
@@ -8,11 +9,17 @@ function countEndedCalls({ calls }: CallStoreState): number {
   return Object.values(calls).filter((call) => call.state === 'ended').length;
 }
 
-/** Refetches the history whenever a call ends, since the server writes its record then. */
+function refetchHistory(): void {
+  void queryClient.invalidateQueries({ queryKey: HISTORY_KEY });
+}
+
+/** The server writes a record when a call ends, and marks it when the caller leaves a voicemail. */
 export const historyService = {
   start: () =>
-    useCallStore.subscribe((state, previousState) => {
-      if (countEndedCalls(state) <= countEndedCalls(previousState)) return;
-      void queryClient.invalidateQueries({ queryKey: HISTORY_KEY });
-    }),
+    combineCleanups(
+      useCallStore.subscribe((state, previousState) => {
+        if (countEndedCalls(state) > countEndedCalls(previousState)) refetchHistory();
+      }),
+      onSocketEvent('voicemail', ({ change }) => change === 'received' && refetchHistory()),
+    ),
 } satisfies SessionService;

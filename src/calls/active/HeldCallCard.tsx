@@ -1,5 +1,5 @@
+import { ArrowsDownUpIcon } from 'phosphor-react-native/src/icons/ArrowsDownUp';
 import { PauseIcon } from 'phosphor-react-native/src/icons/Pause';
-import { SwapIcon } from 'phosphor-react-native/src/icons/Swap';
 import type { ReactElement } from 'react';
 
 import { formatTimer } from '@/format/duration';
@@ -9,6 +9,7 @@ import { Card } from '@/ui/Card';
 import { Chip } from '@/ui/Chip';
 import { Column, Row } from '@/ui/Flex';
 import { Text } from '@/ui/Text';
+import { useIsCompact } from '@/ui/useIsCompact';
 
 import { resumeCall } from '../actions/controlCall';
 import type { Call } from '../state/callStore';
@@ -22,6 +23,7 @@ export function HeldCallCard({ call }: { call: Call }): ReactElement {
   const { isPending, runAction } = usePendingAction();
   const holdLabel = `On hold ${formatTimer(useElapsedSec(call.heldAt))}`;
   const isTransferring = call.state === 'transferring';
+  const hasChip = !useIsCompact() && isTransferring;
 
   return (
     <Card role="group" aria-label="Held call">
@@ -31,18 +33,17 @@ export function HeldCallCard({ call }: { call: Call }): ReactElement {
           <Text variant="bodyStrong" numberOfLines={1}>
             {title}
           </Text>
-          <Text variant="secondary" color={isTransferring ? 'muted' : 'warning'} tabular>
-            {isTransferring ? 'Hearing hold music' : holdLabel}
+          <Text variant="secondary" color={hasChip ? 'muted' : 'warning'} tabular>
+            {hasChip ? 'Hearing hold music' : holdLabel}
           </Text>
         </Column>
-        {isTransferring ? (
-          <Chip tone="warning" icon={PauseIcon} label={holdLabel} />
-        ) : (
+        {hasChip && <Chip tone="warning" icon={PauseIcon} label={holdLabel} />}
+        {!isTransferring && (
           <Button
             haptic
             label="Swap"
             size="small"
-            icon={SwapIcon}
+            icon={ArrowsDownUpIcon}
             loading={isPending}
             onPress={() => runAction(() => resumeCall(call.id))}
           />

@@ -72,7 +72,7 @@ export function OngoingCallPage({ call }: { call: Call }): ReactElement {
 const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
-    gap: spacing.sm,
+    gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.sm,
     paddingBottom: spacing.lg,

@@ -14,7 +14,7 @@ import { useIsShortWindow } from './useIsShortWindow';
 interface PartySummaryProps {
   call: Call;
   status: CallStatus;
-  /** Leaves room for a second call on the screen. */
+  /** Leaves room for a notice or a second call on the screen. */
   small?: boolean;
 }
 

@@ -10,6 +10,7 @@ import { PillButton } from '@/ui/PillButton';
 import { SelectRow } from '@/ui/SelectRow';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
+import { useIsCompact } from '@/ui/useIsCompact';
 
 interface CallerIdPickerProps {
   callerId: string | undefined;
@@ -19,6 +20,7 @@ interface CallerIdPickerProps {
 export function CallerIdPicker({ callerId, onChange }: CallerIdPickerProps): ReactElement {
   const { businessNumbers, company, numbers } = useCurrentUser();
   const [isOpen, setIsOpen] = useState(false);
+  const isCompact = useIsCompact();
   const lines = businessNumbers.flatMap((e164) => numbers.filter((line) => line.e164 === e164));
   const selectedLine = lines.find(({ e164 }) => e164 === callerId);
 
@@ -30,11 +32,13 @@ export function CallerIdPicker({ callerId, onChange }: CallerIdPickerProps): Rea
     );
   }
 
+  const lineText = `${selectedLine.label} · ${formatPhoneNumber(selectedLine.e164, company.region)}`;
   return (
     <>
       <PillButton
-        prefix="Calling from"
-        label={`${selectedLine.label} · ${formatPhoneNumber(selectedLine.e164, company.region)}`}
+        aria-label={`Calling from ${lineText}`}
+        prefix={isCompact ? 'From' : 'Calling from'}
+        label={lineText}
         onPress={() => setIsOpen(true)}
       />
       <Sheet

@@ -10,12 +10,12 @@ import { Column, Row } from '@/ui/Flex';
 import { IconButton } from '@/ui/IconButton';
 import { Keypad, useKeySize } from '@/ui/Keypad';
 import { Page } from '@/ui/Page';
-import { spacing } from '@/ui/theme';
+import { MIN_TOUCH_SIZE, spacing } from '@/ui/theme';
 
 import { useCallStore } from '../state/callStore';
 import { useStartCall } from '../useStartCall';
 import { CallerIdPicker } from './CallerIdPicker';
-import { toDialInput } from './dialTarget';
+import { parseDialTarget, toDialInput } from './dialTarget';
 import { DialTargetHint } from './DialTargetHint';
 import { NumberField } from './NumberField';
 
@@ -24,6 +24,7 @@ export function DialerScreen(): ReactElement {
   const [input, setInput] = useState('');
   const [callerId, setCallerId] = useState(primaryCallerId ?? undefined);
   const { startCall, isStarting } = useStartCall();
+  const isEmergency = parseDialTarget(input, company)?.kind === 'emergency';
   const keySize = useKeySize();
   const paddingBottom = useBottomInset();
 
@@ -50,7 +51,9 @@ export function DialerScreen(): ReactElement {
             <NumberField input={input} onChange={setInput} />
             <DialTargetHint input={input} onPaste={setInput} />
           </Column>
-          <CallerIdPicker callerId={callerId} onChange={setCallerId} />
+          <Column style={styles.callerId}>
+            {!isEmergency && <CallerIdPicker callerId={callerId} onChange={setCallerId} />}
+          </Column>
         </Column>
         <Keypad onKeyPress={appendKey} onPlus={appendPlus} />
         <Row justify="center" style={styles.actions}>
@@ -62,7 +65,7 @@ export function DialerScreen(): ReactElement {
             tone="success"
             size={keySize}
             haptic
-            disabled={isStarting}
+            disabled={isStarting && !isEmergency}
             onPress={handleCallPress}
           />
           <Column style={{ width: keySize }}>
@@ -89,5 +92,6 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.lg, paddingHorizontal: spacing.lg },
   target: { flexGrow: 1 },
   number: { alignSelf: 'stretch' },
+  callerId: { minHeight: MIN_TOUCH_SIZE, maxWidth: '100%' },
   actions: { gap: 28 },
 });

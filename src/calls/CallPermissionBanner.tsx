@@ -3,13 +3,15 @@ import type { ReactElement } from 'react';
 
 import { getAdapters } from '@/device/adapters';
 import { usePermission } from '@/device/usePermission';
+import { NotificationsOffBanner } from '@/notifications/NotificationsOffBanner';
 import { Banner } from '@/ui/Banner';
 
-/** Asks before the first call, because a locked phone cannot show the permission prompt. */
-export function MicrophoneOffBanner(): ReactElement | null {
+/** One missing permission at a time. It asks before the first call: a locked phone cannot. */
+export function CallPermissionBanner(): ReactElement | null {
   const { microphone, openSettings } = getAdapters();
   const { status, request } = usePermission('microphone', microphone);
-  if (status === undefined || status === 'granted') return null;
+  if (status === undefined) return null;
+  if (status === 'granted') return <NotificationsOffBanner />;
   return (
     <Banner
       icon={MicrophoneSlashIcon}
