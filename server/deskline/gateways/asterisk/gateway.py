@@ -114,7 +114,9 @@ class AsteriskGateway(AsteriskEndpoints, AsteriskPlaybacks, AsteriskRecordings):
         return _parse_bridge(bridge) if bridge else None
 
     def create_bridge(self, bridge_id: str) -> None:
-        params = {"type": "mixing,dtmf_events", "name": APPLICATION_NAME}
+        # video_sfu keeps the mixer on for two channels too. Without it, a transcoded channel
+        # receives no audio about half of the times that its peer is replaced.
+        params = {"type": "mixing,dtmf_events,video_sfu", "name": APPLICATION_NAME}
         self._client.send_command("POST", f"/bridges/{bridge_id}", params)
 
     def destroy_bridge(self, bridge_id: str) -> None:
