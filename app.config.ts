@@ -48,6 +48,14 @@ const config: ExpoConfig = {
       'expo-notifications',
       { icon: './assets/notification-icon.png', color: ACCENT_COLOR, defaultChannel: 'default' },
     ],
+    './plugins/notification-images',
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Deskline uses the camera to take photos that you send in messages.',
+        photosPermission: 'Deskline sends the photos that you choose in messages.',
+      },
+    ],
     [
       'expo-splash-screen',
       {

@@ -1,8 +1,10 @@
 import type { Adapters } from '@/device/adapters';
 
+import { BrowserDateTimeInput } from './adapters/BrowserDateTimeInput';
 import { createPreviewCallAdapters } from './adapters/calls/createPreviewCallAdapters';
 import { createBrowserConnectivity } from './adapters/connectivity';
 import { createFakeContacts } from './adapters/contacts';
+import { createBrowserImagePicker, createBrowserImageStore } from './adapters/images';
 import { grantDeniedPermissions } from './adapters/permission';
 import { createBrowserTokenStorage } from './adapters/tokenStorage';
 import { createBrowserUploads } from './adapters/uploads';
@@ -17,6 +19,9 @@ export function createPreviewAdapters(): Adapters {
     apiUrl,
     connectivity: createBrowserConnectivity(),
     contacts: createFakeContacts(),
+    DateTimeInput: BrowserDateTimeInput,
+    imagePicker: createBrowserImagePicker(),
+    imageStore: createBrowserImageStore(),
     notifications: createFakeNotifications(),
     openSettings: grantDeniedPermissions,
     tokenStorage: createBrowserTokenStorage(),

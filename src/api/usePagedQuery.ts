@@ -1,4 +1,9 @@
-import { type InfiniteData, type QueryKey, useInfiniteQuery } from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  infiniteQueryOptions,
+  type QueryKey,
+  useInfiniteQuery,
+} from '@tanstack/react-query';
 
 import { queryClient } from './queryClient';
 
@@ -7,9 +12,9 @@ export interface Page<Item> {
   nextCursor: string | null;
 }
 
-interface PagedQueryOptions<Item> {
+interface PagedQueryOptions<Result> {
   queryKey: QueryKey;
-  fetchPage: (cursor: string | undefined) => Promise<Page<Item>>;
+  fetchPage: (cursor: string | undefined) => Promise<Result>;
   enabled?: boolean;
   meta?: { persist: boolean };
 }
@@ -18,13 +23,23 @@ function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
   return pages.flatMap((page) => page.items);
 }
 
-/** A keyset-paginated list. `data` holds the items of all loaded pages. */
-export function usePagedQuery<Item>({ fetchPage, ...options }: PagedQueryOptions<Item>) {
-  const query = useInfiniteQuery({
+/** The same list as TanStack options, to prefetch it or to read a page's other fields. */
+export function toInfiniteQueryOptions<Result extends Page<unknown>>({
+  fetchPage,
+  ...options
+}: PagedQueryOptions<Result>) {
+  return infiniteQueryOptions({
     ...options,
     queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
     initialPageParam: null as string | null,
     getNextPageParam: (lastPage) => lastPage.nextCursor,
+  });
+}
+
+/** A keyset-paginated list. `data` holds the items of all loaded pages. */
+export function usePagedQuery<Item>(options: PagedQueryOptions<Page<Item>>) {
+  const query = useInfiniteQuery({
+    ...toInfiniteQueryOptions(options),
     select: flattenPages<Item>,
   });
 

@@ -1,6 +1,11 @@
+import type { ComponentType } from 'react';
+
 import type { CallAdapters } from './calls/types';
 import type { ConnectivityAdapter } from './connectivity';
 import type { ContactsAdapter } from './contacts';
+import type { DateTimeInputProps } from './DateTimeInput';
+import type { ImagePickerAdapter } from './imagePicker';
+import type { ImageStoreAdapter } from './imageStore';
 import type { NotificationsAdapter } from './notifications';
 import type { TokenStorageAdapter } from './tokenStorage';
 import type { UploadsAdapter } from './uploads';
@@ -10,6 +15,9 @@ export interface Adapters extends CallAdapters {
   apiUrl: string;
   connectivity: ConnectivityAdapter;
   contacts: ContactsAdapter;
+  DateTimeInput: ComponentType<DateTimeInputProps>;
+  imagePicker: ImagePickerAdapter;
+  imageStore: ImageStoreAdapter;
   notifications: NotificationsAdapter;
   openSettings: () => Promise<void>;
   tokenStorage: TokenStorageAdapter;

@@ -5,6 +5,9 @@ import type { Adapters } from './adapters';
 import { createCallAdapters } from './calls/createCallAdapters';
 import { createConnectivity } from './connectivity';
 import { createContacts } from './contacts';
+import { DateTimeInput } from './DateTimeInput';
+import { createImagePicker } from './imagePicker';
+import { createImageStore } from './imageStore';
 import { createNotifications } from './notifications';
 import { createTokenStorage } from './tokenStorage';
 import { createUploads } from './uploads';
@@ -21,6 +24,9 @@ export function createDeviceAdapters(apiUrl = getApiUrl()): Adapters {
     apiUrl,
     connectivity: createConnectivity(),
     contacts: createContacts(),
+    DateTimeInput,
+    imagePicker: createImagePicker(),
+    imageStore: createImageStore(),
     notifications: createNotifications(),
     openSettings,
     tokenStorage: createTokenStorage(),

@@ -38,6 +38,14 @@ export function createTestAdapters(): Adapters {
       presentEditForm: mockAsyncAction(),
       presentAccessPicker: mockAsyncAction(),
     },
+    DateTimeInput: jest.fn(() => null),
+    imagePicker: { ...mockGrantedPermission(), pickImage: jest.fn(async () => null) },
+    imageStore: {
+      saveImage: mockAsyncAction(),
+      getImageUri: jest.fn(async (imageId) => `file:///images/${imageId}`),
+      deleteImage: mockAsyncAction(),
+      clear: mockAsyncAction(),
+    },
     notifications: {
       ...mockGrantedPermission(),
       onPushToken: mockSubscription(),
