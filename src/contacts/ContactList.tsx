@@ -14,6 +14,9 @@ import { NoMatches } from './NoMatches';
 import { searchContacts } from './search';
 
 const MIN_INDEXED_CONTACT_COUNT = 10;
+const DRAW_DISTANCE = 250;
+// Each keystroke replaces the rendered rows, so a search renders few beyond the screen.
+const SEARCH_DRAW_DISTANCE = 60;
 
 const getItemKey = (item: ContactListItem) =>
   typeof item === 'string' ? `letter:${item}` : item.id;
@@ -61,6 +64,7 @@ export function ContactList({ contacts, query }: ContactListProps): ReactElement
         keyExtractor={getItemKey}
         getItemType={getItemType}
         renderItem={renderItem}
+        drawDistance={isSearching ? SEARCH_DRAW_DISTANCE : DRAW_DISTANCE}
         showsVerticalScrollIndicator={isSearching}
       />
       {!isSearching && contacts.length >= MIN_INDEXED_CONTACT_COUNT && (
