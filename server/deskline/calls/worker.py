@@ -3,7 +3,7 @@
 import logging
 import time
 from collections.abc import Callable
-from contextlib import suppress
+from contextlib import closing, suppress
 from datetime import datetime
 from functools import partial
 from queue import Empty, Queue
@@ -21,8 +21,8 @@ from deskline.calls.engine_events import handle_event
 from deskline.calls.hooks import hooks
 from deskline.calls.legs import get_deadline
 from deskline.calls.reconcile import reconcile_channels, release_bridges
+from deskline.calls.worker_lock import acquire_worker_lock, open_worker_connection
 from deskline.core.clock import get_current_time
-from deskline.core.database import db
 from deskline.core.dependencies import get_gateways
 from deskline.core.transactions import transaction
 from deskline.gateways.telephony import EngineConnected, EngineDisconnected, TelephonyEvent
@@ -34,7 +34,6 @@ Result = TypeVar("Result")
 POLL_INTERVAL_SEC = 0.25
 AUDIT_INTERVAL_SEC = 5
 ENGINE_TIMEOUT_SEC = 30
-RECONNECT_DELAY_SEC = 1
 
 
 class CallWorker:
@@ -48,25 +47,12 @@ class CallWorker:
         self._suspected_channel_ids: set[str] = set()
 
     def run(self) -> None:
-        """Work until `stop`. Raises if an input is lost, so that the supervisor restarts it."""
-        threads = [
-            Thread(target=target, daemon=True)
-            for target in (self._receive_events, self._receive_notifications)
-        ]
-        for thread in threads:
-            thread.start()
-        poll_time = audit_time = time.monotonic()
-        while all(thread.is_alive() for thread in threads):
-            with suppress(Empty):
-                self._inbox.get(timeout=POLL_INTERVAL_SEC)()
-            if time.monotonic() >= poll_time:
-                self.process_deadlines()
-                poll_time = time.monotonic() + POLL_INTERVAL_SEC
-            if time.monotonic() >= audit_time and self._inbox.empty():
-                self.audit_engine()
-                audit_time = time.monotonic() + AUDIT_INTERVAL_SEC
-        if not self._is_stopped.is_set():
-            raise RuntimeError("The call worker lost its event or notification thread")
+        """Wait until no other worker is active, then work until `stop`."""
+        with self._app.app_context():
+            connection = open_worker_connection()
+        with closing(connection):
+            if acquire_worker_lock(connection, self._is_stopped):
+                self._process_inputs(connection)
 
     def stop(self) -> None:
         self._is_stopped.set()
@@ -110,6 +96,31 @@ class CallWorker:
         self._suspected_channel_ids = self._run(remove_orphans) or set()
         self._run(recovery.delete_ended_calls)
 
+    def _process_inputs(self, connection: psycopg.Connection) -> None:
+        """Raises if an input is lost, so that the supervisor restarts the process."""
+        threads = [
+            Thread(target=target, daemon=True)
+            for target in (self._receive_events, partial(self._receive_notifications, connection))
+        ]
+        for thread in threads:
+            thread.start()
+        poll_time = audit_time = time.monotonic()
+        while all(thread.is_alive() for thread in threads):
+            with suppress(Empty):
+                self._inbox.get(timeout=POLL_INTERVAL_SEC)()
+            if time.monotonic() >= poll_time:
+                self.process_deadlines()
+                poll_time = time.monotonic() + POLL_INTERVAL_SEC
+            if time.monotonic() >= audit_time and self._inbox.empty():
+                self.audit_engine()
+                audit_time = time.monotonic() + AUDIT_INTERVAL_SEC
+        has_lost_input = not self._is_stopped.is_set()
+        self.stop()
+        for thread in threads:
+            thread.join()
+        if has_lost_input:
+            raise RuntimeError("The call worker lost its event thread or its database lock")
+
     def _is_engine_dead(self) -> bool:
         self._engine_deadline = self._engine_deadline or get_deadline(ENGINE_TIMEOUT_SEC)
         return get_current_time() >= self._engine_deadline
@@ -134,21 +145,11 @@ class CallWorker:
             if event := gateway.receive_event(POLL_INTERVAL_SEC):
                 self._inbox.put(partial(self.process_event, event))
 
-    def _receive_notifications(self) -> None:
-        with self._app.app_context():
-            url = db.engine.url.set(drivername="postgresql").render_as_string(hide_password=False)
+    def _receive_notifications(self, connection: psycopg.Connection) -> None:
+        """Fails with `connection`, and so ends a worker that no longer has the lock."""
+        connection.execute(f"LISTEN {NOTIFICATION_CHANNEL}")
         while not self._is_stopped.is_set():
-            try:
-                self._listen_for_changes(url)
-            except psycopg.OperationalError as error:
-                logger.warning("Listening for call changes failed and will be retried: %s", error)
-                self._is_stopped.wait(RECONNECT_DELAY_SEC)
-
-    def _listen_for_changes(self, database_url: str) -> None:
-        with psycopg.connect(database_url, autocommit=True) as connection:
-            connection.execute(f"LISTEN {NOTIFICATION_CHANNEL}")
-            while not self._is_stopped.is_set():
-                for _ in connection.notifies(timeout=POLL_INTERVAL_SEC):
-                    if not self._has_changes.is_set():
-                        self._has_changes.set()
-                        self._inbox.put(self.process_changes)
+            for _ in connection.notifies(timeout=POLL_INTERVAL_SEC):
+                if not self._has_changes.is_set():
+                    self._has_changes.set()
+                    self._inbox.put(self.process_changes)
