@@ -62,6 +62,8 @@ def rotate_tokens(refresh_token: str) -> TokensSchema:
         device.refresh_generation += 1
         device.refreshed_at = get_current_time()
     elif not _is_within_grace_period(device, claims["generation"]):
+        # Releases the device's row lock, which must not be held while waiting for the company's.
+        commit_transaction()
         # A replaced token in use means that a copy exists, so the auth session ends for both.
         revoke_device(device)
         commit_transaction()

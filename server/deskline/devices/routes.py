@@ -34,8 +34,7 @@ def revoke_device(path: IdPath) -> None:
     device = get_or_404(Device, Device.id == path.id, Device.user_id == get_current_user().id)
     if device.type is DeviceType.DESK:
         raise ConflictError("desk_phone", "Ask your administrator to remove a desk phone.")
-    if device.revoked_at is None:
-        service.revoke_device(device)
+    service.revoke_device(device)
 
 
 def serialize_device(device: Device) -> DeviceSchema:

@@ -50,6 +50,10 @@ def revoke_device(device: Device) -> None:
     """End the device's auth session, push tokens, SIP credentials, sockets and call legs."""
     # Receivers take this lock for call control, so it must come before the device's row lock.
     acquire_advisory_lock(device.user.company_id)
+    # A concurrent request may have registered a token or revoked the device since it was read.
+    db.session.refresh(device, with_for_update={"key_share": True})
+    if device.revoked_at:
+        return
     device.revoked_at = get_current_time()
     clear_push_tokens(device)
     db.session.flush()

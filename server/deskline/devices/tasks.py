@@ -5,6 +5,7 @@ from sqlalchemy import select
 
 from deskline.core.database import db
 from deskline.core.jobs import schedule_job
+from deskline.core.transactions import commit_transaction
 from deskline.devices.models import Device
 from deskline.devices.queries import is_auth_session_expired
 from deskline.devices.service import revoke_device
@@ -15,6 +16,8 @@ def revoke_expired_devices() -> None:
     statement = select(Device).where(Device.revoked_at.is_(None), is_auth_session_expired())
     for device in db.session.scalars(statement).all():
         revoke_device(device)
+        # Each revocation locks a company's calls, so the next must not extend its transaction.
+        commit_transaction()
 
 
 schedule_job(revoke_expired_devices, timedelta(hours=1))
