@@ -2,12 +2,13 @@
 
 from dataclasses import replace
 
-from sqlalchemy import exists, select
+from sqlalchemy import Integer, cast, exists, select
 
 from deskline.audio.library import Sound
 from deskline.calls import automations
 from deskline.calls.destinations import (
     DialRefusedError,
+    create_user_destination,
     find_default_destination,
     resolve_extension,
 )
@@ -16,7 +17,7 @@ from deskline.calls.hooks import Automation
 from deskline.calls.models import Call
 from deskline.calls.routing import connect_destination
 from deskline.calls.values import AutomatedDestination, Destination, UserDestination
-from deskline.companies.models import BusinessNumber, User
+from deskline.companies.models import BusinessNumber, Company, Role, User
 from deskline.company_audio.queries import get_company_greeting_url
 from deskline.core.database import db
 from deskline.greetings.service import GREETING_TIMEOUT_SEC
@@ -84,10 +85,23 @@ def _submit_digits(call: Call) -> None:
     if is_unknown and attempt_count < MAX_ATTEMPT_COUNT:
         automations.update_data(call, attempt_count=attempt_count)
         _play_prompt(call, build_internal_sound_url(Sound.EXTENSION_NOT_FOUND))
-    elif destination := destination or find_default_destination(call.company):
+    elif destination := destination or _find_operator(call.company):
         connect_destination(automations.get_caller(call), _prevent_loop(call, destination))
     else:
         end_call(call)
+
+
+def _find_operator(company: Company) -> Destination | None:
+    """Without a usable default extension, an administrator or else any user gets the call."""
+    if destination := find_default_destination(company):
+        return destination
+    user = db.session.scalar(
+        select(User)
+        .where(User.company_id == company.id, User.is_active)
+        .order_by(User.role != Role.ADMIN, cast(User.extension, Integer))
+        .limit(1)
+    )
+    return create_user_destination(user) if user else None
 
 
 def _prevent_loop(call: Call, destination: Destination) -> Destination:

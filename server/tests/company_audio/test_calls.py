@@ -67,6 +67,28 @@ def test_without_input_call_goes_to_default_extension(calls, caller, maya):
     assert is_ringing(maya)
 
 
+@pytest.mark.parametrize("default_extension", [None, "299"])
+def test_without_usable_default_extension_call_goes_to_an_administrator(
+    company, press_keys, maya, daniel, default_extension
+):
+    company.default_extension = default_extension
+    maya.user.role, daniel.user.role = Role.USER, Role.ADMIN
+
+    press_keys("#")
+
+    assert is_ringing(daniel)
+
+
+def test_without_default_extension_or_administrator_call_goes_to_lowest_extension(
+    company, press_keys, maya
+):
+    company.default_extension, maya.user.role = None, Role.USER
+
+    press_keys("#")
+
+    assert is_ringing(maya)
+
+
 def test_zero_goes_to_default_extension(press_keys, maya):
     press_keys("0#")
 

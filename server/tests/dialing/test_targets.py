@@ -70,6 +70,8 @@ def test_separators_do_not_change_target(digits, separators):
         ("+18005550142", "US", False, True),
         ("+18005550142", "CA", False, True),
         ("+19005550142", "US", True, False),
+        ("+14165550142", "US", False, False),
+        ("+14165550142", "US", True, True),
         ("+18769271234", "US", False, False),
         ("+442079460958", "US", False, False),
         ("+442079460958", "US", True, True),
