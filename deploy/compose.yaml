@@ -65,6 +65,10 @@ services:
     <<: *server
     command: celery --quiet -A deskline.production.jobs worker --queues ring --concurrency 4
 
+  slow-jobs:
+    <<: *server
+    command: celery --quiet -A deskline.production.jobs worker --queues slow --concurrency 2
+
   scheduler:
     <<: *server
     command: celery --quiet -A deskline.production.jobs beat --schedule /tmp/schedule

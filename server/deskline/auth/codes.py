@@ -28,7 +28,8 @@ def send_code(record: OneTimeCode) -> None:
     record.sent_at = get_current_time()
     record.expires_at = record.sent_at + lifetime
     db.session.add(record)
-    send_email(build_code_email(record, code, lifetime))
+    email = build_code_email(record, code, lifetime)
+    send_email(email, is_bulk=record.purpose is CodePurpose.INVITATION)
 
 
 def is_code_expired(record: OneTimeCode) -> bool:

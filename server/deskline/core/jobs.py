@@ -14,11 +14,14 @@ from deskline.core.transactions import run_after_commit, transaction
 TaskParameters = ParamSpec("TaskParameters")
 
 DEFAULT_QUEUE = "default"
-# Has a worker of its own, so that a ring push never waits behind slow jobs.
+# Each queue has its own worker: a ring push waits behind nothing, and nothing behind a slow job.
 RING_QUEUE = "ring"
+SLOW_QUEUE = "slow"
+QUEUE_NAMES = (DEFAULT_QUEUE, RING_QUEUE, SLOW_QUEUE)
 LOG_FIELDS_HEADER = "log_fields"
 
 periodic_jobs: dict["Task[[], None]", timedelta] = {}
+slow_jobs: list["Task[..., None]"] = []
 
 
 def init_jobs(app: Flask, broker_url: str) -> None:
@@ -33,11 +36,12 @@ def init_jobs(app: Flask, broker_url: str) -> None:
         task_ignore_result=True,
         task_acks_late=True,
         task_default_queue=DEFAULT_QUEUE,
-        task_queues=[Queue(name, routing_key=name) for name in (DEFAULT_QUEUE, RING_QUEUE)],
+        task_queues=[Queue(name, routing_key=name) for name in QUEUE_NAMES],
         worker_prefetch_multiplier=1,
     )
     celery.set_default()
     app.extensions["celery"] = celery
+    celery.conf.task_routes = {task.name: {"queue": SLOW_QUEUE} for task in slow_jobs}
     for task, interval in periodic_jobs.items():
         celery.add_periodic_task(interval.total_seconds(), task.s())
 
@@ -46,6 +50,12 @@ def init_jobs(app: Flask, broker_url: str) -> None:
 def forward_log_fields(headers: dict[str, Any], **_arguments: Any) -> None:
     """Let a job's log records carry the IDs of the request or call that enqueued it."""
     headers[LOG_FIELDS_HEADER] = get_log_fields()
+
+
+def route_to_slow_queue(task: "Task[TaskParameters, None]") -> "Task[TaskParameters, None]":
+    """Mark a job that can take seconds. Apply it above the task decorator."""
+    slow_jobs.append(task)
+    return task
 
 
 def schedule_job(task: "Task[[], None]", interval: timedelta) -> None:

@@ -11,7 +11,7 @@ from sqlalchemy.exc import OperationalError
 from deskline.core.clock import get_current_time
 from deskline.core.database import db
 from deskline.core.dependencies import get_gateways
-from deskline.core.jobs import enqueue_job, schedule_job
+from deskline.core.jobs import enqueue_job, route_to_slow_queue, schedule_job
 from deskline.core.threads import run_in_thread
 from deskline.gateways.telephony import TelephonyUnavailableError
 from deskline.gateways.transcription import (
@@ -50,6 +50,7 @@ def collect_recording(recording_name: str) -> None:
         enqueue_processing(voicemail.id)
 
 
+@route_to_slow_queue
 @retried_task
 def transcode_voicemail(voicemail_id: str) -> None:
     voicemail = db.session.get(Voicemail, UUID(voicemail_id))
@@ -60,6 +61,7 @@ def transcode_voicemail(voicemail_id: str) -> None:
         voicemail.mp3_file = store_media(content, MediaType.MP3)
 
 
+@route_to_slow_queue
 @retried_task
 def transcribe_voicemail(voicemail_id: str) -> None:
     voicemail = db.session.get(Voicemail, UUID(voicemail_id))
@@ -89,6 +91,7 @@ def resume_lost_processing() -> None:
         enqueue_processing(voicemail_id)
 
 
+@route_to_slow_queue
 @retried_task
 def purge_trash() -> None:
     voicemails = db.session.scalars(
