@@ -5,6 +5,7 @@ import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
 import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
 import { VoicemailIcon } from 'phosphor-react-native/src/icons/Voicemail';
 
+import { useUnreadMessageCount } from '@/messages/threadQueries';
 import { TabBar } from '@/ui/TabBar';
 
 /** Each key is a route in src/app/(app)/(tabs). A tab shows its `badgeCount`, if it has one. */
@@ -13,7 +14,12 @@ function useTabs() {
     { key: 'index', label: 'Calls', icon: PhoneIcon },
     { key: 'contacts', label: 'Contacts', icon: UsersIcon },
     { key: 'voicemail', label: 'Voicemail', icon: VoicemailIcon },
-    { key: 'messages', label: 'Messages', icon: ChatCircleIcon },
+    {
+      key: 'messages',
+      label: 'Messages',
+      icon: ChatCircleIcon,
+      badgeCount: useUnreadMessageCount(),
+    },
     { key: 'more', label: 'More', icon: DotsThreeCircleIcon },
   ];
 }

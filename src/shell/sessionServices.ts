@@ -5,6 +5,7 @@ import type { SessionService } from '@/auth/sessionService';
 import { contactsService } from '@/contacts/contactsService';
 import { callService } from '@/calls/callService';
 import { historyService } from '@/history/historyService';
+import { messagesService } from '@/messages/messagesService';
 import { notificationService } from '@/notifications/notificationService';
 import { presenceService } from '@/presence/presenceService';
 
@@ -17,4 +18,5 @@ export const sessionServices: SessionService[] = [
   historyService,
   contactsService,
   presenceService,
+  messagesService,
 ];

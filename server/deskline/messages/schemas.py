@@ -28,7 +28,7 @@ MessageText = Annotated[str, StringConstraints(strip_whitespace=True)]
 
 
 class MessagePath(IdPath):
-    message_id: UUID
+    message_id: UUID = Field(alias="message_id")
 
 
 class SendHeaders(RequestSchema):

@@ -1,5 +1,1 @@
-import { TabScreen } from '@/ui/TabScreen';
-
-export default function MessagesRoute() {
-  return <TabScreen title="Messages">{null}</TabScreen>;
-}
+export { MessagesScreen as default } from '@/messages/list/MessagesScreen';

@@ -1,0 +1,1 @@
+export { NewMeetingScreen as default } from '@/messages/new/NewMeetingScreen';

@@ -1,0 +1,98 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { addMinutes, isFuture, roundToNearestMinutes } from 'date-fns';
+import { useLocalSearchParams } from 'expo-router';
+import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
+import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { useApiMutation } from '@/api/useApiMutation';
+import { useCoworker } from '@/contacts/useCoworker';
+import { getAdapters } from '@/device/adapters';
+import { Button } from '@/ui/Button';
+import { FieldError } from '@/ui/FieldError';
+import { Column } from '@/ui/Flex';
+import { FormTextField } from '@/ui/FormTextField';
+import { MenuGroup } from '@/ui/MenuGroup';
+import { MenuRow } from '@/ui/MenuRow';
+import { Page } from '@/ui/Page';
+import { navigateBack } from '@/ui/PageHeader';
+import { useDiscardGuard } from '@/ui/useDiscardGuard';
+
+import { enqueueMessage } from '../outbox/outbox';
+import { MAX_TITLE_LENGTH, openChat, showThread } from './openThread';
+
+const MIN_NOTICE_MINUTES = 10;
+const meetingSchema = z.object({
+  title: z.string().trim().min(1, 'Enter a title.'),
+  startsAt: z.date().refine(isFuture, 'Choose a time in the future.'),
+});
+
+function getDefaultStart(): Date {
+  const earliestStart = addMinutes(new Date(), MIN_NOTICE_MINUTES);
+  return roundToNearestMinutes(earliestStart, { nearestTo: 30, roundingMethod: 'ceil' });
+}
+
+/** Opened with `threadId` from a thread, or with `userId` from a contact. */
+export function NewMeetingScreen(): ReactElement {
+  const { threadId, userId = '' } = useLocalSearchParams<{ threadId?: string; userId?: string }>();
+  const { DateTimeInput } = getAdapters();
+  const coworker = useCoworker(userId);
+  const form = useForm({
+    resolver: zodResolver(meetingSchema),
+    defaultValues: { title: '', startsAt: getDefaultStart() },
+  });
+  const { field, fieldState } = useController({ control: form.control, name: 'startsAt' });
+  const allowLeave = useDiscardGuard(form.watch('title') !== '');
+  const invitation = useApiMutation({
+    async mutationFn({ title, startsAt }: z.infer<typeof meetingSchema>) {
+      const thread = threadId ? { id: threadId } : await openChat([userId]);
+      enqueueMessage(thread.id, { meeting: { title, startsAt: startsAt.toISOString() } });
+      allowLeave();
+      if ('kind' in thread) showThread(thread);
+      else navigateBack();
+    },
+  });
+  const inputProps = { value: field.value, onChange: field.onChange };
+
+  return (
+    <Page
+      title="Meeting invite"
+      subtitle={coworker && `With ${coworker.name}`}
+      backIcon="close"
+      footer={
+        <Button
+          label="Send invite"
+          loading={invitation.isPending || invitation.isSuccess}
+          onPress={form.handleSubmit((values) => invitation.mutate(values))}
+        />
+      }
+    >
+      <FormTextField
+        control={form.control}
+        name="title"
+        label="Title"
+        placeholder="What is it about?"
+        maxLength={MAX_TITLE_LENGTH}
+      />
+      <Column gap="sm">
+        <MenuGroup title="When" footer="Everyone sees the time in their own time zone.">
+          <MenuRow
+            icon={CalendarBlankIcon}
+            label="Date"
+            trailing={
+              <DateTimeInput label="Date" mode="date" minimumDate={new Date()} {...inputProps} />
+            }
+          />
+          <MenuRow
+            icon={ClockIcon}
+            label="Time"
+            trailing={<DateTimeInput label="Time" mode="time" {...inputProps} />}
+          />
+        </MenuGroup>
+        <FieldError message={fieldState.error?.message} />
+      </Column>
+    </Page>
+  );
+}

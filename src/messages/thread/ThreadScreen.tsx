@@ -1,0 +1,21 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Page } from '@/ui/Page';
+import { QueryState } from '@/ui/QueryState';
+
+import { useThread } from '../threadQueries';
+import { ThreadView } from './ThreadView';
+
+export function ThreadScreen(): ReactElement {
+  const { id, match } = useLocalSearchParams<{ id: string; match?: string }>();
+  const query = useThread(id);
+  if (query.data) {
+    return <ThreadView key={id} thread={query.data} matchSequence={Number(match) || undefined} />;
+  }
+  return (
+    <Page title="Messages" scroll={false}>
+      <QueryState query={query}>{null}</QueryState>
+    </Page>
+  );
+}

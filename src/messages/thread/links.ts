@@ -1,0 +1,36 @@
+import { findPhoneNumbersInText, isSupportedCountry } from 'libphonenumber-js';
+import { find as findLinks } from 'linkifyjs';
+
+export interface TextSpan {
+  text: string;
+  url?: string;
+  phoneNumber?: string;
+}
+
+const OPENABLE_URL_PATTERN = /^(https?|mailto):/i;
+
+/** Splits `text` at its web addresses, email addresses and phone numbers. */
+export function splitLinks(text: string, region: string): TextSpan[] {
+  const links = findLinks(text, { defaultProtocol: 'https' })
+    .filter(({ href }) => OPENABLE_URL_PATTERN.test(href))
+    .map(({ start, end, href }) => ({ start, end, url: href }));
+  const numbers = findPhoneNumbersInText(text, {
+    defaultCountry: isSupportedCountry(region) ? region : undefined,
+  }).map(({ startsAt, endsAt, number }) => ({
+    start: startsAt,
+    end: endsAt,
+    phoneNumber: number.number,
+  }));
+
+  const spans: TextSpan[] = [];
+  let offset = 0;
+  for (const { start, end, ...target } of [...links, ...numbers].sort(
+    (a, b) => a.start - b.start,
+  )) {
+    // Digits inside a link are part of it.
+    if (start < offset) continue;
+    spans.push({ text: text.slice(offset, start) }, { text: text.slice(start, end), ...target });
+    offset = end;
+  }
+  return [...spans, { text: text.slice(offset) }].filter((span) => span.text);
+}
