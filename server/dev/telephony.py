@@ -12,6 +12,7 @@ from deskline.gateways.telephony import (
     BridgeTarget,
     CallerId,
     Channel,
+    ChannelAudioStarted,
     ChannelRinging,
     ChannelState,
     ChannelTarget,
@@ -108,6 +109,12 @@ class FakeTelephonyGateway:
                 state.playbacks.pop(ChannelTarget(channel_id), None)
                 channel.state = ChannelState.ANSWERED
                 channel.has_ringback = False
+
+    def watch_audio(self, channel_id: str) -> None:
+        with self._lock_state() as state:
+            channel = state.channels.get(channel_id)
+            if channel and channel.has_audio:
+                state.events.put(ChannelAudioStarted(channel_id))
 
     def hang_up_channel(self, channel_id: str, cause: HangupCause = HangupCause.NORMAL) -> None:
         with self._lock_state() as state:

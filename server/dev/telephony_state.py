@@ -29,6 +29,7 @@ class FakeChannel:
     caller_id: CallerId
     state: ChannelState = ChannelState.RINGING
     bridge_id: str | None = None
+    has_audio: bool = True
     has_ringback: bool = False
     received_dtmf: str = ""
     played_urls: list[str] = field(default_factory=list)

@@ -32,9 +32,14 @@ def update_channel(channel: Channel) -> None:
 def _get_audio_state(channel: Channel) -> AudioState:
     parties = [leg.party for leg in channel.live_legs if leg.state is LegState.CONNECTED]
     is_answered = channel.kind is ChannelKind.MOBILE or any(party.answered_at for party in parties)
-    idle_state = AudioState(is_answered=is_answered)
+    is_up = channel.status is ChannelStatus.UP
+    moving_parties = [leg.party for leg in channel.live_legs if is_up and leg.is_move_target]
+    idle_state = AudioState(is_answered=is_answered, is_watched=bool(moving_parties))
     if listener := next((party for party in parties if not party.is_held), None):
         return _get_listener_state(listener, idle_state)
+    if mover := next((party for party in moving_parties if not party.is_held), None):
+        # Both devices are in the bridge until the move completes, so the far end hears no gap.
+        return replace(idle_state, bridge_id=_get_listener_state(mover, idle_state).bridge_id)
     callee = channel.live_legs[0].party
     return AudioState(bridge_id=callee.call.id) if _has_early_media(callee) else idle_state
 

@@ -16,6 +16,7 @@ from deskline.gateways.telephony import HangupCause
 from deskline.history.values import EndReason
 
 REJOIN_TIMEOUT_SEC = 30
+MOVE_AUDIO_TIMEOUT_SEC = 10
 UNANSWERED_REASONS = {
     HangupCause.BUSY: EndReason.BUSY,
     HangupCause.DECLINED: EndReason.BUSY,
@@ -31,11 +32,19 @@ def handle_channel_up(channel: Channel) -> None:
     channel.deadline_at = None
     for leg in channel.live_legs:
         party = leg.party
-        if leg.state is LegState.RINGING:
-            (answer_leg if party.state is CallState.RINGING else complete_move)(leg)
+        if leg.is_move_target:
+            party.deadline_at = get_deadline(MOVE_AUDIO_TIMEOUT_SEC)
+        elif leg.state is LegState.RINGING:
+            answer_leg(leg)
         elif destination := party.call.pending_destination:
             party.call.pending_destination = None
             connect_destination(party, destination)
+
+
+def handle_audio_started(channel: Channel) -> None:
+    for leg in channel.live_legs:
+        if leg.is_move_target:
+            complete_move(leg)
 
 
 def handle_early_media(channel: Channel) -> None:

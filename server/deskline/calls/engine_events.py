@@ -26,6 +26,8 @@ def handle_event(event: telephony.TelephonyEvent) -> None:
             _change_channel(engine_id, channel_events.handle_early_media)
         case telephony.ChannelAnswered(engine_id):
             _change_channel(engine_id, channel_events.handle_channel_up)
+        case telephony.ChannelAudioStarted(engine_id):
+            _change_channel(engine_id, channel_events.handle_audio_started)
         case telephony.ChannelEnded(engine_id, cause):
             _change_channel(engine_id, channel_events.handle_channel_ended, cause)
         case telephony.ChannelHoldChanged(engine_id, is_held):

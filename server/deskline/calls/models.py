@@ -214,3 +214,7 @@ class Leg(Entity):
     party: Mapped[Party] = relationship(back_populates="legs")
     device: Mapped[Device | None] = relationship(lazy="joined")
     channel: Mapped[Channel | None] = relationship(back_populates="legs", lazy="joined")
+
+    @property
+    def is_move_target(self) -> bool:
+        return self.state is LegState.RINGING and self.party.state is not CallState.RINGING

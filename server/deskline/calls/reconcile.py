@@ -97,6 +97,8 @@ def _apply_channel(
         )
         gateway.create_channel(engine_id, destination, channel.caller_id)
     _apply_audio(gateway, engine_id, channel, current_bridge_id)
+    if channel.audio.is_watched:
+        gateway.watch_audio(engine_id)
     if channel.pending_dtmf:
         gateway.send_dtmf(engine_id, channel.pending_dtmf)
 

@@ -79,6 +79,7 @@ class AudioState:
 
     is_answered: bool = False
     is_ringing: bool = False
+    is_watched: bool = False
     bridge_id: UUID | None = None
     playback: Playback | None = None
     recording: Recording | None = None

@@ -122,6 +122,13 @@ class ChannelAnswered:
 
 
 @dataclass(frozen=True)
+class ChannelAudioStarted:
+    """Audio has arrived from a channel that was passed to `watch_audio`."""
+
+    channel_id: str
+
+
+@dataclass(frozen=True)
 class ChannelEnded:
     """Sent for every channel, also after `hang_up_channel`."""
 
@@ -164,6 +171,7 @@ TelephonyEvent = (
     | ChannelArrived
     | ChannelRinging
     | ChannelAnswered
+    | ChannelAudioStarted
     | ChannelEnded
     | ChannelHoldChanged
     | DtmfReceived
@@ -204,6 +212,9 @@ class TelephonyGateway(Protocol):
 
     def answer_channel(self, channel_id: str) -> None:
         """Answer an inbound channel, which stops its early media."""
+
+    def watch_audio(self, channel_id: str) -> None:
+        """Send `ChannelAudioStarted` once audio flows steadily, which is after the answer."""
 
     def hang_up_channel(self, channel_id: str, cause: HangupCause = HangupCause.NORMAL) -> None: ...
 

@@ -35,6 +35,21 @@ def test_desk_joins_bridge_before_mobile_leaves(calls, active, desk_channel, mon
     assert calls.remote.get_channel(active.far_end).played_urls == []
 
 
+def test_desk_keeps_call_when_mobile_joins_without_audio(calls, maya, desk, active, desk_channel):
+    calls.answer(desk_channel)
+    response = maya.client.post(f"/calls/{active.call['id']}/move", json={"to": "mobile"})
+    maya.join(response.json["join"]["token"])
+    calls.remote.get_channel(maya.channel_id).has_audio = False
+
+    calls.run_worker()
+    assert calls.get_audible_ids(active.far_end) == {desk_channel, maya.channel_id}
+
+    calls.advance_time(11)
+    assert calls.get_audible_ids(active.far_end) == {desk_channel}
+    assert maya.get_call(active.call)["deviceId"] == str(desk.id)
+    assert calls.find_channel_id(maya.device) is None
+
+
 def test_round_trip_writes_one_record(calls, maya, active, desk_channel):
     calls.answer(desk_channel)
     assert maya.act(active.call, "move", to="mobile")["deviceType"] == "mobile"

@@ -22,6 +22,7 @@ from deskline.gateways.telephony import (
     BridgeTarget,
     CallerId,
     Channel,
+    ChannelAudioStarted,
     ChannelEnded,
     ChannelState,
     ChannelTarget,
@@ -34,6 +35,7 @@ from deskline.gateways.telephony import (
 )
 
 _DIAL_RETRY_INTERVAL_SEC = 0.002
+_STEADY_PACKET_COUNT = 10
 _MAX_CALLER_NAME_LENGTH = 60
 _NON_DIALABLE_CHARACTERS = re.compile(r"[^0-9+*]")
 
@@ -42,16 +44,19 @@ class AsteriskGateway(AsteriskEndpoints, AsteriskPlaybacks, AsteriskRecordings):
     def __init__(self, url: str, username: str, password: str) -> None:
         self._client = AriClient(url, username, password)
         self._event_stream = AriEventStream(self._client, url, username, password)
+        self._watched_channel_ids: set[str] = set()
 
     def receive_event(self, timeout_sec: float) -> TelephonyEvent | None:
         deadline = time.monotonic() + timeout_sec
-        while event := self._event_stream.receive_event(deadline - time.monotonic()):
-            try:
+        try:
+            self._poll_watched_channels()
+            while event := self._event_stream.receive_event(deadline - time.monotonic()):
                 if resolved_event := self._resolve_event(event):
                     return resolved_event
-            except TelephonyUnavailableError:
-                # The reconnect that follows makes the caller look for what it has missed.
-                self._event_stream.close()
+        except TelephonyUnavailableError:
+            # The reconnect that follows makes the caller look for what it has missed.
+            self._watched_channel_ids.clear()
+            self._event_stream.close()
         return None
 
     def close(self) -> None:
@@ -98,6 +103,9 @@ class AsteriskGateway(AsteriskEndpoints, AsteriskPlaybacks, AsteriskRecordings):
             self.stop_audio(ChannelTarget(channel_id))
             self._client.send_command("POST", f"/channels/{channel_id}/answer")
 
+    def watch_audio(self, channel_id: str) -> None:
+        self._watched_channel_ids.add(channel_id)
+
     def hang_up_channel(self, channel_id: str, cause: HangupCause = HangupCause.NORMAL) -> None:
         params = {"reason_code": CODE_BY_CAUSE[cause]}
         self._client.send_command("DELETE", f"/channels/{channel_id}", params)
@@ -136,6 +144,16 @@ class AsteriskGateway(AsteriskEndpoints, AsteriskPlaybacks, AsteriskRecordings):
         if bridge and channel_id in bridge.channel_ids:
             self.stop_audio(ChannelTarget(channel_id))
             self._change_membership(f"/bridges/{bridge_id}/removeChannel", {"channel": channel_id})
+
+    def _poll_watched_channels(self) -> None:
+        # ARI has no event for the first RTP packet.
+        for channel_id in list(self._watched_channel_ids):
+            statistics = self._client.find_object(f"/channels/{channel_id}/rtp_statistics")
+            if statistics is None:
+                self._watched_channel_ids.discard(channel_id)
+            elif statistics["rxcount"] >= _STEADY_PACKET_COUNT:
+                self._watched_channel_ids.discard(channel_id)
+                self._event_stream.add_event(ChannelAudioStarted(channel_id))
 
     def _resolve_event(self, event: TelephonyEvent) -> TelephonyEvent | None:
         if isinstance(event, ChannelEnded):

@@ -4,6 +4,7 @@ from deskline.gateways.telephony import (
     CallerId,
     Channel,
     ChannelArrived,
+    ChannelAudioStarted,
     ChannelEnded,
     ChannelHoldChanged,
     ChannelRinging,
@@ -94,6 +95,14 @@ class ChannelContract:
         phone.hang_up()
 
         driver.wait_for_event(ChannelEnded, channel_id=channel_id, cause=HangupCause.NORMAL)
+
+    def test_watched_channel_reports_its_audio(self, driver):
+        _, channel_id = driver.receive_trunk_call()
+        driver.gateway.answer_channel(channel_id)
+
+        driver.gateway.watch_audio(channel_id)
+
+        assert driver.wait_for_event(ChannelAudioStarted).channel_id == channel_id
 
     def test_dtmf_travels_in_both_directions(self, driver):
         phone, channel_id = driver.connect_outside_phone()
