@@ -22,6 +22,7 @@ FEATURE_NAMES = (
     "presence",
     "provisioning",
     "push",
+    "queues",
     "realtime",
     "rules",
     "sms",

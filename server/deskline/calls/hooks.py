@@ -58,8 +58,8 @@ class CallHooks:
     # A handler takes the user and the digits after the code.
     star_codes: dict[str, Callable[[User, str], Destination]] = field(default_factory=dict)
     automations: dict[str, Automation] = field(default_factory=dict)
-    # The call worker runs each with its deadlines, in a transaction of its own and with no lock.
-    pollers: list[Callable[[], None]] = field(default_factory=list)
+    # Each lists the steps that are due; the call worker runs every step in its own transaction.
+    pollers: list[Callable[[], list[Callable[[], None]]]] = field(default_factory=list)
 
 
 hooks = CallHooks()

@@ -79,7 +79,8 @@ class CallWorker:
         for timeout in self._run(lambda: list(list_due_timeouts())) or []:
             self._run(timeout)
         for poller in hooks.pollers:
-            self._run(poller)
+            for step in self._run(poller) or []:
+                self._run(step)
         if self._is_connected:
             # Also retries the commands that failed, for which no notification comes.
             self._run(reconcile_channels)

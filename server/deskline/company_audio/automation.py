@@ -23,6 +23,7 @@ from deskline.core.database import db
 from deskline.greetings.service import GREETING_TIMEOUT_SEC
 from deskline.history.values import EndReason
 from deskline.media.urls import build_internal_sound_url
+from deskline.queues.models import Queue
 
 COMPANY_GREETING = "companyGreeting"
 FIRST_DIGIT_TIMEOUT_SEC = 4
@@ -124,6 +125,9 @@ def _find_extension(call: Call, digits: str) -> Destination | None:
 
 
 def _is_extension_prefix(call: Call, digits: str) -> bool:
-    is_longer_extension = User.extension.like(f"{digits}_%") & User.is_active
-    statement = select(exists().where(User.company_id == call.company_id, is_longer_extension))
-    return bool(db.session.scalar(statement))
+    pattern = f"{digits}_%"
+    has_user = exists().where(
+        User.company_id == call.company_id, User.extension.like(pattern), User.is_active
+    )
+    has_queue = exists().where(Queue.company_id == call.company_id, Queue.extension.like(pattern))
+    return bool(db.session.scalar(select(has_user | has_queue)))

@@ -10,6 +10,7 @@ from deskline.companies.emergency import list_emergency_numbers
 from deskline.companies.models import Company, DestinationType, User
 from deskline.core.commands import CommandError
 from deskline.core.database import db
+from deskline.queues.models import Queue
 
 
 class ExtensionOwner(NamedTuple):
@@ -29,6 +30,9 @@ def list_extension_owners(
         yield ExtensionOwner(
             DestinationType.USER, user.id, user.extension, user.display_name, user.is_active
         )
+    queues = select(Queue).where(Queue.company_id == company.id)
+    for queue in db.session.scalars(queues.filter_by(extension=extension) if extension else queues):
+        yield ExtensionOwner(DestinationType.QUEUE, queue.id, queue.extension, queue.name)
 
 
 def get_extension_owner(company: Company, extension: str) -> ExtensionOwner:
@@ -45,3 +49,13 @@ def check_extension_available(company: Company, extension: str) -> None:
     if owner := next(list_extension_owners(company, extension), None):
         state = "" if owner.is_active else " (deactivated; give them another extension first)"
         raise CommandError(f"Extension {extension} belongs to {owner.name}{state}.")
+
+
+def change_extension(owner: User | Queue, extension: str) -> None:
+    """The company's default extension follows its owner."""
+    if extension == owner.extension:
+        return
+    check_extension_available(owner.company, extension)
+    if owner.company.default_extension == owner.extension:
+        owner.company.default_extension = extension
+    owner.extension = extension

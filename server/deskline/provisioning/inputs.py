@@ -6,7 +6,7 @@ from collections.abc import Callable
 from typing import Annotated, Any
 
 import phonenumbers
-from pydantic import AfterValidator, BaseModel, BeforeValidator, EmailStr, StringConstraints
+from pydantic import AfterValidator, BaseModel, BeforeValidator, EmailStr, Field, StringConstraints
 
 from deskline.auth.schemas import AccountName
 from deskline.companies.models import Role
@@ -44,6 +44,7 @@ Name = Annotated[
 ]
 Extension = Annotated[str, AfterValidator(require_pattern(EXTENSION_PATTERN, "Use 2 to 6 digits."))]
 Region = Annotated[str, AfterValidator(validate_region)]
+MaxWaitSec = Annotated[int, Field(ge=30, le=3600)]
 
 
 class NewCompany(BaseModel):
@@ -87,6 +88,18 @@ class UserChanges(Changes):
     role: Role | None = None
     mfa_enabled: bool | None = None
     time_zone: TimeZoneName | None = None
+
+
+class NewQueue(BaseModel):
+    name: Name
+    extension: Extension
+    max_wait_sec: MaxWaitSec
+
+
+class QueueChanges(Changes):
+    name: Name | None = None
+    extension: Extension | None = None
+    max_wait_sec: MaxWaitSec | None = None
 
 
 class LabelInput(BaseModel):

@@ -6,11 +6,13 @@ from deskline.auth.credentials import delete_codes, end_auth_sessions
 from deskline.companies.models import Company, User
 from deskline.core.commands import CommandError
 from deskline.core.database import db
+from deskline.core.transactions import acquire_advisory_lock
 from deskline.devices.queries import list_desk_phones
 from deskline.devices.service import revoke_device
 from deskline.provisioning.companies import lock_company
-from deskline.provisioning.extensions import check_extension_available
+from deskline.provisioning.extensions import change_extension, check_extension_available
 from deskline.provisioning.inputs import NewUser, UserChanges
+from deskline.queues.members import sign_out_of_queues
 
 
 def get_user(domain: str, username: str) -> User:
@@ -47,10 +49,8 @@ def create_user(company: Company, values: NewUser) -> User:
 
 
 def update_user(user: User, changes: UserChanges) -> None:
-    if changes.extension and changes.extension != user.extension:
-        check_extension_available(user.company, changes.extension)
-        if user.company.default_extension == user.extension:
-            user.company.default_extension = changes.extension
+    if changes.extension:
+        change_extension(user, changes.extension)
     if changes.email and changes.email != user.email:
         delete_codes(user)
     changes.apply_to(user)
@@ -58,7 +58,9 @@ def update_user(user: User, changes: UserChanges) -> None:
 
 def deactivate_user(user: User) -> None:
     """Revoke every device, desk phones included. The user's history stays."""
+    acquire_advisory_lock(user.company_id)
     user.is_active = False
+    sign_out_of_queues(user)
     end_auth_sessions(user)
     for desk_phone in list_desk_phones(user):
         revoke_device(desk_phone)

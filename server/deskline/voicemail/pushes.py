@@ -7,6 +7,7 @@ from deskline.gateways.push import PushKind, PushMessage
 from deskline.history.models import CallRecord
 from deskline.history.values import EndReason
 from deskline.push.service import send_push_to_users
+from deskline.queues.models import QueueEntry
 from deskline.voicemail.models import Voicemail
 
 
@@ -23,7 +24,8 @@ def send_voicemail_push(user: User, voicemail: Voicemail) -> None:
 
 def send_missed_call_push(record: CallRecord) -> None:
     # The user knows about a declined call, and a queue passes a missed offer to another agent.
-    if record.end_reason is EndReason.DECLINED or record.queue_id:
+    is_queue_offer = record.queue_id and db.session.get(QueueEntry, record.call_id)
+    if record.end_reason is EndReason.DECLINED or is_queue_offer:
         return
     region = db.session.get_one(User, record.user_id).company.region
     message = PushMessage(

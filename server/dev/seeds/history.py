@@ -4,7 +4,9 @@ from datetime import datetime, timedelta
 from typing import NamedTuple
 from uuid import uuid4
 
-from deskline.companies.models import User
+from sqlalchemy import select
+
+from deskline.companies.models import BusinessNumber, User
 from deskline.companies.queries import list_number_assignments
 from deskline.core.clock import get_current_time
 from deskline.core.database import db
@@ -13,6 +15,7 @@ from deskline.history.models import CallRecord
 from deskline.history.values import EndReason, Timeline, TimelineEntry
 from deskline.history.values import RecordDirection as Direction
 from deskline.history.values import TimelineKind as Kind
+from deskline.queues.queries import find_queue
 from dev.seeds.company import SeededCompany
 
 ANSWER_DELAY_SEC = 6
@@ -27,6 +30,7 @@ class SampleCall(NamedTuple):
     duration_sec: int = 0
     is_moved: bool = False
     has_voicemail: bool = False
+    queue_extension: str = ""
 
 
 ELENA = ("+14155550142", "Elena Marsh")
@@ -40,7 +44,7 @@ CALLS_BY_USER = {
         SampleCall(0.5, Direction.MISSED, "+16285550173", None),
         SampleCall(0.8, Direction.OUT, "204", "Daniel Reyes", 48),
         SampleCall(1.2, Direction.MISSED, *TOM, has_voicemail=True),
-        SampleCall(24.5, Direction.IN, *GRACE, 665),
+        SampleCall(24.5, Direction.IN, *GRACE, 665, queue_extension="500"),
         SampleCall(25.4, Direction.IN, "212", "Priya Nair", 151),
         SampleCall(26.3, Direction.OUT, *ELENA, 404),
         SampleCall(28.1, Direction.OUT, *OWEN, 78),
@@ -67,11 +71,16 @@ def seed_activity(seeded: SeededCompany) -> None:
 
 def _build_record(user: User, call: SampleCall) -> CallRecord:
     line = None if is_extension(call.remote) else list_number_assignments(user)[0].number
+    queue = find_queue(user.company_id, call.queue_extension)
+    if queue:
+        line = db.session.scalar(select(BusinessNumber).filter_by(destination_id=queue.id))
     started_at = get_current_time() - timedelta(hours=call.age_hours)
     is_missed = call.direction is Direction.MISSED
     return CallRecord(
         user_id=user.id,
         call_id=uuid4(),
+        queue_id=queue.id if queue else None,
+        queue_name=queue.name if queue else None,
         direction=call.direction,
         remote=call.remote,
         remote_name=call.name,

@@ -203,6 +203,34 @@ def upgrade() -> None:
         sa.UniqueConstraint("company_id", "username", name=op.f("uq_users_company_id_username")),
     )
     op.create_table(
+        "agents",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("ready", "notReady", "wrapUp", name="agentstate", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("state_changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("wrap_up_ends_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("idle_since", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("missed_offer_count", sa.Integer(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_agents_company_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_agents_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_agents")),
+    )
+    op.create_index(
+        op.f("ix_agents_wrap_up_ends_at"),
+        "agents",
+        ["wrap_up_ends_at"],
+        unique=False,
+        postgresql_where=sa.text("wrap_up_ends_at IS NOT NULL"),
+    )
+    op.create_table(
         "call_parties",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("call_id", sa.Uuid(), nullable=False),
@@ -558,6 +586,25 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "queues",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("extension", sa.Text(), nullable=False),
+        sa.Column("max_wait_sec", sa.Integer(), nullable=False),
+        sa.Column("voicemail_user_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_queues_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["voicemail_user_id"], ["users.id"], name=op.f("fk_queues_voicemail_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_queues")),
+        sa.UniqueConstraint("company_id", "extension", name=op.f("uq_queues_company_id_extension")),
+    )
+    op.create_table(
         "threads",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -869,6 +916,36 @@ def upgrade() -> None:
         postgresql_where=sa.text("status IN ('sending', 'sent')"),
     )
     op.create_table(
+        "queue_entries",
+        sa.Column("call_id", sa.Uuid(), nullable=False),
+        sa.Column("queue_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("entered_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("overflows_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["call_id"], ["calls.id"], name=op.f("fk_queue_entries_call_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["queue_id"], ["queues.id"], name=op.f("fk_queue_entries_queue_id")
+        ),
+        sa.PrimaryKeyConstraint("call_id", name=op.f("pk_queue_entries")),
+    )
+    op.create_index(op.f("ix_queue_entries_queue_id"), "queue_entries", ["queue_id"], unique=False)
+    op.create_table(
+        "queue_members",
+        sa.Column("queue_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("is_signed_in", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["queue_id"], ["queues.id"], name=op.f("fk_queue_members_queue_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["agents.user_id"], name=op.f("fk_queue_members_user_id")
+        ),
+        sa.PrimaryKeyConstraint("queue_id", "user_id", name=op.f("pk_queue_members")),
+    )
+    op.create_index(op.f("ix_queue_members_user_id"), "queue_members", ["user_id"], unique=False)
+    op.create_table(
         "thread_members",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("thread_id", sa.Uuid(), nullable=False),
@@ -938,6 +1015,10 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_thread_members_user_id_last_message_at_id"), table_name="thread_members")
     op.drop_table("thread_members")
+    op.drop_index(op.f("ix_queue_members_user_id"), table_name="queue_members")
+    op.drop_table("queue_members")
+    op.drop_index(op.f("ix_queue_entries_queue_id"), table_name="queue_entries")
+    op.drop_table("queue_entries")
     op.drop_index(
         "ix_messages_undelivered",
         table_name="messages",
@@ -986,6 +1067,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_voicemails_mp3_file_id"), table_name="voicemails")
     op.drop_table("voicemails")
     op.drop_table("threads")
+    op.drop_table("queues")
     op.drop_index(op.f("ix_presences_company_id_updated_at"), table_name="presences")
     op.drop_table("presences")
     op.drop_index(op.f("ix_personal_contacts_owner_id_id"), table_name="personal_contacts")
@@ -1040,6 +1122,12 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_call_parties_call_id"), table_name="call_parties")
     op.drop_table("call_parties")
+    op.drop_index(
+        op.f("ix_agents_wrap_up_ends_at"),
+        table_name="agents",
+        postgresql_where=sa.text("wrap_up_ends_at IS NOT NULL"),
+    )
+    op.drop_table("agents")
     op.drop_table("users")
     op.drop_index(op.f("ix_message_images_thumbnail_file_id"), table_name="message_images")
     op.drop_index(op.f("ix_message_images_file_id"), table_name="message_images")

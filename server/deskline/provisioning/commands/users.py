@@ -13,6 +13,7 @@ from deskline.provisioning import user_import, users
 from deskline.provisioning.companies import lock_company
 from deskline.provisioning.csv_table import read_table
 from deskline.provisioning.inputs import NewUser, UserChanges
+from deskline.queues.models import Queue
 
 group = CommandGroup("user", help="Add, import, update and deactivate users.")
 
@@ -94,6 +95,8 @@ def deactivate_user(domain: str, user_id: str) -> None:
     click.echo(f"Deactivated {user.username}.")
     for number in db.session.scalars(select(BusinessNumber).filter_by(destination_id=user.id)):
         click.echo(f"{number.e164} still rings this user. Change it with: number update")
+    for queue in db.session.scalars(select(Queue).filter_by(voicemail_user_id=user.id)):
+        click.echo(f"{queue.name} still uses this user's voicemail. Change it with: queue update")
     if user.company.default_extension == user.extension:
         click.echo("This user is still the default extension. Change it with: company update")
 

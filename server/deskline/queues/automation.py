@@ -1,0 +1,75 @@
+"""The automation that keeps a caller in a queue, with hold music."""
+
+from dataclasses import replace
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import exists, select
+
+from deskline.calls import automations
+from deskline.calls.destinations import create_user_destination, find_default_destination
+from deskline.calls.endings import end_call
+from deskline.calls.hooks import Automation, hooks
+from deskline.calls.models import Call, Party
+from deskline.calls.routing import connect_destination
+from deskline.calls.values import AutomatedDestination, UserDestination
+from deskline.companies.models import Company
+from deskline.core.clock import get_current_time
+from deskline.core.database import db
+from deskline.queues.agents import record_missed_offer
+from deskline.queues.models import Agent, Queue, QueueEntry, QueueMember
+from deskline.queues.publishing import publish_queue
+
+QUEUE = "queue"
+IS_QUEUE_OPEN = Queue.company.has(Company.contact_center_enabled) & exists().where(
+    QueueMember.queue_id == Queue.id, QueueMember.is_signed_in
+)
+
+
+def create_queue_destination(queue: Queue) -> AutomatedDestination:
+    return AutomatedDestination(
+        number=queue.extension,
+        name=f"{queue.name} queue",
+        automation_name=QUEUE,
+        data={"queue_id": str(queue.id)},
+    )
+
+
+class QueueAutomation(Automation):
+    def on_start(self, call: Call) -> None:
+        statement = select(Queue, IS_QUEUE_OPEN).filter_by(
+            id=UUID(automations.get_data(call)["queue_id"])
+        )
+        queue, is_open = db.session.execute(statement).first() or (None, False)
+        if queue is None:
+            # The queue was removed while the caller's mobile was joining.
+            end_call(call)
+            return
+        call.queue_id, call.queue_name = queue.id, queue.name
+        if not is_open:
+            send_to_voicemail(call, queue)
+            return
+        automations.play_audio(call, hooks.get_hold_music_url(call.company), is_looped=True)
+        overflows_at = get_current_time() + timedelta(seconds=queue.max_wait_sec)
+        db.session.add(QueueEntry(call_id=call.id, queue=queue, overflows_at=overflows_at))
+        publish_queue(queue)
+
+    def on_offer_answered(self, call: Call, party: Party) -> None:
+        db.session.get_one(Agent, party.user_id).missed_offer_count = 0
+
+    def on_offer_missed(self, call: Call, party: Party) -> None:
+        record_missed_offer(db.session.get_one(Agent, party.user_id))
+
+    def on_stop(self, call: Call) -> None:
+        if entry := db.session.get(QueueEntry, call.id):
+            queue = entry.queue
+            db.session.delete(entry)
+            publish_queue(queue)
+
+
+def send_to_voicemail(call: Call, queue: Queue) -> None:
+    """Use the company's default user if the queue's voicemail user is deactivated."""
+    user = queue.voicemail_user
+    fallback = None if user.is_active else find_default_destination(call.company)
+    mailbox = fallback if isinstance(fallback, UserDestination) else create_user_destination(user)
+    connect_destination(automations.get_caller(call), replace(mailbox, is_voicemail_only=True))
