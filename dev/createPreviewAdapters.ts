@@ -1,6 +1,7 @@
 import type { Adapters } from '@/device/adapters';
 
 import { BrowserDateTimeInput } from './adapters/BrowserDateTimeInput';
+import { createBrowserAudioAdapters } from './adapters/audio';
 import { createPreviewCallAdapters } from './adapters/calls/createPreviewCallAdapters';
 import { createBrowserConnectivity } from './adapters/connectivity';
 import { createFakeContacts } from './adapters/contacts';
@@ -15,6 +16,7 @@ import { storageKeys } from './storageKeys';
 export function createPreviewAdapters(): Adapters {
   const apiUrl = localStorage.getItem(storageKeys.apiUrl) ?? getApiUrl(location.hostname);
   return {
+    ...createBrowserAudioAdapters(),
     ...createPreviewCallAdapters(),
     apiUrl,
     connectivity: createBrowserConnectivity(),

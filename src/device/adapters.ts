@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { AudioAdapters } from './audio/types';
 import type { CallAdapters } from './calls/types';
 import type { ConnectivityAdapter } from './connectivity';
 import type { ContactsAdapter } from './contacts';
@@ -11,7 +12,7 @@ import type { TokenStorageAdapter } from './tokenStorage';
 import type { UploadsAdapter } from './uploads';
 
 /** Everything that the app needs from the device. Each entry point passes its own set. */
-export interface Adapters extends CallAdapters {
+export interface Adapters extends AudioAdapters, CallAdapters {
   apiUrl: string;
   connectivity: ConnectivityAdapter;
   contacts: ContactsAdapter;

@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { openSettings } from 'expo-linking';
 
 import type { Adapters } from './adapters';
+import { createAudioAdapters } from './audio/createAudioAdapters';
 import { createCallAdapters } from './calls/createCallAdapters';
 import { createConnectivity } from './connectivity';
 import { createContacts } from './contacts';
@@ -20,6 +21,7 @@ function getApiUrl(): string {
 
 export function createDeviceAdapters(apiUrl = getApiUrl()): Adapters {
   return {
+    ...createAudioAdapters(),
     ...createCallAdapters(),
     apiUrl,
     connectivity: createConnectivity(),

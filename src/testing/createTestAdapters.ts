@@ -3,6 +3,7 @@ import type { PermissionAdapter } from '@/device/permission';
 import type { TokenStorageAdapter } from '@/device/tokenStorage';
 import { createUploads } from '@/device/uploads';
 
+import { createTestAudioAdapters } from './audio';
 import { createTestCallAdapters } from './calls/adapters';
 
 export const mockSubscription = () => jest.fn(() => jest.fn());
@@ -28,6 +29,7 @@ function createMemoryTokenStorage(): TokenStorageAdapter {
 /** Every test starts with a new set. Change one with `jest.mocked(getAdapters().name.method)`. */
 export function createTestAdapters(): Adapters {
   return {
+    ...createTestAudioAdapters(),
     ...createTestCallAdapters(),
     apiUrl: 'https://api.test',
     connectivity: { onChange: mockSubscription() },

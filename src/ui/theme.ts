@@ -31,6 +31,7 @@ export const fonts = {
 } as const;
 
 export const typography = {
+  timer: { fontFamily: fonts.semibold, fontSize: 56, lineHeight: 64 },
   display: { fontFamily: fonts.semibold, fontSize: 36, lineHeight: 44 },
   largeTitle: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 34 },
   title: { fontFamily: fonts.bold, fontSize: 24, lineHeight: 30 },
