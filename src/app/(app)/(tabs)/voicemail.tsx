@@ -1,5 +1,1 @@
-import { TabScreen } from '@/ui/TabScreen';
-
-export default function VoicemailRoute() {
-  return <TabScreen title="Voicemail">{null}</TabScreen>;
-}
+export { VoicemailScreen as default } from '@/voicemail/VoicemailScreen';

@@ -1,0 +1,1 @@
+export { VoicemailDetailScreen as default } from '@/voicemail/VoicemailDetailScreen';
