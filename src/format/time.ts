@@ -28,3 +28,12 @@ export function formatDayAndTime(date: DateInput, now: DateInput = new Date()): 
 export function formatTimeOrDay(date: DateInput, now: DateInput = new Date()): string {
   return differenceInCalendarDays(now, date) === 0 ? formatTime(date) : formatDay(date, now);
 }
+
+/** "Tuesday, 9:41 AM" in the IANA `timeZone`, which can differ from the phone's. */
+export function formatWeekdayAndTime(date: DateInput, timeZone: string): string {
+  const formatPart = (options: Intl.DateTimeFormatOptions) =>
+    new Intl.DateTimeFormat('en-US', { ...options, timeZone }).format(new Date(date));
+  const hourCycle = getCalendars()[0].uses24hourClock ? 'h23' : 'h12';
+  const time = formatPart({ hour: 'numeric', minute: '2-digit', hourCycle });
+  return `${formatPart({ weekday: 'long' })}, ${time}`;
+}

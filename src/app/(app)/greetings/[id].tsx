@@ -1,0 +1,1 @@
+export { RenameGreetingScreen as default } from '@/greetings/RenameGreetingScreen';

@@ -1,0 +1,1 @@
+export { NewGreetingScreen as default } from '@/greetings/NewGreetingScreen';

@@ -1,0 +1,1 @@
+export { RuleEditor as default } from '@/rules/RuleEditor';

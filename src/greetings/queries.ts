@@ -1,0 +1,62 @@
+import { queryOptions, useQuery } from '@tanstack/react-query';
+
+import { api } from '@/api/client';
+import { queryClient } from '@/api/queryClient';
+import type { Schemas } from '@/api/types';
+import type { Track } from '@/audio/playback';
+import type { LocalFile } from '@/device/uploads';
+
+export type Greeting = Schemas['GreetingSchema'];
+type GreetingList = Schemas['GreetingList'];
+
+export const greetingsQuery = queryOptions({
+  queryKey: ['greetings'],
+  queryFn: ({ signal }) => api.get('/greetings', { signal }),
+});
+
+export function useGreetings() {
+  return useQuery({ ...greetingsQuery, select: ({ items }) => items });
+}
+
+export function getGreetingTrack(greeting: Greeting): Track {
+  async function refreshUrl() {
+    const { items } = await queryClient.fetchQuery({ ...greetingsQuery, staleTime: 0 });
+    return items.find(({ id }) => id === greeting.id)?.audioUrl;
+  }
+  return { ...greeting, refreshUrl };
+}
+
+function updateGreetings(update: (items: Greeting[]) => Greeting[]): void {
+  queryClient.setQueryData(
+    greetingsQuery.queryKey,
+    (list) => list && { items: update(list.items) },
+  );
+  void queryClient.invalidateQueries({ queryKey: greetingsQuery.queryKey });
+}
+
+function storeGreetings(list: GreetingList): void {
+  queryClient.setQueryData(greetingsQuery.queryKey, list);
+}
+
+export async function createGreeting(file: LocalFile, name: string): Promise<void> {
+  const greeting = await api.upload('/greetings', { file, fields: { name } });
+  updateGreetings((items) => [greeting, ...items]);
+}
+
+export async function deleteGreeting(id: string): Promise<void> {
+  await api.delete('/greetings/{id}', { path: { id } });
+  updateGreetings((items) => items.filter((greeting) => greeting.id !== id));
+}
+
+export async function renameGreeting(id: string, name: string): Promise<void> {
+  storeGreetings(await api.patch('/greetings/{id}', { path: { id }, body: { name } }));
+}
+
+/** Without `ruleId`, the greeting becomes the default. */
+export async function activateGreeting(id: string, ruleId?: string): Promise<void> {
+  storeGreetings(await api.post('/greetings/{id}/activate', { path: { id }, body: { ruleId } }));
+}
+
+export async function deactivateGreeting(id: string): Promise<void> {
+  storeGreetings(await api.post('/greetings/{id}/deactivate', { path: { id } }));
+}
