@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useCurrentUser } from '@/auth/currentUser';
 import { SignOutRow } from '@/auth/SignOutRow';
+import { AdminGroup } from '@/company-audio/AdminGroup';
 import { MenuGroup } from '@/ui/MenuGroup';
 import { ScrollArea } from '@/ui/ScrollArea';
 import { TabScreen } from '@/ui/TabScreen';
@@ -22,6 +23,7 @@ export function MoreScreen(): ReactElement {
         <ProfileHeader />
         <StatusGroup />
         <MyPhoneGroup />
+        <AdminGroup />
         <AccountGroup />
         <MenuGroup>
           <SignOutRow />

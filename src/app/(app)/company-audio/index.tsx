@@ -1,0 +1,1 @@
+export { CompanyAudioScreen as default } from '@/company-audio/CompanyAudioScreen';

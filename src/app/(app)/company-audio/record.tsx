@@ -1,0 +1,1 @@
+export { RecordCompanyGreetingScreen as default } from '@/company-audio/RecordCompanyGreetingScreen';

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+
+import { RecorderPage } from '@/audio/RecorderPage';
+
+import { AdminGuard } from './AdminGuard';
+import { saveRecordedGreeting } from './queries';
+
+export function RecordCompanyGreetingScreen(): ReactElement {
+  return (
+    <AdminGuard>
+      <RecorderPage
+        title="Company greeting"
+        prompt="Welcome callers, and say they can dial an extension."
+        defaultName="Welcome message"
+        nameHint="Saving replaces the greeting that answers your main number."
+        save={saveRecordedGreeting}
+      />
+    </AdminGuard>
+  );
+}
