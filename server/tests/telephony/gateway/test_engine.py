@@ -5,6 +5,7 @@ import pytest
 from deskline.audio.library import Sound, get_audio_path
 from deskline.gateways.telephony import (
     ChannelArrived,
+    ChannelEnded,
     ChannelTarget,
     EngineConnected,
     EngineDisconnected,
@@ -53,6 +54,15 @@ def test_restart_is_detected_and_keeps_the_endpoints(driver, asterisk):
     assert driver.wait_for_event(EngineConnected).has_restarted
     phone.dial("204")
     assert driver.wait_for_event(ChannelArrived).endpoint_id == phone.username
+
+
+def test_ended_channel_does_not_arrive_again(driver):
+    phone, channel_id = driver.receive_trunk_call()
+
+    phone.hang_up()
+
+    driver.wait_for_event(ChannelEnded, channel_id=channel_id)
+    assert not any(isinstance(event, ChannelArrived) for event in driver.events)
 
 
 def test_looped_audio_repeats(driver):
