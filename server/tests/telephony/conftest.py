@@ -1,3 +1,4 @@
+import os
 from contextlib import closing
 
 import pytest
@@ -5,6 +6,13 @@ import pytest
 from tests.telephony.harness.asterisk import Asterisk
 from tests.telephony.harness.carrier import Carrier
 from tests.telephony.harness.phones import PhoneFactory
+from tests.telephony.harness.preview import export_preview
+
+
+def pytest_xdist_setupnodes():
+    """Export the app once, before the parallel workers start."""
+    export_preview()
+    os.environ["SKIP_EXPORT"] = "1"
 
 
 @pytest.fixture(scope="session")
@@ -32,7 +40,7 @@ def shared_carrier():
 
 @pytest.fixture
 def carrier(shared_carrier):
-    shared_carrier.invites.clear()
+    shared_carrier.reset()
     return shared_carrier
 
 

@@ -12,7 +12,7 @@ import numpy as np
 from tests.telephony.harness.audio import Listener, write_tone
 from tests.telephony.harness.network import ASTERISK_IP, is_port_open
 from tests.telephony.harness.processes import ManagedProcess
-from tests.telephony.harness.redirect import RedirectServer
+from tests.telephony.harness.sip_responses import RedirectServer
 from tests.waiting import wait_until
 
 CONFIG_TEMPLATE = """

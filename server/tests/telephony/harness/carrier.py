@@ -5,6 +5,7 @@ import socket
 import threading
 
 from tests.telephony.harness.network import ASTERISK_IP, CARRIER_IP, SIP_PORT
+from tests.telephony.harness.sip_responses import build_response
 
 REQUEST_LINE = re.compile(rb"(?P<method>[A-Z]+) sip:(?P<number>[^@ ]+)@")
 
@@ -22,6 +23,10 @@ class Carrier:
         """Every number that Asterisk has dialed on the trunk."""
         return {REQUEST_LINE.match(invite)["number"].decode() for invite in self.invites}
 
+    def reset(self):
+        self._ports_by_number.clear()
+        self.invites.clear()
+
     def add_route(self, number, sip_port):
         """Send calls for `number` to CARRIER_IP:`sip_port`."""
         self._ports_by_number[number] = sip_port
@@ -36,3 +41,6 @@ class Carrier:
                     self.invites.append(message)
                 if port := self._ports_by_number.get(request["number"].decode()):
                     self._socket.sendto(message, (CARRIER_IP, port))
+                elif request["method"] == b"INVITE":
+                    response = build_response(message, "404 Not Found")
+                    self._socket.sendto(response, (ASTERISK_IP, SIP_PORT))

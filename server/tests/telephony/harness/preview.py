@@ -27,6 +27,9 @@ class SinglePageHandler(SimpleHTTPRequestHandler):
 
 
 def export_preview():
+    """With SKIP_EXPORT set, keep the previous export, as the end-to-end tests do."""
+    if os.environ.get("SKIP_EXPORT"):
+        return
     command = ["npx", "expo", "export", "--platform", "web", "--no-minify"]
     subprocess.run(
         [*command, "--output-dir", OUTPUT_DIRECTORY, "dev"],
@@ -39,9 +42,7 @@ def export_preview():
 
 @contextmanager
 def serve_preview():
-    """With SKIP_EXPORT set, serve the previous export, as the end-to-end tests do."""
-    if not os.environ.get("SKIP_EXPORT"):
-        export_preview()
+    export_preview()
     with ThreadingHTTPServer(("127.0.0.1", PREVIEW_PORT), SinglePageHandler) as server:
         threading.Thread(target=server.serve_forever, daemon=True).start()
         yield

@@ -6,6 +6,12 @@ from tests.telephony.harness.network import ASTERISK_IP
 COPIED_HEADERS = ("Via:", "From:", "To:", "Call-ID:", "CSeq:")
 
 
+def build_response(request, status, *extra_headers):
+    headers = [line for line in request.decode().splitlines() if line.startswith(COPIED_HEADERS)]
+    lines = [f"SIP/2.0 {status}", *headers, *extra_headers, "Content-Length: 0", "", ""]
+    return "\r\n".join(lines).encode()
+
+
 class RedirectServer:
     """Answers each INVITE with 302, as a desk phone with call forwarding does."""
 
@@ -20,9 +26,6 @@ class RedirectServer:
         while True:
             request, source_address = self._socket.recvfrom(65535)
             if request.startswith(b"INVITE"):
-                lines = request.decode().splitlines()
-                headers = [line for line in lines if line.startswith(COPIED_HEADERS)]
-                response = ["SIP/2.0 302 Moved Temporarily", *headers, self._contact]
-                response += ["Content-Length: 0", "", ""]
-                self._socket.sendto("\r\n".join(response).encode(), source_address)
+                response = build_response(request, "302 Moved Temporarily", self._contact)
+                self._socket.sendto(response, source_address)
                 self.redirect_count += 1
