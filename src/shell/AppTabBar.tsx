@@ -7,13 +7,19 @@ import { VoicemailIcon } from 'phosphor-react-native/src/icons/Voicemail';
 
 import { useUnreadMessageCount } from '@/messages/threadQueries';
 import { TabBar } from '@/ui/TabBar';
+import { useUnreadVoicemailCount } from '@/voicemail/queries';
 
 /** Each key is a route in src/app/(app)/(tabs). A tab shows its `badgeCount`, if it has one. */
 function useTabs() {
   return [
     { key: 'index', label: 'Calls', icon: PhoneIcon },
     { key: 'contacts', label: 'Contacts', icon: UsersIcon },
-    { key: 'voicemail', label: 'Voicemail', icon: VoicemailIcon },
+    {
+      key: 'voicemail',
+      label: 'Voicemail',
+      icon: VoicemailIcon,
+      badgeCount: useUnreadVoicemailCount(),
+    },
     {
       key: 'messages',
       label: 'Messages',

@@ -1,5 +1,6 @@
 import { clearOfflineCache } from '@/api/offlineCache';
 import { startSocket } from '@/api/socket';
+import { playbackService } from '@/audio/playbackService';
 import { startDeviceRegistration } from '@/auth/deviceTokens';
 import type { SessionService } from '@/auth/sessionService';
 import { contactsService } from '@/contacts/contactsService';
@@ -8,6 +9,7 @@ import { historyService } from '@/history/historyService';
 import { messagesService } from '@/messages/messagesService';
 import { notificationService } from '@/notifications/notificationService';
 import { presenceService } from '@/presence/presenceService';
+import { voicemailService } from '@/voicemail/voicemailService';
 
 /** Every feature's socket subscriptions and sign-out clean-up. */
 export const sessionServices: SessionService[] = [
@@ -19,4 +21,6 @@ export const sessionServices: SessionService[] = [
   contactsService,
   presenceService,
   messagesService,
+  playbackService,
+  voicemailService,
 ];
