@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -9,6 +8,7 @@ import { confirmAction } from '@/ui/dialog';
 import { Column } from '@/ui/Flex';
 import { FormTextField } from '@/ui/FormTextField';
 import { Page } from '@/ui/Page';
+import { navigateBack } from '@/ui/PageHeader';
 import { Text } from '@/ui/Text';
 import { useDiscardGuard } from '@/ui/useDiscardGuard';
 
@@ -29,8 +29,7 @@ export function ContactEditor({ contactId, defaultValues }: ContactEditorProps):
 
   function closeEditor() {
     allowLeave();
-    if (router.canGoBack()) router.back();
-    else router.replace('/contacts');
+    navigateBack();
   }
 
   const saveMutation = useApiMutation({

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import { Button } from '@/ui/Button';
 import { Column, Row } from '@/ui/Flex';
 import { FormTextField } from '@/ui/FormTextField';
 import { Page } from '@/ui/Page';
+import { navigateBack } from '@/ui/PageHeader';
 import { QueryState } from '@/ui/QueryState';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
@@ -40,7 +40,7 @@ function StatusForm({ status }: { status: Status }): ReactElement {
     form,
     onSuccess() {
       allowLeave();
-      router.dismissTo('/more');
+      navigateBack();
     },
   });
   const submit = form.handleSubmit((values) => mutation.mutate(values));

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
@@ -10,6 +9,7 @@ import { MIN_PASSWORD_LENGTH, newPasswordSchema } from '@/auth/forms';
 import { Button } from '@/ui/Button';
 import { FormTextField } from '@/ui/FormTextField';
 import { Page } from '@/ui/Page';
+import { navigateBack } from '@/ui/PageHeader';
 import { Text } from '@/ui/Text';
 import { useDiscardGuard } from '@/ui/useDiscardGuard';
 
@@ -30,7 +30,7 @@ export function PasswordScreen(): ReactElement {
     successMessage: 'Password changed',
     onSuccess() {
       allowLeave();
-      router.dismissTo('/more');
+      navigateBack();
     },
   });
   const submit = form.handleSubmit((values) => mutation.mutate(values));

@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
 import { useCalendars } from 'expo-localization';
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -12,6 +11,7 @@ import { NoMatches } from '@/contacts/NoMatches';
 import { Chip } from '@/ui/Chip';
 import { List } from '@/ui/List';
 import { Page } from '@/ui/Page';
+import { navigateBack } from '@/ui/PageHeader';
 import { QueryState } from '@/ui/QueryState';
 import { SearchField } from '@/ui/SearchField';
 import { SelectRow } from '@/ui/SelectRow';
@@ -33,7 +33,7 @@ export function TimeZoneScreen(): ReactElement {
     invalidates: [['rules']],
     onSuccess(user) {
       queryClient.setQueryData(currentUserQuery.queryKey, user);
-      router.dismissTo('/settings/profile');
+      navigateBack();
     },
   });
   const selectedName = mutation.isPending ? mutation.variables : timeZone;
