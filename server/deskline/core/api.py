@@ -4,10 +4,10 @@ import logging
 from collections.abc import Callable
 from typing import Any, TypeVar
 
-from flask import Response, request
+from flask import Request, Response, request
 from flask_openapi3 import APIBlueprint, OpenAPI, Tag
 
-from deskline.core.errors import ErrorResponse
+from deskline.core.errors import INVALID_INPUT_MESSAGE, ErrorResponse, InvalidInputError
 from deskline.core.schemas import Schema
 
 logger = logging.getLogger(__name__)
@@ -17,8 +17,23 @@ BEARER_SCHEME = "accessToken"
 View = TypeVar("View", bound=Callable[..., Any])
 
 
+class ApiRequest(Request):
+    def get_json(self, *args: Any, **kwargs: Any) -> Any:
+        """Refuse a body that is neither empty nor a JSON object."""
+        try:
+            body = super().get_json(*args, **kwargs)
+        except RecursionError:
+            body = None
+        # flask-openapi3 would take anything else for {}, or parse a string a second time.
+        if not isinstance(body, dict) and self.get_data():
+            raise InvalidInputError("invalid_json", INVALID_INPUT_MESSAGE)
+        return body
+
+
 class Application(OpenAPI):
     """Lets a view return a schema instance, or None for 204 No Content."""
+
+    request_class = ApiRequest
 
     def make_response(self, rv: Any) -> Response:
         body, *status_and_headers = rv if isinstance(rv, tuple) else (rv,)
@@ -39,7 +54,8 @@ def create_blueprint(name: str) -> APIBlueprint:
         name,
         name,
         abp_tags=[Tag(name=name)],
-        abp_responses={"default": ErrorResponse},
+        # Unless 422 is declared, flask-openapi3 documents it as an array.
+        abp_responses={422: ErrorResponse, "default": ErrorResponse},
     )
 
 
