@@ -9,18 +9,13 @@ def parse_response(response):
     return response.json() if response.content else None
 
 
-class Employee:
+class ApiUser:
     """A user who is signed in on one mobile. `http` carries that mobile's token."""
 
-    def __init__(self, server, profile):
-        self.id = profile["id"]
-        self.extension = profile["extension"]
-        self.name = profile["displayName"]
-        self.numbers = {number["label"]: number["e164"] for number in profile["numbers"]}
-        self.direct_number = self.numbers["Direct line"]
-        account = {"domain": profile["domain"], "userId": profile["userId"]}
-        self.session = parse_response(server.console.post("/sessions", json=account))
-        self.http = create_http_client(API_URL, self.session["accessToken"])
+    def __init__(self, name, session):
+        self.name = name
+        self.session = session
+        self.http = create_http_client(API_URL, session["accessToken"])
 
     def get(self, path):
         return parse_response(self.http.get(path))
@@ -48,6 +43,19 @@ class Employee:
             expected_directions,
         )
         return self.list_records()
+
+
+class Employee(ApiUser):
+    """A user of the seeded company."""
+
+    def __init__(self, server, profile):
+        account = {"domain": profile["domain"], "userId": profile["userId"]}
+        session = parse_response(server.console.post("/sessions", json=account))
+        super().__init__(profile["displayName"], session)
+        self.id = profile["id"]
+        self.extension = profile["extension"]
+        self.numbers = {number["label"]: number["e164"] for number in profile["numbers"]}
+        self.direct_number = self.numbers["Direct line"]
 
 
 class Company:
