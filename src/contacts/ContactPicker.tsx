@@ -27,6 +27,8 @@ interface ContactPickerProps {
   /** Shows selection marks. The caller keeps the selection. */
   selectedKeys?: readonly string[];
   multiple?: boolean;
+  /** Listed above the contacts. */
+  pinnedTargets?: readonly PickerTarget[];
 }
 
 const SCOPE_TEXT: Record<PickerScope, { placeholder: string; hint: string }> = {
@@ -39,7 +41,11 @@ const SCOPE_TEXT: Record<PickerScope, { placeholder: string; hint: string }> = {
 };
 
 /** Fills a `Page` that has `scroll={false}`. */
-export function ContactPicker({ scope, ...rowProps }: ContactPickerProps): ReactElement {
+export function ContactPicker({
+  scope,
+  pinnedTargets,
+  ...rowProps
+}: ContactPickerProps): ReactElement {
   const [query, setQuery] = useState('');
   const { id: ownUserId, company } = useCurrentUser();
   const { region } = company;
@@ -51,8 +57,8 @@ export function ContactPicker({ scope, ...rowProps }: ContactPickerProps): React
     [officeQuery.data, deviceContacts, ownUserId],
   );
   const targets = useMemo(
-    () => findPickerTargets(contacts, { query, scope, region }),
-    [contacts, query, scope, region],
+    () => findPickerTargets(contacts, { query, scope, region, pinnedTargets }),
+    [contacts, query, scope, region, pinnedTargets],
   );
   const { placeholder, hint } = SCOPE_TEXT[scope];
 
@@ -76,23 +82,24 @@ export function ContactPicker({ scope, ...rowProps }: ContactPickerProps): React
   );
 }
 
-interface TargetRowProps extends Omit<ContactPickerProps, 'scope'> {
+interface TargetRowProps extends Omit<ContactPickerProps, 'scope' | 'pinnedTargets'> {
   target: PickerTarget;
   region: string;
 }
 
 function TargetRow({ target, region, onSelect, selectedKeys, multiple }: TargetRowProps) {
-  const { key, name, label, userId } = target;
+  const { key, name, label, userId, icon } = target;
   const formattedNumber = formatDialNumber(target.number, region);
   const detail = label ? `${label} · ${formattedNumber}` : formattedNumber;
   const props = {
     title: name ?? formattedNumber,
     subtitle: name ? <PresenceText userId={userId} detail={detail} /> : 'Use this number',
-    leading: name ? (
-      <PresenceAvatar userId={userId} name={name} />
-    ) : (
-      <IconCircle icon={DotsNineIcon} tone="accent" />
-    ),
+    leading:
+      name && !icon ? (
+        <PresenceAvatar userId={userId} name={name} />
+      ) : (
+        <IconCircle icon={icon ?? DotsNineIcon} tone="accent" />
+      ),
     onPress: () => onSelect(target),
   };
   if (!selectedKeys) return <ListRow {...props} />;

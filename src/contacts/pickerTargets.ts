@@ -1,7 +1,8 @@
 import { parsePhoneNumber } from '@/format/phoneNumber';
+import type { IconComponent } from '@/ui/Icon';
 
 import { type Contact, isE164, isExtension } from './contact';
-import { searchContacts } from './search';
+import { normalizeText, searchContacts } from './search';
 
 /** `dialable` is any extension or number, and `textable` is full numbers only. */
 export type PickerScope = 'coworkers' | 'dialable' | 'textable';
@@ -13,6 +14,15 @@ export interface PickerTarget {
   name: string | null;
   label: string | null;
   userId: string | null;
+  /** Replaces the avatar of a target that is not a person. */
+  icon?: IconComponent;
+}
+
+interface PickerSearch {
+  query: string;
+  scope: PickerScope;
+  region: string;
+  pinnedTargets?: readonly PickerTarget[];
 }
 
 function getContactTargets(contact: Contact, scope: PickerScope): PickerTarget[] {
@@ -32,14 +42,19 @@ function parseTypedNumber(query: string, scope: PickerScope, region: string): st
   return parsePhoneNumber(query, region);
 }
 
-/** The matching contacts' numbers, and the typed number if none of them has it. */
+function matchesQuery({ name, number }: PickerTarget, query: string): boolean {
+  return normalizeText(`${name} ${number}`).includes(normalizeText(query));
+}
+
+/** The matching pinned targets and contacts' numbers, and the typed number if none of them has it. */
 export function findPickerTargets(
   contacts: Contact[],
-  { query, scope, region }: { query: string; scope: PickerScope; region: string },
+  { query, scope, region, pinnedTargets = [] }: PickerSearch,
 ): PickerTarget[] {
-  const targets = searchContacts(contacts, query).flatMap(({ contact }) =>
-    getContactTargets(contact, scope),
-  );
+  const targets = [
+    ...pinnedTargets.filter((target) => matchesQuery(target, query)),
+    ...searchContacts(contacts, query).flatMap(({ contact }) => getContactTargets(contact, scope)),
+  ];
   const number = parseTypedNumber(query, scope, region);
   if (!number || targets.some((target) => target.number === number)) return targets;
   const typedTarget = { key: number, number, name: null, label: null, userId: null };

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useCurrentUser } from '@/auth/currentUser';
 import { SignOutRow } from '@/auth/SignOutRow';
 import { AdminGroup } from '@/company-audio/AdminGroup';
+import { ContactCenterGroup } from '@/queues/ContactCenterGroup';
 import { MenuGroup } from '@/ui/MenuGroup';
 import { ScrollArea } from '@/ui/ScrollArea';
 import { TabScreen } from '@/ui/TabScreen';
@@ -23,6 +24,7 @@ export function MoreScreen(): ReactElement {
         <ProfileHeader />
         <StatusGroup />
         <MyPhoneGroup />
+        <ContactCenterGroup />
         <AdminGroup />
         <AccountGroup />
         <MenuGroup>

@@ -1,6 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 
 import { ReturnToCallBanner } from '@/calls/ReturnToCallBanner';
+import { WrapUpBanner } from '@/queues/WrapUpBanner';
 import { useTheme } from '@/ui/theme';
 import { TopBannerLayout } from '@/ui/TopBannerLayout';
 
@@ -9,7 +10,14 @@ import { AppTabBar } from './AppTabBar';
 export function TabLayout() {
   const { colors } = useTheme();
   return (
-    <TopBannerLayout banner={<ReturnToCallBanner />}>
+    <TopBannerLayout
+      banner={
+        <>
+          <ReturnToCallBanner />
+          <WrapUpBanner />
+        </>
+      }
+    >
       <Tabs
         tabBar={(props) => <AppTabBar {...props} />}
         screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.background } }}

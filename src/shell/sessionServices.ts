@@ -10,6 +10,7 @@ import { messagesService } from '@/messages/messagesService';
 import { notificationService } from '@/notifications/notificationService';
 import { presenceService } from '@/presence/presenceService';
 import { voicemailService } from '@/voicemail/voicemailService';
+import { queuesService } from '@/queues/queuesService';
 
 /** Every feature's socket subscriptions and sign-out clean-up. */
 export const sessionServices: SessionService[] = [
@@ -20,6 +21,7 @@ export const sessionServices: SessionService[] = [
   historyService,
   contactsService,
   presenceService,
+  queuesService,
   messagesService,
   playbackService,
   voicemailService,

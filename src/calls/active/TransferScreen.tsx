@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 
 import { ContactPicker } from '@/contacts/ContactPicker';
 import { useRemoteParty } from '@/contacts/names';
+import { useQueueTargets } from '@/queues/useQueueTargets';
 import { MenuGroup } from '@/ui/MenuGroup';
 import { MenuRow } from '@/ui/MenuRow';
 import { Page } from '@/ui/Page';
@@ -25,6 +26,7 @@ function TransferPage({ call }: { call: Call }): ReactElement {
   const [selection, setSelection] = useState({ number: '', name: null as string | null });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const target = useRemoteParty(selection.number, selection.name);
+  const queueTargets = useQueueTargets();
   const { runAction } = usePendingAction();
 
   async function transfer(mode: TransferMode): Promise<void> {
@@ -38,6 +40,7 @@ function TransferPage({ call }: { call: Call }): ReactElement {
     <Page title="Transfer to" subtitle={`${caller.title} is still on the line`} scroll={false}>
       <ContactPicker
         scope="dialable"
+        pinnedTargets={queueTargets}
         onSelect={(selectedTarget) => {
           setSelection(selectedTarget);
           setIsSheetOpen(true);

@@ -1,0 +1,88 @@
+import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
+import type { ReactElement } from 'react';
+
+import { useIsOnline } from '@/api/connectivity';
+import { useElapsedSec } from '@/calls/useElapsedSec';
+import { formatDuration, formatTimer } from '@/format/duration';
+import { Column, Row } from '@/ui/Flex';
+import { Icon } from '@/ui/Icon';
+import { Text } from '@/ui/Text';
+import { type ColorName, createStyles, spacing } from '@/ui/theme';
+
+import { isLongWait, type Queue } from './queueList';
+
+// Three figures share one row, which must fit the narrowest phone.
+const MAX_FONT_SCALE = 1.3;
+
+export function QueueFigures({ queue, isMuted }: { queue: Queue; isMuted: boolean }): ReactElement {
+  const styles = useStyles();
+  const color = isMuted ? 'muted' : 'text';
+  const agentCount = queue.agentIds.length;
+  return (
+    <Row align="stretch" gap="md" style={styles.row}>
+      <Figure label="Waiting" value={String(queue.waiting)} color={color} />
+      <Column style={styles.separator} />
+      <LongestWait queue={queue} color={color} />
+      <Column style={styles.separator} />
+      <Figure
+        label={agentCount === 1 ? 'Agent' : 'Agents'}
+        value={String(agentCount)}
+        color={color}
+      />
+    </Row>
+  );
+}
+
+function LongestWait({ queue, color }: { queue: Queue; color: ColorName }): ReactElement {
+  // Offline, the timer would keep counting for a caller who may have been answered.
+  const startTime = useIsOnline() ? queue.oldestEnteredAt : null;
+  const waitSec = useElapsedSec(startTime);
+  const isLong = isLongWait(queue, waitSec);
+  const spokenWait = formatDuration(waitSec) + (isLong ? ', long wait' : '');
+  return (
+    <Figure
+      label="Longest wait"
+      value={startTime ? formatTimer(waitSec) : '–'}
+      spokenValue={startTime ? spokenWait : 'none'}
+      color={isLong ? 'warning' : color}
+      isWide
+    />
+  );
+}
+
+interface FigureProps {
+  label: string;
+  value: string;
+  spokenValue?: string;
+  color: ColorName;
+  isWide?: boolean;
+}
+
+function Figure({ label, value, spokenValue = value, color, isWide }: FigureProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Column
+      accessible
+      role="group"
+      aria-label={`${label}: ${spokenValue}`}
+      flex
+      style={isWide && styles.wideFigure}
+    >
+      <Row gap="xs">
+        <Text variant="title" color={color} tabular maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {value}
+        </Text>
+        {color === 'warning' && <Icon icon={WarningIcon} size={16} color={color} weight="fill" />}
+      </Row>
+      <Text variant="secondary" color="muted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {label}
+      </Text>
+    </Column>
+  );
+}
+
+const useStyles = createStyles((theme) => ({
+  row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  separator: { width: 1, backgroundColor: theme.colors.border },
+  wideFigure: { minWidth: 104 },
+}));
