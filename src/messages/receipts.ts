@@ -3,7 +3,7 @@ import { queryClient } from '@/api/queryClient';
 import { toInfiniteQueryOptions } from '@/api/usePagedQuery';
 import { getCurrentUser } from '@/auth/currentUser';
 
-import { getMessageListOptions } from './messageQueries';
+import { findCachedMessage, getMessageListOptions } from './messageQueries';
 import type { Thread } from './types';
 
 /** A failure needs no report: the next reconnection or visit sends the receipt again. */
@@ -24,8 +24,9 @@ function isAwaitingDelivery({ kind, lastMessage }: Thread): boolean {
 
 /** Downloads the chats that have undelivered messages, then reports that this phone has them. */
 export async function acknowledgeDeliveries(threads: Thread[]): Promise<void> {
-  for (const { id } of threads.filter(isAwaitingDelivery)) {
-    const options = toInfiniteQueryOptions(getMessageListOptions(id));
+  for (const { id, lastMessage } of threads.filter(isAwaitingDelivery)) {
+    const staleTime = lastMessage && findCachedMessage(id, lastMessage.id) ? Infinity : 0;
+    const options = { ...toInfiniteQueryOptions(getMessageListOptions(id)), staleTime };
     const data = await queryClient.fetchInfiniteQuery(options).catch(ignoreFailure);
     const newestMessage = data?.pages[0]?.items[0];
     if (newestMessage) await sendReceipt(id, newestMessage.sequence, false);

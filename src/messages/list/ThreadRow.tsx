@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useCurrentUser } from '@/auth/currentUser';
 import { formatTimeOrDay } from '@/format/time';
@@ -9,6 +10,7 @@ import { Badge } from '@/ui/Badge';
 import { Chip } from '@/ui/Chip';
 import { ListRow } from '@/ui/ListRow';
 import { Text } from '@/ui/Text';
+import { useIsCompact } from '@/ui/useIsCompact';
 
 import { useDraft } from '../drafts';
 import { useOutboxEntries } from '../outbox/outboxStore';
@@ -30,6 +32,7 @@ export function ThreadRow({ thread, match }: ThreadRowProps): ReactElement {
   const presence = usePresence(identity.coworkerId);
   const entries = useOutboxEntries(thread.id);
   const draft = useDraft(thread.id);
+  const isCompact = useIsCompact();
 
   const preview = match
     ? previewMessage(thread, match, ownUserId)
@@ -48,7 +51,7 @@ export function ThreadRow({ thread, match }: ThreadRowProps): ReactElement {
       title={identity.title}
       titleAccessory={
         lineText ? (
-          <Chip label={lineText} tone="secondary" />
+          <Chip label={(isCompact && thread.lineLabel) || lineText} tone="secondary" />
         ) : (
           presenceText && (
             <Text variant="caption" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.4}>
@@ -60,9 +63,12 @@ export function ThreadRow({ thread, match }: ThreadRowProps): ReactElement {
       subtitle={<PreviewLine preview={preview} isUnread={unreadCount > 0} />}
       leading={<ThreadAvatar identity={identity} />}
       meta={time}
+      style={styles.row}
       unread={unreadCount > 0}
       indicator={unreadCount > 0 && <Badge count={unreadCount} />}
       onPress={() => router.push(`/threads/${thread.id}${match ? `?match=${match.sequence}` : ''}`)}
     />
   );
 }
+
+const styles = StyleSheet.create({ row: { minHeight: 68 } });

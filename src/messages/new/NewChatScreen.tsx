@@ -13,15 +13,15 @@ import { showToast } from '@/ui/toast';
 import { useDiscardGuard } from '@/ui/useDiscardGuard';
 
 import { getFirstName } from '../threadIdentity';
-import { MAX_TITLE_LENGTH, openChat, showThread } from './openThread';
+import { MAX_TITLE_LENGTH, openChat, useShowThread } from './openThread';
 
 const MAX_MEMBER_COUNT = 50;
 
 function DirectChatRedirect({ userId }: { userId: string }): ReactElement {
-  const { mutate, error } = useMutation({ mutationFn: (id: string) => openChat([id]) });
-  // A callback given to `mutate` does not run after the user has left this screen.
-  useEffect(() => mutate(userId, { onSuccess: showThread }), [mutate, userId]);
-  const refetch = () => mutate(userId, { onSuccess: showThread });
+  const onSuccess = useShowThread();
+  const { mutate, error } = useMutation({ mutationFn: (id: string) => openChat([id]), onSuccess });
+  useEffect(() => mutate(userId), [mutate, userId]);
+  const refetch = () => mutate(userId);
   return (
     <Page title="Chat" scroll={false}>
       <QueryState query={{ data: undefined, error, refetch }}>{null}</QueryState>
@@ -36,6 +36,7 @@ function MemberPicker(): ReactElement {
   const isGroup = members.length > 1;
   const title = (isGroup && titleText.trim()) || undefined;
   const allowLeave = useDiscardGuard(title !== undefined);
+  const showThread = useShowThread();
   const opening = useApiMutation({
     mutationFn: () => openChat(memberIds, title),
     onSuccess(thread) {

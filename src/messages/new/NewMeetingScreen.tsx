@@ -18,10 +18,11 @@ import { MenuGroup } from '@/ui/MenuGroup';
 import { MenuRow } from '@/ui/MenuRow';
 import { Page } from '@/ui/Page';
 import { navigateBack } from '@/ui/PageHeader';
+import { Text } from '@/ui/Text';
 import { useDiscardGuard } from '@/ui/useDiscardGuard';
 
 import { enqueueMessage } from '../outbox/outbox';
-import { MAX_TITLE_LENGTH, openChat, showThread } from './openThread';
+import { MAX_TITLE_LENGTH, openChat, useShowThread } from './openThread';
 
 const MIN_NOTICE_MINUTES = 10;
 const meetingSchema = z.object({
@@ -45,6 +46,7 @@ export function NewMeetingScreen(): ReactElement {
   });
   const { field, fieldState } = useController({ control: form.control, name: 'startsAt' });
   const allowLeave = useDiscardGuard(form.watch('title') !== '');
+  const showThread = useShowThread();
   const invitation = useApiMutation({
     async mutationFn({ title, startsAt }: z.infer<typeof meetingSchema>) {
       const thread = threadId ? { id: threadId } : await openChat([userId]);
@@ -77,7 +79,7 @@ export function NewMeetingScreen(): ReactElement {
         maxLength={MAX_TITLE_LENGTH}
       />
       <Column gap="sm">
-        <MenuGroup title="When" footer="Everyone sees the time in their own time zone.">
+        <MenuGroup title="When">
           <MenuRow
             icon={CalendarBlankIcon}
             label="Date"
@@ -92,6 +94,9 @@ export function NewMeetingScreen(): ReactElement {
           />
         </MenuGroup>
         <FieldError message={fieldState.error?.message} />
+        <Text variant="secondary" color="muted">
+          Everyone sees the time in their own time zone.
+        </Text>
       </Column>
     </Page>
   );

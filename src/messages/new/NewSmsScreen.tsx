@@ -11,24 +11,25 @@ import { Page } from '@/ui/Page';
 import { Text } from '@/ui/Text';
 
 import { getListedThreads } from '../threadQueries';
-import { openSms, showThread } from './openThread';
+import { openSms, useShowThread } from './openThread';
+import { listSmsNumbers } from './smsNumbers';
 import { SmsNumberPicker } from './SmsNumberPicker';
 import { SmsRecipientStep } from './SmsRecipientStep';
 
 export function NewSmsScreen(): ReactElement {
   const { to } = useLocalSearchParams<{ to?: string }>();
   const recipient = useRemoteParty(to ?? '');
-  const numbers = useCurrentUser().numbers.filter(({ allowsSms }) => allowsSms);
   // A person who has been texted before keeps hearing from the same number.
   const [lastUsedNumber] = useState(
     () => getListedThreads().find(({ toNumber }) => toNumber === to)?.fromNumber,
   );
-  const [chosenNumber, setChosenNumber] = useState(lastUsedNumber);
+  const numbers = listSmsNumbers(useCurrentUser(), lastUsedNumber);
+  const [chosenNumber, setChosenNumber] = useState<string>();
   const [isChoosingRecipient, setIsChoosingRecipient] = useState(false);
   const line = numbers.find(({ e164 }) => e164 === chosenNumber) ?? numbers[0];
   const opening = useApiMutation({
     mutationFn: (pair: [from: string, to: string]) => openSms(...pair),
-    onSuccess: showThread,
+    onSuccess: useShowThread(),
   });
 
   if (!line) {
@@ -47,7 +48,6 @@ export function NewSmsScreen(): ReactElement {
     const showNumbers = () => setIsChoosingRecipient(false);
     return <SmsRecipientStep lineLabel={line.label} onSelect={openThread} onBack={showNumbers} />;
   }
-  const isLastUsed = ({ e164 }: typeof line) => Number(e164 === lastUsedNumber);
   return (
     <Page
       title="New SMS"
@@ -69,11 +69,7 @@ export function NewSmsScreen(): ReactElement {
         />
       }
     >
-      <SmsNumberPicker
-        numbers={numbers.sort((first, second) => isLastUsed(second) - isLastUsed(first))}
-        selectedNumber={line.e164}
-        onSelect={setChosenNumber}
-      />
+      <SmsNumberPicker numbers={numbers} selectedNumber={line.e164} onSelect={setChosenNumber} />
     </Page>
   );
 }

@@ -2,9 +2,8 @@ import { ChatTextIcon } from 'phosphor-react-native/src/icons/ChatText';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useCurrentUser, type User } from '@/auth/currentUser';
+import { useCurrentUser } from '@/auth/currentUser';
 import { NoMatches } from '@/contacts/NoMatches';
-import { normalizeText } from '@/contacts/search';
 import { formatPhoneNumber } from '@/format/phoneNumber';
 import { Chip } from '@/ui/Chip';
 import { Column } from '@/ui/Flex';
@@ -15,17 +14,7 @@ import { SelectRow } from '@/ui/SelectRow';
 import { spacing } from '@/ui/theme';
 
 import { useDebouncedValue } from '../useDebouncedValue';
-
-type BusinessNumber = User['numbers'][number];
-
-/** Matches the label, or the digits of a query that has no letters. */
-export function filterNumbers(numbers: BusinessNumber[], query: string): BusinessNumber[] {
-  const text = normalizeText(query);
-  const digits = /[a-z]/.test(text) ? '' : text.replace(/\D/g, '').replace(/^0(?=\d{5})/, '');
-  return numbers.filter(
-    ({ label, e164 }) => normalizeText(label).includes(text) || (digits && e164.includes(digits)),
-  );
-}
+import { type BusinessNumber, filterNumbers } from './smsNumbers';
 
 interface SmsNumberPickerProps {
   numbers: BusinessNumber[];

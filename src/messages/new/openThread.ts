@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 
 import { api } from '@/api/client';
 
@@ -24,8 +24,12 @@ export async function openSms(fromNumber: string, toNumber: string): Promise<Thr
   return listedThread ?? api.post('/threads/sms', { body: { fromNumber, toNumber } });
 }
 
-/** Replaces the current screen, so that Back from the thread skips it. */
-export function showThread(thread: Thread): void {
-  cacheThread(thread);
-  router.replace(`/threads/${thread.id}`);
+/** Returns a function that replaces the calling screen with a thread, so that Back skips it. */
+export function useShowThread(): (thread: Thread) => void {
+  const navigation = useNavigation();
+  return (thread) => {
+    cacheThread(thread);
+    // A slow response can arrive after the user has left.
+    if (navigation.isFocused()) router.replace(`/threads/${thread.id}`);
+  };
 }

@@ -41,7 +41,7 @@ export function MeetingCard({ meeting, callAction }: MeetingCardProps): ReactEle
         </Column>
       </Row>
       {callAction && (
-        <Button {...callAction} icon={PhoneIcon} iconWeight="fill" variant="neutral" size="small" />
+        <Button {...callAction} icon={PhoneIcon} iconWeight="fill" variant="outline" size="small" />
       )}
     </Column>
   );
