@@ -19,6 +19,8 @@ function onPushToken(listener: (token: string) => void) {
 /** Replays the payload stored as a tap, at launch or when the app returns to the foreground. */
 function onTap(listener: (data: NotificationData) => void) {
   function replayTap() {
+    // An unloading page also changes its visibility, and must leave the tap for the next launch.
+    if (document.hidden) return;
     const payload = localStorage.getItem(storageKeys.notificationTap);
     localStorage.removeItem(storageKeys.notificationTap);
     if (payload) listener(JSON.parse(payload));

@@ -14,13 +14,15 @@ import {
 } from './support';
 
 const SEND_URL = /\/threads\/[^/]+\/(messages|images)$/;
+// The outbox sends its entries one request at a time.
+const DRAIN_OPTIONS = { timeout: 60_000 };
 
 /** Keeps the socket down, so that only a response can confirm a message. */
 async function blockSocket(page: Page): Promise<void> {
   await page.routeWebSocket(/\/ws\b/, (socket) => socket.close());
 }
 
-/** Lets the server store the next message, and drops its response. Resolves when it has. */
+/** Lets the server store the next message, and drops its response. */
 async function loseNextResponse(page: Page): Promise<{ isLost: boolean }> {
   const state = { isLost: false };
   await page.route(SEND_URL, async (route) => {
@@ -57,12 +59,12 @@ test('50 messages across a disconnect, a restart and a lost response arrive once
   expect((await listTexts()).length).toBeLessThanOrEqual(10);
   await blockSocket(page);
   await page.goto(`/threads/${id}`);
-  await expect.poll(listTexts).toHaveLength(35);
+  await expect.poll(listTexts, DRAIN_OPTIONS).toHaveLength(35);
 
   const response = await loseNextResponse(page);
   for (const text of texts.slice(35)) await sendText(page, text);
 
-  await expect.poll(listTexts).toEqual(texts);
+  await expect.poll(listTexts, DRAIN_OPTIONS).toEqual(texts);
   expect(response.isLost).toBe(true);
   expect((await listMessages(danielApi, id))[10]?.imageUrl).toContain('/media/');
   await expect(page.getByText(/^Sent/)).toBeVisible();

@@ -18,7 +18,7 @@ export function DraftImage({ imageId, onRemove }: DraftImageProps): ReactElement
   const uri = useStoredImageUri(imageId);
   return (
     <Row align="flex-start" style={styles.row}>
-      <Image source={uri} alt="Attached photo" style={styles.image} />
+      <Image source={uri} accessibilityLabel="Attached photo" style={styles.image} />
       <IconButton icon={XIcon} label="Remove photo" size={28} weight="bold" onPress={onRemove} />
     </Row>
   );

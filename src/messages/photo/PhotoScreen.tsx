@@ -49,7 +49,7 @@ export function PhotoScreen(): ReactElement {
             <Image
               source={getImageSource(message, 'imageUrl')}
               placeholder={getImageSource(message, 'thumbnailUrl')}
-              alt={message.text ?? 'Photo'}
+              accessibilityLabel={message.text ?? 'Photo'}
               contentFit="contain"
               placeholderContentFit="contain"
               allowDownscaling={false}

@@ -31,6 +31,7 @@ export function MessageBubble(props: MessageBubbleProps): ReactElement {
     <Pressable
       // A meeting's button must stay reachable, which it is not inside an accessible view.
       accessible={!meeting}
+      accessibilityHint={bubble.isOwn ? 'From you' : `From ${bubble.senderName ?? 'them'}`}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={onLongPress}
       role={openPhoto && !text ? 'button' : undefined}

@@ -43,7 +43,7 @@ export function MessageImage({ bubble, size }: { bubble: Bubble; size: ImageSize
       ) : (
         <Image
           source={source?.uri ? source : undefined}
-          alt="Photo"
+          accessibilityLabel="Photo"
           style={StyleSheet.absoluteFill}
           onError={() => setFailedUri(source?.uri)}
         />

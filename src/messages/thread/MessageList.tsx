@@ -2,7 +2,6 @@ import { ArrowDownIcon } from 'phosphor-react-native/src/icons/ArrowDown';
 import { type ReactElement, type Ref, useState } from 'react';
 import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 
-import { triggerHaptic } from '@/ui/haptics';
 import { IconButton } from '@/ui/IconButton';
 import { spacing, useTheme } from '@/ui/theme';
 
@@ -44,16 +43,14 @@ export function MessageList({ ref, thread, bubbles, ...props }: MessageListProps
         data={bubbles}
         renderItem={({ item }) => (
           <MessageRow
-            thread={thread}
             bubble={item}
+            namesSenders={thread.memberIds.length !== 2}
+            canRetry={!thread.isOptedOut}
             callAction={props.callAction}
             isHighlighted={
               item.message !== undefined && item.message.sequence === props.matchSequence
             }
-            onLongPress={() => {
-              triggerHaptic();
-              setMenuKey(item.key);
-            }}
+            onOpenMenu={setMenuKey}
           />
         )}
         ListFooterComponent={

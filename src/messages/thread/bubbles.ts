@@ -29,7 +29,8 @@ export interface Bubble extends BubbleContent {
 
 function fromMessage(message: Message, ownUserId: string): BubbleContent {
   const key = (message.senderId === ownUserId && message.clientId) || message.id;
-  return { ...message, key, message };
+  const { senderId, senderName, text, imageSize, meeting, sentAt, status } = message;
+  return { key, senderId, senderName, text, imageSize, meeting, sentAt, status, message };
 }
 
 function fromEntry(entry: OutboxEntry, ownUserId: string): BubbleContent {
