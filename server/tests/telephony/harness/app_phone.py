@@ -9,6 +9,7 @@ import numpy as np
 
 from tests.telephony.harness.audio import SAMPLE_RATE, Listener, write_tone
 from tests.telephony.harness.preview import PREVIEW_URL
+from tests.telephony.harness.processes import START_TIMEOUT_SEC
 from tests.telephony.harness.server import API_URL
 from tests.waiting import DEFAULT_TIMEOUT_SEC
 
@@ -40,11 +41,12 @@ class AppPhone(Listener):
             permissions=["microphone"],
             storage_state={"origins": [{"origin": PREVIEW_URL, "localStorage": entries}]},
         )
-        self.page.set_default_timeout(DEFAULT_TIMEOUT_SEC * 1000)
+        self.page.set_default_timeout(START_TIMEOUT_SEC * 1000)
         self.page.add_init_script(path=PROBE_PATH)
         # The phone can be rung once it has registered its push token.
         with self.page.expect_response(lambda item: "pushToken" in (item.request.post_data or "")):
             self.page.goto("/")
+        self.page.set_default_timeout(DEFAULT_TIMEOUT_SEC * 1000)
 
     def press(self, label):
         self.page.get_by_role("button", name=label, exact=True).click()
