@@ -11,13 +11,13 @@ ROUTES = sorted(
     for rule in create_api().url_map.iter_rules()
     for method in rule.methods - {"HEAD", "OPTIONS"}
 )
-SIGNED_ROUTES = {
+PUBLIC_ROUTES = {
+    # A signature takes the place of the token.
     "GET /internal/media/{signature}/{id}.wav",
     "GET /media/{id}.{extension}",
     "POST /webhooks/sms/messages",
     "POST /webhooks/sms/receipts",
-}
-PUBLIC_ROUTES = SIGNED_ROUTES | {
+    # Open to anyone.
     "GET /health",
     "GET /ready",
     "GET /sounds/{name}.wav",

@@ -4,6 +4,7 @@ import compileall
 import os
 import shlex
 import shutil
+import signal
 import subprocess
 import sys
 from contextlib import ExitStack, closing, contextmanager
@@ -26,6 +27,9 @@ from tests.telephony.harness.server import (
     create_http_client,
     create_redis,
 )
+from tests.waiting import wait_for_value
+
+STOP_TIMEOUT_SEC = 90
 
 
 class Deployment:
@@ -60,6 +64,12 @@ class Deployment:
         self.run_command(self._migration_command)
         start_processes(*self.services.values())
 
+    def stop(self):
+        """Send SIGTERM to each service, as a supervisor does, and wait for it to exit."""
+        for service in self.services.values():
+            os.kill(service.pid, signal.SIGTERM)
+        wait_for_value(self._list_running_services, [], STOP_TIMEOUT_SEC)
+
     def close(self):
         for process in (*self.services.values(), self._redis):
             process.kill()
@@ -89,10 +99,13 @@ class Deployment:
     def read_logs(self):
         return "".join(service.read_log() for service in self.services.values())
 
+    def _list_running_services(self):
+        return [name for name, service in self.services.items() if service.is_running]
+
 
 def build_environment(asterisk, relay):
     return {
-        "PATH": f"{Path(sys.executable).parent}:{os.environ['PATH']}",
+        "PATH": f"{Path(sys.executable).absolute().parent}:{os.environ['PATH']}",
         "PYTHONPATH": "",
         "WEB_CONCURRENCY": "2",
         "SECRET_KEY": token_hex(),

@@ -37,7 +37,7 @@ def test_backup_restores_into_an_empty_server(deployment, account, ben, gateway,
     greeting_url = parse_response(ben.http.post("/greetings", **upload))["audioUrl"]
     greeting_audio = ben.http.get(greeting_url).content
     # A periodic job would change rows between the snapshot and the dump.
-    deployment.close()
+    deployment.stop()
     expected_tables, expected_files = read_tables(deployment), read_media_files(deployment)
 
     run_without_containers(deployment, backup_commands)
