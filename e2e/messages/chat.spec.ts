@@ -17,6 +17,8 @@ test("acceptance 11: the recipient's push shows a preview of a sent image", asyn
   openClient,
   devConsole,
 }) => {
+  // It launches the app four times, on two phones.
+  test.slow();
   const daniel = await openClient(company.users.daniel);
   const { page } = await signIn(company.users.maya, { path: '/messages' });
   await startNew(page, 'Chat');
