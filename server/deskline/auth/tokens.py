@@ -7,7 +7,7 @@ from uuid import UUID
 from flask_jwt_extended import create_access_token, create_refresh_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
-from sqlalchemy import Select, select
+from sqlalchemy import Select, bindparam, select
 from sqlalchemy.orm import joinedload
 
 from deskline.auth.schemas import TokensSchema
@@ -21,6 +21,14 @@ from deskline.devices.service import create_mobile_device, revoke_device
 
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 REFRESH_GRACE_PERIOD = timedelta(minutes=5)
+
+_ACTIVE_DEVICE = select(Device).where(
+    Device.id == bindparam("device_id"), Device.revoked_at.is_(None)
+)
+_DEVICE_WITH_USER = _ACTIVE_DEVICE.options(
+    joinedload(Device.user, innerjoin=True).joinedload(User.company, innerjoin=True)
+)
+_LOCKED_DEVICE_WITH_USER = _DEVICE_WITH_USER.with_for_update(of=Device, read=True)
 
 
 class InvalidTokenError(UnauthorizedError):
@@ -48,16 +56,12 @@ def create_tokens(device: Device) -> TokensSchema:
 def authenticate_device(access_token: str, *, lock: bool = False) -> Device:
     """Return the token's device with its user and company, in one query."""
     claims = _decode_claims(access_token, "access")
-    user_loader = joinedload(Device.user, innerjoin=True).joinedload(User.company, innerjoin=True)
-    statement = select(Device).options(user_loader)
-    if lock:
-        statement = statement.with_for_update(of=Device, read=True)
-    return _load_device(claims, statement)
+    return _load_device(claims, _LOCKED_DEVICE_WITH_USER if lock else _DEVICE_WITH_USER)
 
 
 def rotate_tokens(refresh_token: str) -> TokensSchema:
     claims = _decode_claims(refresh_token, "refresh")
-    device = _load_device(claims, select(Device).with_for_update(key_share=True))
+    device = _load_device(claims, _ACTIVE_DEVICE.with_for_update(key_share=True))
     if claims["generation"] == device.refresh_generation:
         device.refresh_generation += 1
         device.refreshed_at = get_current_time()
@@ -87,9 +91,7 @@ def _decode_claims(token: str, token_type: Literal["access", "refresh"]) -> dict
 
 
 def _load_device(claims: dict[str, Any], statement: Select[Device]) -> Device:
-    device = db.session.scalar(
-        statement.where(Device.id == UUID(claims["sub"]), Device.revoked_at.is_(None))
-    )
+    device = db.session.scalar(statement, {"device_id": UUID(claims["sub"])})
     if device is None:
         raise InvalidTokenError
     return device

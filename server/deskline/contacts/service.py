@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from deskline.companies.models import User
 from deskline.contacts.directory import list_directory
@@ -17,24 +17,27 @@ from deskline.contacts.schemas import (
     ContactSchema,
     ContactSource,
 )
-from deskline.core.database import db
+from deskline.core.database import ResultRow, db
 from deskline.core.errors import ConflictError
 from deskline.core.events import publish_to_users
 from deskline.core.queries import get_or_404
 
 MAX_CONTACT_COUNT = 5000
 
+_PERSONAL_PAGE = (
+    select(PersonalContact.__table__)
+    .where(PersonalContact.owner_id == bindparam("owner_id"))
+    .where(PersonalContact.id > bindparam("after_id"))
+    .order_by(PersonalContact.id)
+    .limit(bindparam("row_limit"))
+)
+
 
 def list_contacts(user: User, query: ContactPageQuery) -> ContactPage:
     """Return one page of the directory merged with the personal contacts, in ID order."""
     after_id = query.cursor or UUID(int=0)
-    personal_contacts = db.session.scalars(
-        select(PersonalContact)
-        .where(PersonalContact.owner_id == user.id, PersonalContact.id > after_id)
-        .order_by(PersonalContact.id)
-        .limit(query.limit + 1)
-    )
-    contacts = [serialize_contact(contact) for contact in personal_contacts]
+    parameters = {"owner_id": user.id, "after_id": after_id, "row_limit": query.limit + 1}
+    contacts = [serialize_contact(row) for row in db.session.execute(_PERSONAL_PAGE, parameters)]
     contacts += list_directory(user.company_id, after_id, query.limit + 1)
     contacts.sort(key=lambda contact: contact.id)
     items = contacts[: query.limit]
@@ -68,7 +71,7 @@ def delete_contact(owner: User, contact_id: UUID) -> None:
     publish_to_users(ContactEvent(id=contact_id), [owner.id])
 
 
-def serialize_contact(contact: PersonalContact) -> ContactSchema:
+def serialize_contact(contact: PersonalContact | ResultRow) -> ContactSchema:
     return ContactSchema(
         id=contact.id,
         owner_id=contact.owner_id,

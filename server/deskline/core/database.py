@@ -13,6 +13,8 @@ from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 from deskline.core.clock import get_current_time
 
 CreatedAt = Annotated[datetime, mapped_column(default=get_current_time)]
+# Lists read plain rows, which load several times faster than model instances.
+ResultRow = sa.Row[*tuple[Any, ...]]
 
 
 class Base(DeclarativeBase):

@@ -3,18 +3,16 @@
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence
 from datetime import datetime
-from typing import TypeVar
+from typing import Any
 from uuid import UUID
 
 from pydantic import AwareDatetime, Field, TypeAdapter
-from sqlalchemy import Select, tuple_
+from sqlalchemy import Select, bindparam, tuple_
 from sqlalchemy.orm import InstrumentedAttribute
 
-from deskline.core.database import Entity, db
+from deskline.core.database import ResultRow, db
 from deskline.core.errors import InvalidFieldError
 from deskline.core.schemas import RequestSchema, Schema
-
-EntityType = TypeVar("EntityType", bound=Entity)
 
 cursor_adapter: TypeAdapter[tuple[datetime, UUID]] = TypeAdapter(tuple[AwareDatetime, UUID])
 
@@ -41,16 +39,32 @@ def decode_cursor(cursor: str) -> tuple[datetime, UUID]:
         raise InvalidFieldError("cursor", "Refresh the list and try again.") from error
 
 
-def fetch_page(
-    statement: Select[EntityType], time_column: InstrumentedAttribute[datetime], query: PageQuery
-) -> tuple[Sequence[EntityType], str | None]:
-    """Return one page of `statement` and the cursor of the next page, if there is one."""
-    id_column = time_column.class_.id
-    if query.cursor:
-        statement = statement.where(tuple_(time_column, id_column) < decode_cursor(query.cursor))
-    statement = statement.order_by(time_column.desc(), id_column.desc()).limit(query.limit + 1)
-    rows = db.session.scalars(statement).all()
-    if len(rows) <= query.limit:
-        return rows, None
-    last_row = rows[query.limit - 1]
-    return rows[: query.limit], encode_cursor(getattr(last_row, time_column.key), last_row.id)
+class KeysetQuery:
+    """Pages through `statement`, which must select `time_column` and the `id` of its table.
+
+    Create it once per list: building a statement costs about as much as running it.
+    """
+
+    def __init__(
+        self, statement: Select[*tuple[Any, ...]], time_column: InstrumentedAttribute[datetime]
+    ) -> None:
+        id_column = time_column.class_.id
+        cursor = tuple_(bindparam("cursor_time", type_=time_column.type), bindparam("cursor_id"))
+        statement = statement.order_by(time_column.desc(), id_column.desc())
+        self._time_key = time_column.key
+        self._first_page = statement.limit(bindparam("row_limit"))
+        self._later_page = self._first_page.where(tuple_(time_column, id_column) < cursor)
+
+    def fetch_page(
+        self, query: PageQuery, **parameters: object
+    ) -> tuple[Sequence[ResultRow], str | None]:
+        """Return one page and the cursor of the next page, if there is one."""
+        parameters["row_limit"] = query.limit + 1
+        if query.cursor:
+            parameters["cursor_time"], parameters["cursor_id"] = decode_cursor(query.cursor)
+        statement = self._later_page if query.cursor else self._first_page
+        rows = db.session.execute(statement, parameters).all()
+        if len(rows) <= query.limit:
+            return rows, None
+        last_row = rows[query.limit - 1]
+        return rows[: query.limit], encode_cursor(getattr(last_row, self._time_key), last_row.id)

@@ -1,5 +1,6 @@
 """The base of every request, response and event schema."""
 
+from functools import cache
 from typing import Any
 from uuid import UUID
 
@@ -23,6 +24,12 @@ class Schema(BaseModel):
 
 class RequestSchema(Schema):
     """Input from a client: its text must be storable in PostgreSQL."""
+
+    @classmethod
+    @cache
+    def model_json_schema(cls, *args: Any, **kwargs: Any) -> dict[str, Any]:
+        """Cached, because flask-openapi3 calls it for each request with a query or header."""
+        return super().model_json_schema(*args, **kwargs)
 
     @field_validator("*")
     @classmethod

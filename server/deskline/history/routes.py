@@ -16,8 +16,7 @@ blueprint = create_blueprint("history")
 
 @blueprint.get("/history", responses={200: CallRecordPage})
 def list_records(query: HistoryQuery) -> CallRecordPage:
-    records, next_cursor = service.list_records(get_current_user().id, query)
-    return CallRecordPage(items=records, next_cursor=next_cursor)
+    return service.list_records(get_current_user().id, query)
 
 
 @blueprint.get("/history/<uuid:id>", responses={200: CallRecordDetailSchema})

@@ -3,23 +3,31 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, literal_column, select
 
 from deskline.core.clock import get_current_time
 from deskline.core.database import db
-from deskline.core.pagination import fetch_page
+from deskline.core.pagination import KeysetQuery
 from deskline.history.models import CallRecord
-from deskline.history.schemas import HistoryQuery
+from deskline.history.schemas import CallRecordPage, CallRecordSchema, HistoryQuery
 from deskline.history.values import RecordDirection, TimelineEntry, TimelineKind
 
 EARLIER_CALL_LIMIT = 10
 
+_OWN_RECORDS = select(*(getattr(CallRecord, name) for name in CallRecordSchema.model_fields)).where(
+    CallRecord.user_id == bindparam("user_id")
+)
+# A literal, because a prepared statement cannot use a partial index through a bound parameter.
+_IS_MISSED = CallRecord.direction == literal_column(f"'{RecordDirection.MISSED}'")
+_QUERIES_BY_FILTER = {
+    "all": KeysetQuery(_OWN_RECORDS, CallRecord.started_at),
+    "missed": KeysetQuery(_OWN_RECORDS.where(_IS_MISSED), CallRecord.started_at),
+}
 
-def list_records(user_id: UUID, query: HistoryQuery) -> tuple[Sequence[CallRecord], str | None]:
-    statement = select(CallRecord).where(CallRecord.user_id == user_id)
-    if query.filter == "missed":
-        statement = statement.where(CallRecord.direction == RecordDirection.MISSED)
-    return fetch_page(statement, CallRecord.started_at, query)
+
+def list_records(user_id: UUID, query: HistoryQuery) -> CallRecordPage:
+    rows, next_cursor = _QUERIES_BY_FILTER[query.filter].fetch_page(query, user_id=user_id)
+    return CallRecordPage(items=[row._asdict() for row in rows], next_cursor=next_cursor)
 
 
 def list_earlier_records(record: CallRecord) -> Sequence[CallRecord]:

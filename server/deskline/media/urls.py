@@ -1,9 +1,11 @@
 """URLs of stored files and built-in sounds, for the app and for the telephony engine."""
 
+import hmac
+from functools import cache
 from hashlib import sha256
 from uuid import UUID
 
-from itsdangerous import Signer
+from itsdangerous import Signer, base64_encode
 
 from deskline.core.clock import get_current_time
 from deskline.core.dependencies import get_settings
@@ -13,13 +15,23 @@ from deskline.media.models import MediaFile, MediaType, build_file_name
 URL_PERIOD_SEC = 6 * 60 * 60
 
 
+class MediaUrlBuilder:
+    """Builds signed URLs that work until they expire or `device_id` is revoked."""
+
+    def __init__(self, device_id: UUID) -> None:
+        period_index = int(get_current_time().timestamp()) // URL_PERIOD_SEC
+        self._expires = (period_index + 2) * URL_PERIOD_SEC
+        self._device_id = str(device_id)
+        self._base_url = _join_url(get_settings().public_url, "media")
+
+    def build_url(self, media_file_id: UUID, media_type: MediaType) -> str:
+        signature = compute_device_signature(media_file_id, self._device_id, self._expires)
+        query = f"device={self._device_id}&expires={self._expires}&signature={signature}"
+        return f"{self._base_url}/{build_file_name(media_file_id, media_type)}?{query}"
+
+
 def build_media_url(media_file: MediaFile, device_id: UUID) -> str:
-    """Return a signed URL that works until it expires or `device_id` is revoked."""
-    period_index = int(get_current_time().timestamp()) // URL_PERIOD_SEC
-    expires = (period_index + 2) * URL_PERIOD_SEC
-    signature = compute_device_signature(media_file.id, device_id, expires)
-    query = f"device={device_id}&expires={expires}&signature={signature}"
-    return _join_url(get_settings().public_url, f"media/{media_file.file_name}?{query}")
+    return MediaUrlBuilder(device_id).build_url(media_file.id, media_file.type)
 
 
 def build_internal_media_url(media_file_id: UUID) -> str:
@@ -38,7 +50,7 @@ def build_internal_sound_url(name: str) -> str:
     return _join_url(_get_internal_url(), f"sounds/{name}.wav")
 
 
-def compute_device_signature(media_file_id: UUID, device_id: UUID, expires: int) -> str:
+def compute_device_signature(media_file_id: UUID, device_id: UUID | str, expires: int) -> str:
     return _compute_signature("media", f"{media_file_id}:{device_id}:{expires}")
 
 
@@ -47,8 +59,13 @@ def compute_internal_signature(media_file_id: UUID) -> str:
 
 
 def _compute_signature(salt: str, value: str) -> str:
-    signer = Signer(get_settings().secret_key, salt, key_derivation="hmac", digest_method=sha256)
-    return signer.get_signature(value).decode()
+    key = _derive_key(get_settings().secret_key, salt)
+    return base64_encode(hmac.digest(key, value.encode(), sha256)).decode()
+
+
+@cache
+def _derive_key(secret_key: str, salt: str) -> bytes:
+    return Signer(secret_key, salt, key_derivation="hmac", digest_method=sha256).derive_key()
 
 
 def _get_internal_url() -> str:

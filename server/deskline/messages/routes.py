@@ -1,22 +1,22 @@
 from uuid import UUID
 
-from sqlalchemy import select
-
 from deskline.auth.current import get_current_device, get_current_user
 from deskline.core.api import create_blueprint
-from deskline.core.database import db
+from deskline.core.errors import NotFoundError
 from deskline.core.jobs import enqueue_job
-from deskline.core.pagination import PageQuery, fetch_page
+from deskline.core.pagination import PageQuery
 from deskline.core.queries import get_or_404
 from deskline.core.schemas import IdPath
 from deskline.media.uploads import accept_upload, read_upload
+from deskline.media.urls import MediaUrlBuilder
 from deskline.messages import schemas
-from deskline.messages.models import Message, Thread, ThreadMember
+from deskline.messages.models import Message, Thread
+from deskline.messages.queries import THREAD_LIST, fetch_messages, fetch_threads
 from deskline.messages.receipts import record_receipt
 from deskline.messages.schemas import MessagePage, MessageSchema, ThreadPage, ThreadSchema
 from deskline.messages.search import search_messages
 from deskline.messages.sending import send_message
-from deskline.messages.serializers import serialize_message, serialize_threads
+from deskline.messages.serializers import serialize_message, serialize_thread
 from deskline.messages.threads import count_unread_messages, get_membership, open_chat
 from deskline.sms.outbound import requeue_sms
 from deskline.sms.tasks import submit_next_sms
@@ -28,13 +28,10 @@ blueprint = create_blueprint("messages")
 @blueprint.get("/threads", responses={200: ThreadPage})
 def list_threads(query: PageQuery) -> ThreadPage:
     """List the threads that have a message, most recent first."""
-    user = get_current_user()
-    statement = select(ThreadMember).where(
-        ThreadMember.user_id == user.id, ThreadMember.last_message_at.is_not(None)
-    )
-    members, next_cursor = fetch_page(statement, ThreadMember.last_message_at, query)
+    user, urls = get_current_user(), _create_url_builder()
+    rows, next_cursor = THREAD_LIST.fetch_page(query, user_id=user.id)
     return ThreadPage(
-        items=serialize_threads(members, get_current_device().id),
+        items=[serialize_thread(row, urls) for row in rows],
         next_cursor=next_cursor,
         unread_count=count_unread_messages(user),
     )
@@ -42,7 +39,7 @@ def list_threads(query: PageQuery) -> ThreadPage:
 
 @blueprint.get("/threads/search", responses={200: schemas.SearchPage})
 def search_threads(query: schemas.SearchQuery) -> schemas.SearchPage:
-    return search_messages(get_current_user(), get_current_device().id, query)
+    return search_messages(get_current_user(), _create_url_builder(), query)
 
 
 @blueprint.post("/threads/chat", responses={200: ThreadSchema})
@@ -69,14 +66,9 @@ def list_messages(path: IdPath, query: schemas.MessageQuery) -> MessagePage:
     last_sequence = _get_own_thread(path.id).last_sequence
     end_sequence = min(query.cursor or last_sequence, last_sequence)
     next_sequence = end_sequence - query.limit
-    messages = db.session.scalars(
-        select(Message)
-        .filter_by(thread_id=path.id)
-        .where(Message.sequence.between(next_sequence + 1, end_sequence))
-        .order_by(Message.sequence.desc())
-    )
+    rows, urls = fetch_messages(path.id, next_sequence + 1, end_sequence), _create_url_builder()
     return MessagePage(
-        items=[_serialize_own_message(message) for message in messages],
+        items=[serialize_message(row, urls) for row in rows],
         next_cursor=str(next_sequence) if next_sequence > 0 else None,
     )
 
@@ -141,10 +133,16 @@ def _get_message(thread: Thread, message_id: UUID) -> Message:
     return get_or_404(Message, Message.id == message_id, Message.thread_id == thread.id)
 
 
+def _create_url_builder() -> MediaUrlBuilder:
+    return MediaUrlBuilder(get_current_device().id)
+
+
 def _serialize_own_thread(thread_id: UUID) -> ThreadSchema:
-    member = get_membership(get_current_user(), thread_id)
-    return serialize_threads([member], get_current_device().id)[0]
+    rows = fetch_threads(get_current_user().id, [thread_id])
+    if not rows:
+        raise NotFoundError
+    return serialize_thread(rows[0], _create_url_builder())
 
 
 def _serialize_own_message(message: Message) -> MessageSchema:
-    return serialize_message(message, get_current_device().id)
+    return serialize_message(message, _create_url_builder())

@@ -2,7 +2,7 @@
 
 from uuid import UUID, uuid4
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, literal_column, select
 from sqlalchemy.dialects.postgresql import insert
 
 from deskline.companies.models import User
@@ -14,11 +14,19 @@ from deskline.messages.models import Message, Thread, ThreadKind, ThreadMember
 from deskline.messages.schemas import MessageEvent
 from deskline.messages.serializers import serialize_message
 
+_IS_OWN = ThreadMember.user_id == bindparam("user_id")
+_MEMBERSHIP = select(ThreadMember).where(_IS_OWN, ThreadMember.thread_id == bindparam("thread_id"))
+# A literal, because a prepared statement cannot use a partial index through a bound parameter.
+_UNREAD_COUNT = select(func.sum(ThreadMember.unread_count)).where(
+    _IS_OWN, ThreadMember.unread_count > literal_column("0")
+)
+
 
 def get_membership(user: User, thread_id: UUID) -> ThreadMember:
-    return get_or_404(
-        ThreadMember, ThreadMember.thread_id == thread_id, ThreadMember.user_id == user.id
-    )
+    member = db.session.scalar(_MEMBERSHIP, {"user_id": user.id, "thread_id": thread_id})
+    if member is None:
+        raise NotFoundError
+    return member
 
 
 def lock_thread(thread: Thread) -> None:
@@ -33,14 +41,11 @@ def list_member_ids(thread: Thread) -> list[UUID]:
 
 
 def count_unread_messages(user: User) -> int:
-    statement = select(func.sum(ThreadMember.unread_count)).where(
-        ThreadMember.user_id == user.id, ThreadMember.unread_count > 0
-    )
-    return db.session.scalar(statement) or 0
+    return db.session.scalar(_UNREAD_COUNT, {"user_id": user.id}) or 0
 
 
 def publish_change(thread: Thread, message: Message | None = None) -> None:
-    payload = serialize_message(message, device_id=None) if message else None
+    payload = serialize_message(message, urls=None) if message else None
     publish_to_users(MessageEvent(thread_id=thread.id, message=payload), list_member_ids(thread))
 
 

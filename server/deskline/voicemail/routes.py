@@ -1,14 +1,11 @@
 from uuid import UUID
 
-from sqlalchemy import select
-
 from deskline.auth.current import get_current_device, get_current_user
 from deskline.core.api import create_blueprint
 from deskline.core.database import db
 from deskline.core.errors import NotFoundError
-from deskline.core.pagination import fetch_page
 from deskline.core.schemas import IdPath
-from deskline.media.urls import build_media_url
+from deskline.media.urls import MediaUrlBuilder
 from deskline.voicemail.models import Voicemail, VoicemailFolder
 from deskline.voicemail.schemas import (
     UpdateVoicemailRequest,
@@ -16,8 +13,8 @@ from deskline.voicemail.schemas import (
     VoicemailQuery,
     VoicemailSchema,
 )
+from deskline.voicemail.serializers import fetch_voicemail_page, serialize_voicemail
 from deskline.voicemail.service import (
-    count_unread_voicemails,
     lock_voicemail,
     move_voicemail,
     publish_change,
@@ -28,14 +25,8 @@ blueprint = create_blueprint("voicemail")
 
 @blueprint.get("/voicemail", responses={200: VoicemailPage})
 def list_voicemails(query: VoicemailQuery) -> VoicemailPage:
-    user_id = get_current_user().id
-    statement = select(Voicemail).filter_by(user_id=user_id, folder=query.folder)
-    voicemails, next_cursor = fetch_page(statement, Voicemail.received_at, query)
-    return VoicemailPage(
-        items=[_serialize_voicemail(voicemail) for voicemail in voicemails],
-        next_cursor=next_cursor,
-        unread_count=count_unread_voicemails(user_id),
-    )
+    urls = MediaUrlBuilder(get_current_device().id)
+    return fetch_voicemail_page(get_current_user().id, query, urls)
 
 
 @blueprint.get("/voicemail/<uuid:id>", responses={200: VoicemailSchema})
@@ -83,19 +74,4 @@ def _begin_update(voicemail_id: UUID) -> Voicemail:
 
 
 def _serialize_voicemail(voicemail: Voicemail) -> VoicemailSchema:
-    audio_file = voicemail.mp3_file or voicemail.wav_file
-    return VoicemailSchema(
-        id=voicemail.id,
-        user_id=voicemail.user_id,
-        from_number=voicemail.from_number,
-        from_name=voicemail.from_name,
-        received_at=voicemail.received_at,
-        audio_url=build_media_url(audio_file, get_current_device().id),
-        duration_sec=voicemail.wav_file.duration_sec,
-        amplitudes=voicemail.wav_file.amplitudes,
-        transcript=voicemail.transcript,
-        transcript_state=voicemail.transcript_state,
-        folder=voicemail.folder,
-        read=voicemail.is_read,
-        purge_at=voicemail.purge_at,
-    )
+    return serialize_voicemail(voicemail, MediaUrlBuilder(get_current_device().id))

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from deskline.core.clock import get_current_time
 from deskline.core.database import db
@@ -11,15 +11,15 @@ from deskline.media.storage import delete_media
 from deskline.voicemail.models import TRASH_RETENTION, Voicemail, VoicemailFolder
 from deskline.voicemail.schemas import VoicemailChange, VoicemailEvent
 
+_UNREAD_COUNT = select(func.count()).where(
+    Voicemail.user_id == bindparam("user_id"),
+    Voicemail.folder == VoicemailFolder.INBOX,
+    ~Voicemail.is_read,
+)
+
 
 def count_unread_voicemails(user_id: UUID) -> int:
-    return db.session.execute(
-        select(func.count()).where(
-            Voicemail.user_id == user_id,
-            Voicemail.folder == VoicemailFolder.INBOX,
-            ~Voicemail.is_read,
-        )
-    ).scalar_one()
+    return db.session.execute(_UNREAD_COUNT, {"user_id": user_id}).scalar_one()
 
 
 def lock_voicemail(voicemail_id: UUID) -> Voicemail | None:
