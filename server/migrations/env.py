@@ -4,7 +4,7 @@ from alembic import context
 from sqlalchemy import NullPool, create_engine
 
 from deskline.core.database import Base, build_engine_url
-from deskline.core.json_columns import render_migration_item
+from deskline.core.migrations import render_migration_item
 from deskline.features import import_feature_modules
 from deskline.settings import DatabaseSettings
 

@@ -1,8 +1,7 @@
 """A JSONB column type for values that Pydantic can validate."""
 
-from typing import Any, Literal
+from typing import Any
 
-from alembic.autogenerate.api import AutogenContext
 from pydantic import TypeAdapter
 from sqlalchemy import Dialect, TypeDecorator
 from sqlalchemy.dialects.postgresql import JSONB
@@ -24,11 +23,3 @@ class TypedJson(TypeDecorator[Any]):
 
     def process_result_value(self, value: Any, dialect: Dialect) -> Any:
         return None if value is None else self._adapter.validate_python(value)
-
-
-def render_migration_item(kind: str, item: Any, context: AutogenContext) -> str | Literal[False]:
-    """Render `TypedJson` as plain JSONB, so that a migration imports no application code."""
-    if kind == "type" and isinstance(item, TypedJson):
-        context.imports.add("from sqlalchemy.dialects import postgresql")
-        return "postgresql.JSONB()"
-    return False

@@ -6,13 +6,15 @@ from contextlib import contextmanager
 from uuid import UUID
 
 from flask import Response
-from sqlalchemy import func, select
+from sqlalchemy import BigInteger, bindparam, func, select
 
 from deskline.core.database import db
 
 logger = logging.getLogger(__name__)
 
 CALLBACKS_KEY = "after_commit_callbacks"
+
+_ADVISORY_LOCK = select(func.pg_advisory_xact_lock(bindparam("lock_key", type_=BigInteger)))
 
 
 def run_after_commit(callback: Callable[[], object]) -> None:
@@ -59,4 +61,4 @@ def finish_request_transaction(response: Response) -> Response:
 def acquire_advisory_lock(resource_id: UUID) -> None:
     """Serialize transactions on `resource_id` until the current one ends."""
     lock_key = int.from_bytes(resource_id.bytes[:8], signed=True)
-    db.session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    db.session.execute(_ADVISORY_LOCK, {"lock_key": lock_key})

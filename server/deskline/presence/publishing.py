@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from deskline.core.clock import get_current_time
 from deskline.core.database import db
@@ -19,6 +19,7 @@ def _emit_changes(company_id: UUID, changes: list[PresenceSchema]) -> None:
 
 
 _batcher = PresenceBatcher(_emit_changes)
+_USER_COUNT = select(func.count()).where(Presence.company_id == bindparam("company_id"))
 
 
 def publish_changes(company_id: UUID, presences: Sequence[Presence]) -> None:
@@ -27,8 +28,6 @@ def publish_changes(company_id: UUID, presences: Sequence[Presence]) -> None:
         presence.version += 1
         presence.updated_at = get_current_time()
     changes = [PresenceSchema.model_validate(presence) for presence in presences]
-    user_count = db.session.scalars(
-        select(func.count()).where(Presence.company_id == company_id)
-    ).one()
+    user_count = db.session.scalars(_USER_COUNT, {"company_id": company_id}).one()
     interval_sec = get_batch_interval_sec(user_count)
     run_after_commit(lambda: _batcher.submit(company_id, changes, interval_sec))

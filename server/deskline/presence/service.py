@@ -6,7 +6,7 @@ from datetime import datetime, timedelta
 from itertools import groupby
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from deskline.companies.models import User
@@ -20,16 +20,32 @@ HEARTBEAT_TIMEOUT = timedelta(seconds=90)
 # A transaction that has set `updated_at` may commit after a later read has finished.
 SYNC_OVERLAP = timedelta(seconds=30)
 
+_IS_OWN = Presence.user_id == bindparam("own_user_id")
+_LOCKED_PRESENCE = (
+    select(Presence).where(_IS_OWN).with_for_update().execution_options(populate_existing=True)
+)
+_EXTEND_ONLINE_TIME = (
+    update(Presence)
+    .where(_IS_OWN, Presence.online_until.is_not(None))
+    .values(online_until=bindparam("new_online_until"))
+    .returning(Presence.user_id)
+    .execution_options(synchronize_session=False)
+)
+
+
+def _lock_presence(user: User) -> Presence:
+    """Create the row if the user has none."""
+    if presence := db.session.scalar(_LOCKED_PRESENCE, {"own_user_id": user.id}):
+        return presence
+    statement = insert(Presence).values(user_id=user.id, company_id=user.company_id)
+    db.session.execute(statement.on_conflict_do_nothing())
+    return db.session.scalars(_LOCKED_PRESENCE, {"own_user_id": user.id}).one()
+
 
 @contextmanager
 def _edit_presence(user: User) -> Iterator[Presence]:
     """Lock the user's row, and publish the edit if co-workers can see it."""
-    db.session.execute(
-        insert(Presence)
-        .values(user_id=user.id, company_id=user.company_id)
-        .on_conflict_do_nothing()
-    )
-    presence = db.session.get_one(Presence, user.id, with_for_update=True, populate_existing=True)
+    presence = _lock_presence(user)
     previous_values = (presence.state, presence.note)
     yield presence
     if (presence.state, presence.note) != previous_values:
@@ -39,12 +55,8 @@ def _edit_presence(user: User) -> Iterator[Presence]:
 def record_heartbeat(user: User) -> None:
     """Keep the user online. For a user who is online already, this is one statement."""
     online_until = get_current_time() + HEARTBEAT_TIMEOUT
-    was_online = db.session.scalar(
-        update(Presence)
-        .where(Presence.user_id == user.id, Presence.online_until.is_not(None))
-        .values(online_until=online_until)
-        .returning(Presence.user_id)
-    )
+    parameters = {"own_user_id": user.id, "new_online_until": online_until}
+    was_online = db.session.scalar(_EXTEND_ONLINE_TIME, parameters)
     if not was_online:
         with _edit_presence(user) as presence:
             presence.online_until = online_until

@@ -12,6 +12,8 @@ from deskline.production.app import create_production_app
 logger = logging.getLogger(__name__)
 
 celery: Celery = create_production_app().extensions["celery"]
+# Jobs wait for I/O or run C code, and each forked process would need its own memory.
+celery.conf.worker_pool = "threads"
 
 
 @setup_logging.connect
