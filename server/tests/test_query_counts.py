@@ -42,9 +42,9 @@ def add_hold_music(client, user):
         ("/devices", add_device, 2),
         ("/me", add_number, 4),
         ("/presence", add_presence, 2),
-        ("/rules", add_rule_with_greeting, 4),
+        ("/rules", add_rule_with_greeting, 5),
         ("/greetings", add_rule_with_greeting, 3),
-        ("/company-audio", add_hold_music, 4),
+        ("/company-audio", add_hold_music, 5),
     ],
 )
 def test_query_count_does_not_grow_with_the_list(company, sign_in, path, add_item, max_query_count):

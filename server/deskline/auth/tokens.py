@@ -1,6 +1,8 @@
 """Access and refresh tokens. Their subject is a device, whose row is the auth session."""
 
+import time
 from datetime import timedelta
+from functools import lru_cache
 from typing import Any, Literal
 from uuid import UUID
 
@@ -14,6 +16,7 @@ from deskline.auth.schemas import TokensSchema
 from deskline.companies.models import User
 from deskline.core.clock import get_current_time
 from deskline.core.database import db
+from deskline.core.dependencies import get_settings
 from deskline.core.errors import UnauthorizedError
 from deskline.core.transactions import commit_transaction
 from deskline.devices.models import AUTH_SESSION_LIFETIME, Device
@@ -82,12 +85,18 @@ def _is_within_grace_period(device: Device, generation: int) -> bool:
 
 def _decode_claims(token: str, token_type: Literal["access", "refresh"]) -> dict[str, Any]:
     try:
-        claims = decode_token(token)
+        claims = _verify_token(token, get_settings().secret_key)
     except (PyJWTError, JWTExtendedException, UnicodeError) as error:
         raise InvalidTokenError from error
-    if claims["type"] != token_type:
+    if claims["type"] != token_type or claims["exp"] <= time.time():
         raise InvalidTokenError
     return claims
+
+
+@lru_cache(maxsize=10_000)
+def _verify_token(token: str, _secret_key: str) -> dict[str, Any]:
+    """Cached per key, because it costs as much as a query. The caller must check the expiry."""
+    return decode_token(token)
 
 
 def _load_device(claims: dict[str, Any], statement: Select[Device]) -> Device:

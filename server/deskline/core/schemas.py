@@ -27,7 +27,7 @@ class RequestSchema(Schema):
 
     @classmethod
     @cache
-    def model_json_schema(cls, *args: Any, **kwargs: Any) -> dict[str, Any]:
+    def model_json_schema(cls, *args: Any, **kwargs: Any) -> dict[str, Any]:  # type: ignore[override]
         """Cached, because flask-openapi3 calls it for each request with a query or header."""
         return super().model_json_schema(*args, **kwargs)
 

@@ -16,7 +16,7 @@ from deskline.media.models import CONTENT_TYPES, MediaFile, MediaType
 from deskline.media.storage import get_media_path
 from deskline.media.urls import (
     URL_PERIOD_SEC,
-    compute_device_signature,
+    MediaUrlBuilder,
     compute_internal_signature,
 )
 
@@ -40,9 +40,8 @@ class SoundPath(RequestSchema):
 @blueprint.get("/media/<uuid:id>.<extension>", doc_ui=False)
 @allow_anonymous
 def get_media(path: IdPath, query: MediaQuery) -> Response:
-    _verify_signature(
-        query.signature, compute_device_signature(path.id, query.device, query.expires)
-    )
+    urls = MediaUrlBuilder(query.device, query.expires)
+    _verify_signature(query.signature, urls.compute_signature(path.id))
     if query.expires <= get_current_time().timestamp():
         raise ForbiddenError("link_expired", "This link has expired. Refresh and try again.")
     get_or_404(Device, Device.id == query.device, Device.revoked_at.is_(None))

@@ -1,11 +1,9 @@
 """URLs of stored files and built-in sounds, for the app and for the telephony engine."""
 
 import hmac
-from functools import cache
-from hashlib import sha256
 from uuid import UUID
 
-from itsdangerous import Signer, base64_encode
+from itsdangerous import base64_encode
 
 from deskline.core.clock import get_current_time
 from deskline.core.dependencies import get_settings
@@ -18,16 +16,20 @@ URL_PERIOD_SEC = 6 * 60 * 60
 class MediaUrlBuilder:
     """Builds signed URLs that work until they expire or `device_id` is revoked."""
 
-    def __init__(self, device_id: UUID) -> None:
+    def __init__(self, device_id: UUID, expires: int | None = None) -> None:
         period_index = int(get_current_time().timestamp()) // URL_PERIOD_SEC
-        self._expires = (period_index + 2) * URL_PERIOD_SEC
+        self._expires = (period_index + 2) * URL_PERIOD_SEC if expires is None else expires
         self._device_id = str(device_id)
         self._base_url = _join_url(get_settings().public_url, "media")
+        self._key = _derive_key("media")
 
     def build_url(self, media_file_id: UUID, media_type: MediaType) -> str:
-        signature = compute_device_signature(media_file_id, self._device_id, self._expires)
+        signature = self.compute_signature(media_file_id)
         query = f"device={self._device_id}&expires={self._expires}&signature={signature}"
         return f"{self._base_url}/{build_file_name(media_file_id, media_type)}?{query}"
+
+    def compute_signature(self, media_file_id: UUID) -> str:
+        return _compute_signature(self._key, f"{media_file_id}:{self._device_id}:{self._expires}")
 
 
 def build_media_url(media_file: MediaFile, device_id: UUID) -> str:
@@ -50,22 +52,16 @@ def build_internal_sound_url(name: str) -> str:
     return _join_url(_get_internal_url(), f"sounds/{name}.wav")
 
 
-def compute_device_signature(media_file_id: UUID, device_id: UUID | str, expires: int) -> str:
-    return _compute_signature("media", f"{media_file_id}:{device_id}:{expires}")
-
-
 def compute_internal_signature(media_file_id: UUID) -> str:
-    return _compute_signature("internal-media", str(media_file_id))
+    return _compute_signature(_derive_key("internal-media"), str(media_file_id))
 
 
-def _compute_signature(salt: str, value: str) -> str:
-    key = _derive_key(get_settings().secret_key, salt)
-    return base64_encode(hmac.digest(key, value.encode(), sha256)).decode()
+def _derive_key(salt: str) -> bytes:
+    return hmac.digest(get_settings().secret_key.encode(), salt.encode(), "sha256")
 
 
-@cache
-def _derive_key(secret_key: str, salt: str) -> bytes:
-    return Signer(secret_key, salt, key_derivation="hmac", digest_method=sha256).derive_key()
+def _compute_signature(key: bytes, value: str) -> str:
+    return base64_encode(hmac.digest(key, value.encode(), "sha256")).decode()
 
 
 def _get_internal_url() -> str:

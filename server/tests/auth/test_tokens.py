@@ -40,6 +40,13 @@ def test_token_types_are_not_interchangeable(client, anonymous_client, refresh):
     assert refresh(client.tokens.access_token).status_code == 401
 
 
+def test_access_token_expires_after_it_was_accepted(client):
+    assert client.get("/me").status_code == 200
+
+    with travel_forward(minutes=16):
+        assert client.get("/me").status_code == 401
+
+
 @pytest.mark.parametrize(("minutes", "expected_status"), [(14, 200), (16, 401)])
 def test_access_token_lasts_fifteen_minutes(client, minutes, expected_status):
     with travel_forward(minutes=minutes):
