@@ -14,6 +14,7 @@ import { useIsCompact } from '@/ui/useIsCompact';
 import { useSetStatus } from './mutations';
 import { type AgentState, type AgentStatus, STATE_LABELS } from './queueList';
 import { getReasonIcon, ReasonSheet } from './ReasonSheet';
+import { useIsOnCall } from './useIsOnCall';
 import { WrapUpCard } from './WrapUpCard';
 
 const STATE_OPTIONS = [
@@ -23,8 +24,10 @@ const STATE_OPTIONS = [
 ] as const;
 const COMPACT_STATE_OPTIONS = STATE_OPTIONS.map(({ icon, ...option }) => option);
 
-function getHint({ state, signedInQueueIds }: AgentStatus): string | undefined {
+function getHint({ state, signedInQueueIds }: AgentStatus, isOnCall: boolean): string | undefined {
   if (signedInQueueIds.length === 0) return 'Sign in to a queue to start taking its calls.';
+  if (state === 'ready' && isOnCall)
+    return 'You won’t get another queue call until this call ends.';
   if (state === 'ready') return 'You’ll get calls from the queues you’re signed in to.';
   if (state === 'notReady') return 'You won’t get queue calls. Direct calls still ring.';
   return undefined;
@@ -39,6 +42,7 @@ function describeDuration({ state, signedInQueueIds }: AgentStatus, elapsedSec: 
 
 export function StatusSection({ status }: { status: AgentStatus }): ReactElement {
   const isCompact = useIsCompact();
+  const isOnCall = useIsOnCall();
   const elapsedSec = useElapsedSec(status.stateChangedAt);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { mutate, isPending, variables } = useSetStatus();
@@ -57,7 +61,7 @@ export function StatusSection({ status }: { status: AgentStatus }): ReactElement
     <Section
       title="My status"
       detail={status.wrapUpEndsAt ? undefined : describeDuration(status, elapsedSec)}
-      footer={getHint(status)}
+      footer={getHint(status, isOnCall)}
     >
       <SegmentedControl
         label="My status"

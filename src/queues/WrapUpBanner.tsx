@@ -2,20 +2,19 @@ import { router } from 'expo-router';
 import { NotePencilIcon } from 'phosphor-react-native/src/icons/NotePencil';
 import type { ReactElement } from 'react';
 
-import { useCallStore } from '@/calls/state/callStore';
-import { selectForegroundCall } from '@/calls/state/selectors';
 import { formatTimer } from '@/format/duration';
 import { Text } from '@/ui/Text';
 import { TopBanner } from '@/ui/TopBanner';
 
 import { useQueues } from './queries';
+import { useIsOnCall } from './useIsOnCall';
 import { useWrapUpCountdown } from './useWrapUpCountdown';
 
 /** Shows the countdown above the tabs, unless a call's banner is there. */
 export function WrapUpBanner(): ReactElement | null {
   const endsAt = useQueues().data?.agentStatus?.wrapUpEndsAt;
-  const hasCall = useCallStore(selectForegroundCall) !== undefined;
-  return endsAt && !hasCall ? <CountdownBanner endsAt={endsAt} /> : null;
+  const isOnCall = useIsOnCall();
+  return endsAt && !isOnCall ? <CountdownBanner endsAt={endsAt} /> : null;
 }
 
 function CountdownBanner({ endsAt }: { endsAt: string }): ReactElement | null {

@@ -9,8 +9,8 @@ import { historyService } from '@/history/historyService';
 import { messagesService } from '@/messages/messagesService';
 import { notificationService } from '@/notifications/notificationService';
 import { presenceService } from '@/presence/presenceService';
-import { voicemailService } from '@/voicemail/voicemailService';
 import { queuesService } from '@/queues/queuesService';
+import { voicemailService } from '@/voicemail/voicemailService';
 
 /** Every feature's socket subscriptions and sign-out clean-up. */
 export const sessionServices: SessionService[] = [
