@@ -3,7 +3,12 @@
 from collections import Counter
 from random import Random
 
+from sqlalchemy import select
+
 from deskline.audio.library import DEFAULT_HOLD_MUSIC, Sound
+from deskline.calls.models import Party
+from deskline.calls.queries import IS_LIVE_PARTY
+from deskline.core.database import db
 from tests.queues.factories import QueueDriver, set_status
 
 CALLER_COUNT = 30
@@ -71,13 +76,13 @@ class Shift:
 
     def check_offers(self):
         self.collect_overflows()
-        calls_by_agent = [agent.list_calls() for agent in self.agents]
-        assert all(len(agent_calls) <= 1 for agent_calls in calls_by_agent)
-        live_calls = [call for agent_calls in calls_by_agent for call in agent_calls]
-        assert len({call["remoteNumber"] for call in live_calls}) == len(live_calls)
-        offered_numbers = {
-            call["remoteNumber"] for call in live_calls if call["state"] == "ringing"
-        }
+        statement = select(Party.user_id, Party.remote_number, Party.state)
+        parties = db.session.execute(
+            statement.where(IS_LIVE_PARTY, Party.user_id.is_not(None))
+        ).all()
+        assert len({party.user_id for party in parties}) == len(parties)
+        assert len({party.remote_number for party in parties}) == len(parties)
+        offered_numbers = {party.remote_number for party in parties if party.state == "ringing"}
         for new_number in offered_numbers - self.offered_numbers:
             assert set(self.list_callers_ahead(new_number)) <= offered_numbers
         self.offered_numbers = offered_numbers
