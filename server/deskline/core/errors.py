@@ -2,6 +2,7 @@
 
 from flask import Response
 from pydantic import Field, ValidationError
+from pydantic_core import ErrorDetails
 from werkzeug.exceptions import HTTPException
 
 from deskline.core.schemas import Schema
@@ -82,12 +83,22 @@ def render_http_error(error: HTTPException) -> Response:
     return response
 
 
+def get_field_message(detail: ErrorDetails) -> str:
+    """Replace Pydantic's wording for the length errors that a user can cause by typing."""
+    limits = detail.get("ctx", {})
+    if detail["type"] == "string_too_short" and limits["min_length"] == 1:
+        return "Fill in this field."
+    if detail["type"] == "string_too_long":
+        return f"Use at most {limits['max_length']} characters."
+    return detail["msg"].removeprefix("Value error, ")
+
+
 def render_validation_error(error: ValidationError) -> Response:
     """Report every invalid field. A validator's own ValueError text becomes the message."""
     field_errors: dict[str, str] = {}
     validator_messages: list[str] = []
     for detail in error.errors():
-        message = detail["msg"].removeprefix("Value error, ")
+        message = get_field_message(detail)
         field_errors.setdefault(".".join(map(str, detail["loc"])), message)
         if detail["type"] == "value_error":
             validator_messages.append(message)
