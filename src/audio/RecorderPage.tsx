@@ -70,12 +70,25 @@ export function RecorderPage(props: RecorderPageProps): ReactElement {
   });
   const submit = form.handleSubmit(({ name }) => file && saveMutation.mutate({ file, name }));
 
+  async function close(): Promise<void> {
+    if (recording.status === 'recording') await controls.stop();
+    navigateBack();
+  }
+
   if (!isNaming) {
     return (
       <Page
         title={props.title}
         backIcon="close"
-        footer={<Button label="Name and save" disabled={!file} onPress={() => setIsNaming(true)} />}
+        onBack={close}
+        footer={
+          <Button
+            label="Name and save"
+            variant={file ? 'solid' : 'neutral'}
+            disabled={!file}
+            onPress={() => setIsNaming(true)}
+          />
+        }
       >
         {isBlocked && <RecorderNotice isBlockedByCall={isBlockedByCall} />}
         <RecorderPanel

@@ -31,9 +31,9 @@ export function RulesScreen(): ReactElement {
     <Page
       title="Answering Rules"
       action={<Button label="New" size="small" icon={PlusIcon} onPress={openNewRule} />}
-      header={isEmpty && header}
-      scroll={false}
+      scroll={isEmpty}
     >
+      {isEmpty && header}
       <QueryState
         query={query}
         isEmpty={isEmpty}
