@@ -1,0 +1,40 @@
+import path from 'node:path';
+
+import type { Schemas } from '@/api/types';
+
+import { getButton, test } from '../calls/support';
+import { expect } from '../support/fixtures';
+
+test('acceptance 8: callers hear a recorded, active greeting, which cannot be deleted', async ({
+  signIn,
+  company,
+  devConsole,
+  phones,
+}) => {
+  const { page, api } = await signIn(company.users.daniel, { path: '/voicemail' });
+  await getButton(page, 'Greetings').click();
+  await getButton(page, 'Record a greeting').click();
+  await getButton(page, 'Record').click();
+  await expect(page.getByRole('timer')).toHaveText(/^0:(0[5-9]|[1-5]\d)/);
+  await getButton(page, 'Stop').click();
+  await getButton(page, 'Name and save').click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Standard');
+  await getButton(page, 'Save').click();
+  await expect(getButton(page, 'Delete Standard')).toBeEnabled();
+
+  await getButton(page, 'Set active, Standard').click();
+
+  await expect(page.getByText('Active · Default')).toBeVisible();
+  await expect(getButton(page, 'Delete Standard')).toBeDisabled();
+  const [greeting] = (await api.get<Schemas['GreetingList']>('/greetings')).items;
+  expect(greeting?.durationSec).toBeGreaterThanOrEqual(5);
+  const fileName = path.basename(new URL(greeting?.audioUrl ?? '').pathname);
+  const { id } = await devConsole.post<{ id: string }>('/dev/calls/desk', {
+    domain: company.domain,
+    extension: '202',
+    to: '*99204',
+  });
+  await expect
+    .poll(async () => (await phones.findChannel({ id }))?.playedUrls[0])
+    .toContain(fileName);
+});

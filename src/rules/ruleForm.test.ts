@@ -1,0 +1,52 @@
+import fc from 'fast-check';
+
+import { createRule } from '@/testing/voice';
+
+import { buildRuleRequest, NEW_RULE_VALUES, ruleFormSchema } from './ruleForm';
+import { describeDays, describeTimeFrame } from './ruleSummary';
+import { parseTimeOfDay, serializeTimeOfDay } from './timeOfDay';
+
+const formatMinute = (minute: number) =>
+  [Math.floor(minute / 60), minute % 60].map((part) => String(part).padStart(2, '0')).join(':');
+
+test('picked times are valid exactly when the end is later, or is midnight', () => {
+  const minuteOfDay = fc.oneof(fc.constant(0), fc.integer({ min: 0, max: 1439 }));
+  const property = fc.property(minuteOfDay, minuteOfDay, (startMinute, endMinute) => {
+    const { success } = ruleFormSchema.safeParse({
+      ...NEW_RULE_VALUES,
+      timeFrame: 'scheduled',
+      start: serializeTimeOfDay(parseTimeOfDay(formatMinute(startMinute)), 'start'),
+      end: serializeTimeOfDay(parseTimeOfDay(formatMinute(endMinute)), 'end'),
+    });
+    expect(success).toBe(endMinute === 0 || endMinute > startMinute);
+  });
+  fc.assert(property, { seed: 1 });
+});
+
+test('hidden fields are neither validated nor sent', () => {
+  const values = { ...NEW_RULE_VALUES, name: 'Away', days: [], end: '08:00', forwardTo: '12' };
+
+  expect(buildRuleRequest(ruleFormSchema.parse(values), false)).toEqual({
+    name: 'Away',
+    enabled: false,
+    action: 'simultaneous',
+    ringTimeoutSec: 30,
+    greetingId: null,
+  });
+});
+
+test.each([
+  [[1, 2, 3, 4, 5], 'Mon–Fri'],
+  [[6, 7], 'Sat, Sun'],
+  [[1, 3, 4, 5, 7], 'Mon, Wed–Fri, Sun'],
+  [[1, 2, 3, 4, 5, 6, 7], 'Every day'],
+])('the days %j read %s', (days, expectedText) => {
+  expect(describeDays(days)).toBe(expectedText);
+});
+
+test.each([
+  ['17:00', '24:00', 'Mon, 5:00 PM–midnight'],
+  ['00:00', '24:00', 'Mon, all day'],
+])('%s to %s reads %s', (start, end, expectedText) => {
+  expect(describeTimeFrame(createRule({ days: [1], start, end }))).toBe(expectedText);
+});
