@@ -1,8 +1,18 @@
 import { type AudioStatus, createAudioPlayer } from 'expo-audio';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 import type { Player, PlayerOptions } from './types';
 
 const UPDATE_INTERVAL_MS = 100;
+const KEEP_AWAKE_TAG = 'playback';
+
+// The auto-lock would send the app to the background, where expo-audio pauses the player.
+function setKeepAwake(isEnabled: boolean): void {
+  const updateKeepAwake = isEnabled ? activateKeepAwakeAsync : deactivateKeepAwake;
+  updateKeepAwake(KEEP_AWAKE_TAG).catch((error: unknown) =>
+    console.warn(`setKeepAwake(${isEnabled}) failed`, error),
+  );
+}
 
 function isPaused({ isBuffering, timeControlStatus }: AudioStatus): boolean {
   return timeControlStatus === 'paused' && !isBuffering;
@@ -23,6 +33,7 @@ export function startPlayer({ url, startSec, rate, onProgress, onEnd }: PlayerOp
     if (phase !== 'released') player.play();
   }
 
+  setKeepAwake(true);
   player.shouldCorrectPitch = true;
   player.setPlaybackRate(rate);
   const subscription = player.addListener('playbackStatusUpdate', (status) => {
@@ -47,6 +58,7 @@ export function startPlayer({ url, startSec, rate, onProgress, onEnd }: PlayerOp
     setRate: (nextRate) => player.setPlaybackRate(nextRate),
     release() {
       phase = 'released';
+      setKeepAwake(false);
       subscription.remove();
       player.pause();
       player.remove();
