@@ -1,5 +1,9 @@
+import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import { router, usePathname } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
+import { Keyboard } from 'react-native';
+
+import { resolveDialog } from '@/ui/dialog';
 
 import { IncomingCallCard } from './incoming/IncomingCallCard';
 import { useCallStore } from './state/callStore';
@@ -13,15 +17,28 @@ function useCallScreenRequest(): void {
   useEffect(() => {
     if (!isRequested) return;
     useCallStore.setState({ isCallScreenRequested: false });
+    Keyboard.dismiss();
+    resolveDialog(false);
     if (pathname === '/dialer') router.replace('/call');
     else if (pathname.startsWith('/call/')) router.dismissTo('/call');
     else if (pathname !== '/call') router.push('/call');
   }, [isRequested, pathname]);
 }
 
+/** Sheets and dialogs are drawn above the incoming call card, and would block its buttons. */
+function useOverlayDismissal(ringingCallId: string | undefined): void {
+  const { dismissAll } = useBottomSheetModal();
+  useEffect(() => {
+    if (!ringingCallId) return;
+    dismissAll();
+    resolveDialog(false);
+  }, [ringingCallId, dismissAll]);
+}
+
 /** Floats above every signed-in screen. */
 export function CallOverlay(): ReactElement | null {
   useCallScreenRequest();
   const ringingCall = useCallStore(selectInAppRingingCall);
+  useOverlayDismissal(ringingCall?.id);
   return ringingCall ? <IncomingCallCard key={ringingCall.id} call={ringingCall} /> : null;
 }

@@ -8,15 +8,9 @@ import { TopBanner } from '@/ui/TopBanner';
 import { getCallStatus } from './callStatus';
 import { CallStatusText } from './CallStatusText';
 import { type Call, useCallStore } from './state/callStore';
-import { selectForegroundCall } from './state/selectors';
 import { useCallParty } from './useCallParty';
 
-export function ReturnToCallBanner(): ReactElement | null {
-  const call = useCallStore(selectForegroundCall);
-  return call ? <CallBanner call={call} /> : null;
-}
-
-function CallBanner({ call }: { call: Call }): ReactElement {
+export function ReturnToCallBanner({ call }: { call: Call }): ReactElement {
   const { title } = useCallParty(call);
   const audioStatus = useCallStore((state) => state.audioStatus);
   const status = getCallStatus(call, audioStatus);

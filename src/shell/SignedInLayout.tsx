@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { currentUserQuery } from '@/auth/currentUser';
 import { useSessionStore } from '@/auth/sessionStore';
+import { CallBannerLayout } from '@/calls/CallBannerLayout';
 import { CallOverlay } from '@/calls/CallOverlay';
 import { useNotificationRouting } from '@/notifications/useNotificationRouting';
 import { QueryState } from '@/ui/QueryState';
@@ -14,7 +15,11 @@ function SignedInScreens() {
   useNotificationRouting();
   return (
     <>
-      <AppStack />
+      <AppStack
+        screenLayout={({ route, children }) => (
+          <CallBannerLayout routeName={route.name}>{children}</CallBannerLayout>
+        )}
+      />
       <CallOverlay />
     </>
   );

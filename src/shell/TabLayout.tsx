@@ -1,6 +1,5 @@
 import { Tabs } from 'expo-router/js-tabs';
 
-import { ReturnToCallBanner } from '@/calls/ReturnToCallBanner';
 import { WrapUpBanner } from '@/queues/WrapUpBanner';
 import { useTheme } from '@/ui/theme';
 import { TopBannerLayout } from '@/ui/TopBannerLayout';
@@ -10,14 +9,7 @@ import { AppTabBar } from './AppTabBar';
 export function TabLayout() {
   const { colors } = useTheme();
   return (
-    <TopBannerLayout
-      banner={
-        <>
-          <ReturnToCallBanner />
-          <WrapUpBanner />
-        </>
-      }
-    >
+    <TopBannerLayout banner={<WrapUpBanner />}>
       <Tabs
         tabBar={(props) => <AppTabBar {...props} />}
         screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.background } }}

@@ -5,7 +5,15 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
+import { NavigationContext } from 'expo-router/react-navigation';
+import {
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -49,17 +57,21 @@ function PresentedSheet({
   const isMounted = useRef(false);
   const { height } = useWindowDimensions();
   const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
+  const navigation = useContext(NavigationContext);
+  const closeSheet = useEffectEvent(onClose);
+
+  // A sheet is drawn above the stack, so it would cover a screen that a call or a push opens.
+  useEffect(() => navigation?.addListener('blur', () => closeSheet()), [navigation]);
 
   useEffect(() => {
     isMounted.current = true;
     const modal = modalRef.current;
     Keyboard.dismiss();
     modal?.present();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      closeSheet();
+      return true;
+    });
     return () => {
       isMounted.current = false;
       subscription.remove();

@@ -1,22 +1,33 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyles, spacing } from './theme';
+import { spacing } from './theme';
 
 interface TopBannerLayoutProps {
   banner: ReactNode;
   children: ReactNode;
 }
 
-/** Draws `banner` under the status bar and takes over the top inset from `children`. */
+/**
+ * Draws `banner` under the status bar and adds its height to the top inset of `children`.
+ * They keep the window's frame, from which keyboard avoidance is calculated.
+ */
 export function TopBannerLayout({ banner, children }: TopBannerLayoutProps): ReactElement {
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const contentInsets = useMemo(() => ({ ...insets, top: 0 }), [insets]);
+  const [bannerHeight, setBannerHeight] = useState(0);
+  const contentInsets = useMemo(
+    () => ({ ...insets, top: insets.top + bannerHeight }),
+    [insets, bannerHeight],
+  );
   return (
-    <View style={[styles.layout, { paddingTop: insets.top }]}>
-      <View style={styles.banner}>{banner}</View>
+    <View style={styles.layout}>
+      <View
+        onLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}
+        style={[styles.banner, { top: insets.top }]}
+      >
+        {banner}
+      </View>
       <SafeAreaInsetsContext.Provider value={contentInsets}>
         {children}
       </SafeAreaInsetsContext.Provider>
@@ -24,7 +35,7 @@ export function TopBannerLayout({ banner, children }: TopBannerLayoutProps): Rea
   );
 }
 
-const useStyles = createStyles((theme) => ({
-  layout: { flex: 1, backgroundColor: theme.colors.background },
-  banner: { paddingHorizontal: spacing.lg },
-}));
+const styles = StyleSheet.create({
+  layout: { flex: 1 },
+  banner: { position: 'absolute', left: spacing.lg, right: spacing.lg, zIndex: 1 },
+});

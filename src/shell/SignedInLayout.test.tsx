@@ -1,0 +1,66 @@
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { Text } from 'react-native';
+
+import { useCallStore } from '@/calls/state/callStore';
+import { pressButton } from '@/testing/calls/screens';
+import { establishCall, startCallService } from '@/testing/calls/service';
+import { renderRoutes } from '@/testing/render';
+import { confirmAction } from '@/ui/dialog';
+import { Sheet } from '@/ui/Sheet';
+
+import { SignedInLayout } from './SignedInLayout';
+
+const BANNER = { name: /^Return to call/ };
+
+function SheetScreen() {
+  const [isOpen, setIsOpen] = useState(true);
+  return (
+    <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)}>
+      <Text>Sheet content</Text>
+    </Sheet>
+  );
+}
+
+function renderApp(url: string) {
+  const routes = {
+    '(app)/_layout': SignedInLayout,
+    '(app)/contacts': SheetScreen,
+    '(app)/settings/profile': () => <Text>Profile</Text>,
+    '(app)/call/index': () => <Text>Active Call</Text>,
+  };
+  renderRoutes(routes, url);
+}
+
+beforeEach(startCallService);
+
+test('the banner leads from a screen outside the tabs to the call, which has none', async () => {
+  await establishCall();
+  useCallStore.setState({ isCallScreenRequested: false });
+  renderApp('/settings/profile');
+
+  await pressButton(BANNER.name);
+
+  expect(screen.getByText('Active Call')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', BANNER)).toBeNull();
+});
+
+test('an open sheet does not cover the next screen', async () => {
+  renderApp('/contacts');
+  await screen.findByText('Sheet content');
+
+  await act(async () => router.push('/settings/profile'));
+
+  expect(screen.queryByText('Sheet content', { includeHiddenElements: true })).toBeNull();
+});
+
+test('an open dialog is cancelled when Active Call opens', async () => {
+  renderApp('/settings/profile');
+  await act(async () => void confirmAction({ title: 'Sign out?', confirmLabel: 'Sign out' }));
+
+  await establishCall();
+
+  expect(screen.queryByText('Sign out?')).toBeNull();
+  expect(screen.getByText('Active Call')).toBeOnTheScreen();
+});
