@@ -8,14 +8,17 @@ import com.facebook.react.HeadlessJsTaskService
 import com.facebook.react.bridge.Arguments
 import com.facebook.react.jstasks.HeadlessJsTaskConfig
 
+// An update repeats a start that was refused: once Telecom has the call, the app may start services.
+private val TASK_EVENT_NAMES = listOf<String?>("onCallSessionAdded", "onCallSessionUpdated")
+
 /** Receives the expo-callkit-telecom events that have no JavaScript listener. */
 class CallEventReceiver : BroadcastReceiver() {
   override fun onReceive(context: Context, intent: Intent) {
-    if (intent.getStringExtra("eventName") != "onCallSessionAdded") return
+    if (intent.getStringExtra("eventName") !in TASK_EVENT_NAMES) return
     try {
       context.startService(Intent(context, CallTaskService::class.java))
     } catch (error: IllegalStateException) {
-      // A push that is not high-priority may not start a service. Answer still opens the app.
+      // Only a high-priority push lets a background app start a service.
       Log.w("CallTask", "startService(CallTaskService) was refused in the background", error)
     }
   }

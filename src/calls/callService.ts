@@ -7,6 +7,7 @@ import { getAdapters } from '@/device/adapters';
 import { closeAudio, recoverAudio } from './engine/audioSession';
 import { syncAudio } from './engine/syncAudio';
 import { syncProximityLock } from './engine/syncProximityLock';
+import { stopRingAlert, syncRingAlert } from './engine/syncRingAlert';
 import { syncSystemCall } from './engine/syncSystemCall';
 import { handleSystemCallEvent, refreshPushedCall } from './engine/systemCallEvents';
 import { applyCall, resetCallStore, useCallStore } from './state/callStore';
@@ -31,6 +32,8 @@ export const callService = {
     return combineCleanups(
       useCallStore.subscribe(syncAudio),
       useCallStore.subscribe(syncSystemCall),
+      useCallStore.subscribe(syncRingAlert),
+      stopRingAlert,
       onSocketEvent('call.state', applyCall),
       onSocketConnect(refreshCalls),
       onSocketConnect(refreshPushedCall),

@@ -20,16 +20,17 @@ function getApiUrl(): string {
 }
 
 export function createDeviceAdapters(apiUrl = getApiUrl()): Adapters {
+  const notifications = createNotifications();
   return {
     ...createAudioAdapters(),
-    ...createCallAdapters(),
+    ...createCallAdapters(notifications),
     apiUrl,
     connectivity: createConnectivity(),
     contacts: createContacts(),
     DateTimeInput,
     imagePicker: createImagePicker(),
     imageStore: createImageStore(),
-    notifications: createNotifications(),
+    notifications,
     openSettings,
     tokenStorage: createTokenStorage(),
     uploads: createUploads(),

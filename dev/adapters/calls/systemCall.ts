@@ -6,6 +6,8 @@ export function createFakeSystemCall(): SystemCallAdapter {
   return {
     getCall: async () => systemCall,
     reportIncoming: async () => false,
+    canShowIncoming: async () => false,
+    answer: async () => undefined,
     async startOutgoing() {
       systemCall = { incomingCallId: null, status: 'connecting' };
     },

@@ -17,7 +17,7 @@ function toSystemParty({ remoteNumber, remoteName, queueName }: Call): SystemCal
 }
 
 function isObsolete({ incomingCallId, status }: SystemCall, state: CallStoreState): boolean {
-  // A ring push that arrives after the in-app answer rings for a call that is already here.
+  // The user dialed while it rang. The ringing call moves to the in-app card, as a waiting call.
   if (selectHasLocalCall(state)) return status === 'ringing';
   if (state.pendingJoinCount > 0) return false;
   if (!incomingCallId || status === 'connected') return true;
@@ -54,17 +54,28 @@ async function startSystemCall(state: CallStoreState): Promise<void> {
   if (!isShown) useCallStore.setState({ inAppRingingCallId: ringingCall.id });
 }
 
+async function showCardIfSystemCannot({ incomingCallId }: SystemCall): Promise<void> {
+  if (useCallStore.getState().inAppRingingCallId === incomingCallId) return;
+  const isShown = await getAdapters().systemCall.canShowIncoming();
+  if (!isShown) useCallStore.setState({ inAppRingingCallId: incomingCallId });
+}
+
 async function reconcileSystemCall(): Promise<void> {
   const adapter = getAdapters().systemCall;
   const systemCall = await adapter.getCall();
   const state = useCallStore.getState();
 
   if (!systemCall) return startSystemCall(state);
+  const isRinging = systemCall.status === 'ringing';
+  const localCalls = selectLocalCalls(state);
+  const isAnsweredInApp = localCalls.some(({ id }) => id === systemCall.incomingCallId);
+  if (isRinging && isAnsweredInApp) return adapter.answer();
   if (isObsolete(systemCall, state)) {
     await adapter.reportEnded(getEndReason(systemCall, state));
     return startSystemCall(useCallStore.getState());
   }
-  const isAnswered = selectLocalCalls(state).some((call) => call.state !== 'dialing');
+  if (isRinging) return showCardIfSystemCannot(systemCall);
+  const isAnswered = localCalls.some((call) => call.state !== 'dialing');
   if (systemCall.status === 'connecting' && isAnswered) await adapter.reportConnected();
 }
 

@@ -1,4 +1,5 @@
 import { waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { getAdapters, setAdapters } from '@/device/adapters';
 import { createSystemCallAdapter } from '@/device/calls/systemCall';
@@ -8,6 +9,7 @@ import { callKitModule, systemCallScreen } from '@/testing/calls/callKit';
 import { createCall, createJoin, createRingingCall } from '@/testing/calls/factories';
 import { establishCall, receiveCallState, startCallService } from '@/testing/calls/service';
 
+import { answerCall } from '../actions/answerCall';
 import { useCallStore } from '../state/callStore';
 import { selectInAppRingingCall, selectLocalCalls } from '../state/selectors';
 
@@ -18,7 +20,8 @@ jest.mock(
 
 beforeEach(() => {
   systemCallScreen.reset();
-  setAdapters({ ...getAdapters(), systemCall: createSystemCallAdapter() });
+  const adapters = getAdapters();
+  setAdapters({ ...adapters, systemCall: createSystemCallAdapter(adapters.notifications) });
 });
 
 function waitForSystemStatus(expectedStatus: string | undefined) {
@@ -127,6 +130,27 @@ describe('a ringing call', () => {
     await waitFor(() => expect(selectInAppRingingCall(useCallStore.getState())).toBeDefined());
   });
 
+  test('uses the in-app card on Android without notification permission', async () => {
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+    jest.mocked(getAdapters().notifications.getPermission).mockResolvedValue('denied');
+
+    await startRinging();
+
+    await waitFor(() => expect(selectInAppRingingCall(useCallStore.getState())).toBeDefined());
+    platform.restore();
+  });
+
+  test('an answer in the app connects the same system call', async () => {
+    mockApi.onPost('/calls/call-a/answer').reply(() => [200, createCall({ join: createJoin() })]);
+    await startRinging();
+
+    await answerCall('call-a');
+
+    await waitForSystemStatus('connected');
+    expect(callKitModule.reportCallEnded).not.toHaveBeenCalled();
+    expect(getRequestBodies('/calls/call-a/answer')).toHaveLength(1);
+  });
+
   test('is not reported as missed when the desk phone answers', async () => {
     await startRinging();
 
@@ -155,6 +179,18 @@ describe('a connected call', () => {
 
     expect(getAudioChannel().close).toHaveBeenCalled();
     await waitFor(() => expect(getRequestBodies('/calls/call-a/end')).toHaveLength(1));
+  });
+
+  test('End on the system screen keeps a second, held call', async () => {
+    await startConnectedCall();
+    await receiveCallState(createCall({ id: 'call-b', state: 'held' }));
+
+    systemCallScreen.end();
+
+    await waitForSystemStatus('connected');
+    expect(getRequestBodies('/calls/call-a/end')).toHaveLength(1);
+    expect(selectLocalCalls(useCallStore.getState())).toMatchObject([{ id: 'call-b' }]);
+    expect(getAudioChannel().close).not.toHaveBeenCalled();
   });
 
   test('Mute on the system screen mutes the microphone', async () => {

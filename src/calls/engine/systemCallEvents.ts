@@ -4,11 +4,16 @@ import type { SystemCallEvent } from '@/device/calls/types';
 
 import { answerCall } from '../actions/answerCall';
 import { holdCall, resumeCall, sendDtmf } from '../actions/controlCall';
-import { declineCall, endLocalCalls } from '../actions/endCall';
+import { declineCall, endCall } from '../actions/endCall';
 import { startCall } from '../actions/startCall';
 import { useCallStore } from '../state/callStore';
 import { refreshCall } from '../state/refreshCalls';
-import { isOnHold, selectHasLocalCall, selectLocalCalls } from '../state/selectors';
+import {
+  isOnHold,
+  selectForegroundCall,
+  selectHasLocalCall,
+  selectLocalCalls,
+} from '../state/selectors';
 import { setMicrophoneMuted } from './audioSession';
 import { syncSystemCall } from './syncSystemCall';
 
@@ -25,14 +30,18 @@ export async function refreshPushedCall(): Promise<void> {
 }
 
 async function handleAnswer(callId: string): Promise<void> {
-  if (await answerCall(callId)) return syncSystemCall();
+  const isAnsweredInApp = selectLocalCalls(useCallStore.getState()).some(({ id }) => id === callId);
+  if (isAnsweredInApp || (await answerCall(callId))) return syncSystemCall();
   // If the call is still ringing, the in-app card offers another attempt.
   useCallStore.setState({ inAppRingingCallId: callId });
   await getAdapters().systemCall.reportEnded('failed');
 }
 
+/** Ends the call that End in the app would. A held call stays, and gets a new system call. */
 function handleEnd(incomingCallId: string | null): void {
-  if (selectHasLocalCall(useCallStore.getState())) endLocalCalls();
+  const state = useCallStore.getState();
+  const call = selectHasLocalCall(state) && selectForegroundCall(state);
+  if (call) void endCall(call);
   else if (incomingCallId) void declineCall(incomingCallId);
 }
 

@@ -1,7 +1,6 @@
 import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
 import { PhoneDisconnectIcon } from 'phosphor-react-native/src/icons/PhoneDisconnect';
-import { type ReactElement, useEffect } from 'react';
-import { Vibration } from 'react-native';
+import type { ReactElement } from 'react';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -31,11 +30,6 @@ export function IncomingCallCard({ call }: { call: Call }): ReactElement {
   const heading = isWaiting ? 'Call waiting' : 'Incoming call';
   const line = call.queueName ? `${call.queueName} queue` : call.lineLabel;
   useAnnouncement(`${heading} from ${title}`);
-
-  // The phone may be at the user's ear, where the card is not visible.
-  useEffect(() => {
-    if (isWaiting) Vibration.vibrate();
-  }, [isWaiting]);
 
   const decline = () => void declineCall(call.id);
   const answer = (endCurrent: boolean) => runAction(() => answerCall(call.id, { endCurrent }));

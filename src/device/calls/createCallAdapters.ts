@@ -2,6 +2,7 @@ import { requireNativeModule } from 'expo';
 import { addVoIPPushTokenUpdatedListener, getVoIPPushToken } from 'expo-callkit-telecom';
 import { openURL } from 'expo-linking';
 
+import type { PermissionAdapter } from '../permission';
 import { createAudioRouteAdapter } from './audioRoute';
 import { registerCallTask } from './callTask';
 import { createMicrophone } from './microphone';
@@ -11,10 +12,10 @@ import { createSipAudioAdapter } from './sipAudio';
 import { createSystemCallAdapter } from './systemCall';
 import type { CallAdapters } from './types';
 
-export function createCallAdapters(): CallAdapters {
+export function createCallAdapters(notifications: PermissionAdapter): CallAdapters {
   registerCallTask();
   return {
-    systemCall: createSystemCallAdapter(),
+    systemCall: createSystemCallAdapter(notifications),
     // The native module registers for the token when it loads.
     voipToken: {
       get: () => getVoIPPushToken()?.token ?? null,

@@ -1,9 +1,11 @@
 import { MediaStream as NativeMediaStream, registerGlobals } from '@livekit/react-native-webrtc';
 
+import { bindAudioEngineToCallKit } from './audioEngine';
 import type { WebRtcPlatform } from './sipAudio';
 
 export function createNativeWebRtc(): WebRtcPlatform {
   registerGlobals();
+  bindAudioEngineToCallKit();
   return {
     openMicrophone: () => navigator.mediaDevices.getUserMedia({ audio: true }),
     closeMicrophone(stream) {

@@ -1,6 +1,8 @@
 import * as Calls from 'expo-callkit-telecom';
 import { randomUUID } from 'expo-crypto';
+import { Platform } from 'react-native';
 
+import type { PermissionAdapter } from '../permission';
 import type { SystemCall, SystemCallAdapter, SystemCallEvent, SystemCallParty } from './types';
 
 const STATUSES: Record<Calls.CallSessionStatus, SystemCall['status'] | null> = {
@@ -52,7 +54,7 @@ function addListeners(
   emit: (event: SystemCallEvent) => void,
   onAnswerRequest: (requestId: string) => void,
 ): { remove(): void }[] {
-  // Android's call task depends on onCallSessionAdded having no listener (plugins/call-task).
+  // plugins/call-task depends on onCallSessionAdded and onCallSessionUpdated having no listener.
   return [
     Calls.addIncomingCallReportedListener(async ({ id }) => {
       const session = await Calls.getActiveCallSession();
@@ -77,7 +79,7 @@ function addListeners(
   ];
 }
 
-export function createSystemCallAdapter(): SystemCallAdapter {
+export function createSystemCallAdapter(notifications: PermissionAdapter): SystemCallAdapter {
   let answerRequestId: string | null = null;
 
   function takeAnswerRequestId(): string | null {
@@ -89,6 +91,9 @@ export function createSystemCallAdapter(): SystemCallAdapter {
   return {
     getCall,
     reportIncoming,
+    canShowIncoming: async () =>
+      Platform.OS === 'ios' || (await notifications.getPermission()) === 'granted',
+    answer: () => updateSession(({ id }) => Calls.answerCall(id)),
     async startOutgoing(party) {
       await Calls.startOutgoingCall(toParticipant(party), { hasVideo: false });
     },

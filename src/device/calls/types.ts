@@ -34,6 +34,10 @@ export interface SystemCallAdapter {
   getCall(): Promise<SystemCall | null>;
   /** Resolves to false when no system call screen is showing, as under Do Not Disturb. */
   reportIncoming(callId: string, party: SystemCallParty): Promise<boolean>;
+  /** False on Android without notification permission: its call screen is a notification. */
+  canShowIncoming(): Promise<boolean>;
+  /** Answers the ringing system call, which raises the `answered` event. */
+  answer(): Promise<void>;
   startOutgoing(party: SystemCallParty): Promise<void>;
   reportConnected(): Promise<void>;
   reportEnded(reason: SystemCallEndReason): Promise<void>;
@@ -82,6 +86,6 @@ export interface CallAdapters {
   callAudio: CallAudioAdapter;
   microphone: PermissionAdapter;
   proximityLock: { setEnabled(isEnabled: boolean): void };
-  promptPlayer: { play(url: string): void };
+  promptPlayer: { play(url: string): void; playWaitingTone(): void };
   phoneDialer: { open(number: string): Promise<void> };
 }

@@ -14,6 +14,8 @@ export function createTestCallAdapters(): CallAdapters {
     systemCall: {
       getCall: jest.fn().mockResolvedValue(null),
       reportIncoming: jest.fn().mockResolvedValue(false),
+      canShowIncoming: jest.fn().mockResolvedValue(false),
+      answer: jest.fn().mockResolvedValue(undefined),
       startOutgoing: jest.fn().mockResolvedValue(undefined),
       reportConnected: jest.fn().mockResolvedValue(undefined),
       reportEnded: jest.fn().mockResolvedValue(undefined),
@@ -29,7 +31,7 @@ export function createTestCallAdapters(): CallAdapters {
       requestPermission: jest.fn().mockResolvedValue('granted'),
     },
     proximityLock: { setEnabled: jest.fn() },
-    promptPlayer: { play: jest.fn() },
+    promptPlayer: { play: jest.fn(), playWaitingTone: jest.fn() },
     phoneDialer: { open: jest.fn().mockResolvedValue(undefined) },
   };
 }

@@ -45,7 +45,13 @@ function updateSession(changes: Partial<CallSession>): void {
   session = session && { ...session, ...changes };
 }
 
+function answerSession(): void {
+  updateSession({ status: 'connecting' });
+  emit('answered', { requestId: 'request-1' });
+}
+
 export const callKitModule = {
+  answerCall: jest.fn(async () => answerSession()),
   getActiveCallSession: async () => session,
   reportIncomingCall: jest.fn(async (event: IncomingCallEvent) => addSession(event.caller, event)),
   startOutgoingCall: jest.fn(async (party: CallParticipant) => addSession(party)),
@@ -73,10 +79,7 @@ export const systemCallScreen = {
     const caller = { id: '+14155550142' };
     addSession(caller, { eventId: 'event-1', serverCallId, hasVideo: false, caller });
   },
-  answer() {
-    updateSession({ status: 'connecting' });
-    emit('answered', { requestId: 'request-1' });
-  },
+  answer: answerSession,
   end() {
     emit('ended', { session });
     session = null;
