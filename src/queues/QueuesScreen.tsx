@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 
 import { OfflineNotice } from '@/api/OfflineNotice';
 import { useCurrentUser } from '@/auth/currentUser';
-import { ReturnToCallBanner } from '@/calls/ReturnToCallBanner';
 import { EmptyState } from '@/ui/EmptyState';
 import { Column } from '@/ui/Flex';
 import { Page } from '@/ui/Page';
@@ -44,7 +43,6 @@ function AgentQueues({ list, updatedAt }: { list: QueueList; updatedAt: number }
   const { signedInQueueIds } = list.agentStatus;
   return (
     <ScrollArea>
-      <ReturnToCallBanner />
       <OfflineNotice subject="queues" updatedAt={updatedAt} />
       <StatusSection status={list.agentStatus} />
       <Section
