@@ -21,6 +21,13 @@ notifyManager.setNotifyFunction((notify) => void act(notify));
 // The default of 1 s is too short on a busy machine.
 configure({ asyncUtilTimeout: 10_000 });
 
+// FlashList sets state in an animation frame, which can run after a test's last assertion.
+beforeAll(() => {
+  const requestFrame = requestAnimationFrame;
+  globalThis.requestAnimationFrame = (callback) =>
+    requestFrame((time) => void act(() => callback(time)));
+});
+
 beforeEach(async () => {
   setAdapters(createTestAdapters());
   mockApi.reset();
