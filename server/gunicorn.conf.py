@@ -1,5 +1,7 @@
 """gunicorn reads this file from its working directory. WEB_CONCURRENCY sets the worker count."""
 
+import gc
+
 from gunicorn.workers.base import Worker
 
 wsgi_app = "wsgi:app"
@@ -19,3 +21,6 @@ def post_worker_init(worker: Worker) -> None:
     from deskline.production.shutdown import close_sockets_on_shutdown
 
     close_sockets_on_shutdown(lambda: worker.alive)
+    # A full collection pauses every socket, so make it rare and skip the application's objects.
+    gc.freeze()
+    gc.set_threshold(20_000)

@@ -62,7 +62,9 @@ def build_engine_url(database_url: str) -> sa.URL:
 def init_database(app: Flask, database_url: str) -> None:
     app.config["SQLALCHEMY_DATABASE_URI"] = build_engine_url(database_url)
     app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
-        "pool_size": 10,
+        # No overflow: under load, its connections would be opened and closed all the time.
+        "pool_size": 20,
+        "max_overflow": 0,
         "pool_pre_ping": True,
         "hide_parameters": True,
         "connect_args": {"options": "-c timezone=UTC"},

@@ -1,15 +1,22 @@
+from collections.abc import Collection
+from uuid import UUID
+
 from deskline.calls.queries import is_user_on_call
 from deskline.calls.signals import user_calls_changed
 from deskline.companies.models import User
 from deskline.devices.models import Device
-from deskline.presence.service import record_heartbeat, set_on_call
-from deskline.realtime.signals import heartbeat_received, socket_connected
+from deskline.presence.service import record_heartbeat, record_heartbeats, set_on_call
+from deskline.realtime.signals import heartbeats_received, socket_connected
 
 
 @socket_connected.connect
-@heartbeat_received.connect
-def handle_heartbeat(device: Device) -> None:
+def handle_socket_connected(device: Device) -> None:
     record_heartbeat(device.user)
+
+
+@heartbeats_received.connect
+def handle_heartbeats(user_ids: Collection[UUID]) -> None:
+    record_heartbeats(user_ids)
 
 
 @user_calls_changed.connect

@@ -1,17 +1,19 @@
 """Changes to the inputs of presence: heartbeats, calls and the manual status."""
 
-from collections.abc import Iterator
+from collections.abc import Collection, Iterator
 from contextlib import contextmanager
 from datetime import datetime, timedelta
+from functools import partial
 from itertools import groupby
 from uuid import UUID
 
-from sqlalchemy import bindparam, select, update
+from sqlalchemy import any_, bindparam, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from deskline.companies.models import User
 from deskline.core.clock import get_current_time
 from deskline.core.database import db
+from deskline.core.transactions import run_after_commit, transaction
 from deskline.presence.models import ManualState, Presence
 from deskline.presence.publishing import publish_changes
 from deskline.presence.schemas import PresenceList, PresenceSchema, StatusSchema
@@ -20,13 +22,21 @@ HEARTBEAT_TIMEOUT = timedelta(seconds=90)
 # A transaction that has set `updated_at` may commit after a later read has finished.
 SYNC_OVERLAP = timedelta(seconds=30)
 
-_IS_OWN = Presence.user_id == bindparam("own_user_id")
 _LOCKED_PRESENCE = (
-    select(Presence).where(_IS_OWN).with_for_update().execution_options(populate_existing=True)
+    select(Presence)
+    .where(Presence.user_id == bindparam("user_id"))
+    .with_for_update()
+    .execution_options(populate_existing=True)
+)
+# Waiting for one row while holding the others could deadlock with a call.
+_UNLOCKED_ONLINE_IDS = (
+    select(Presence.user_id)
+    .where(Presence.user_id == any_(bindparam("user_ids")), Presence.online_until.is_not(None))
+    .with_for_update(skip_locked=True)
 )
 _EXTEND_ONLINE_TIME = (
     update(Presence)
-    .where(_IS_OWN, Presence.online_until.is_not(None))
+    .where(Presence.user_id.in_(_UNLOCKED_ONLINE_IDS))
     .values(online_until=bindparam("new_online_until"))
     .returning(Presence.user_id)
     .execution_options(synchronize_session=False)
@@ -35,11 +45,11 @@ _EXTEND_ONLINE_TIME = (
 
 def _lock_presence(user: User) -> Presence:
     """Create the row if the user has none."""
-    if presence := db.session.scalar(_LOCKED_PRESENCE, {"own_user_id": user.id}):
+    if presence := db.session.scalar(_LOCKED_PRESENCE, {"user_id": user.id}):
         return presence
     statement = insert(Presence).values(user_id=user.id, company_id=user.company_id)
     db.session.execute(statement.on_conflict_do_nothing())
-    return db.session.scalars(_LOCKED_PRESENCE, {"own_user_id": user.id}).one()
+    return db.session.scalars(_LOCKED_PRESENCE, {"user_id": user.id}).one()
 
 
 @contextmanager
@@ -53,13 +63,22 @@ def _edit_presence(user: User) -> Iterator[Presence]:
 
 
 def record_heartbeat(user: User) -> None:
-    """Keep the user online. For a user who is online already, this is one statement."""
+    with _edit_presence(user) as presence:
+        presence.online_until = get_current_time() + HEARTBEAT_TIMEOUT
+
+
+def record_heartbeats(user_ids: Collection[UUID]) -> None:
+    """Keep the users online. For those who are online already, this is one statement."""
     online_until = get_current_time() + HEARTBEAT_TIMEOUT
-    parameters = {"own_user_id": user.id, "new_online_until": online_until}
-    was_online = db.session.scalar(_EXTEND_ONLINE_TIME, parameters)
-    if not was_online:
-        with _edit_presence(user) as presence:
-            presence.online_until = online_until
+    parameters = {"user_ids": list(user_ids), "new_online_until": online_until}
+    extended_ids = db.session.scalars(_EXTEND_ONLINE_TIME, parameters)
+    for user_id in set(user_ids).difference(extended_ids):
+        run_after_commit(partial(_commit_heartbeat, user_id))
+
+
+def _commit_heartbeat(user_id: UUID) -> None:
+    with transaction():
+        record_heartbeat(db.session.get_one(User, user_id))
 
 
 def set_on_call(user: User, *, is_on_call: bool) -> None:

@@ -2,21 +2,20 @@
 
 from collections.abc import Iterable
 from typing import Any
-from uuid import UUID
 from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
 from flask import Flask, request, session
 from flask_socketio import ConnectionRefusedError, join_room  # type: ignore[attr-defined]
 from sqlalchemy import delete
-from sqlalchemy.orm import joinedload
 
 from deskline.auth.tokens import InvalidTokenError, authenticate_device
 from deskline.core.database import db
 from deskline.core.events import get_company_room, get_user_room, socketio
 from deskline.core.transactions import transaction
 from deskline.devices.models import Device
+from deskline.realtime.heartbeats import submit_heartbeat
 from deskline.realtime.models import DeviceSocket
-from deskline.realtime.signals import heartbeat_received, socket_connected
+from deskline.realtime.signals import socket_connected
 
 # Clients send only the access token and heartbeats.
 MAX_CLIENT_MESSAGE_BYTES = 4096
@@ -49,11 +48,7 @@ def accept_socket(auth: Any = None) -> None:
 
 @socketio.on("heartbeat")
 def receive_heartbeat(*_arguments: object) -> None:
-    device_id: UUID = session["device_id"]
-    with transaction():
-        device = db.session.get_one(Device, device_id, options=[joinedload(Device.user)])
-        if device.revoked_at is None:
-            heartbeat_received.send(device)
+    submit_heartbeat(session["device_id"])
 
 
 @socketio.on("disconnect")

@@ -4,7 +4,7 @@ import pytest
 
 from deskline.core.transactions import transaction
 from deskline.presence.service import expire_heartbeats, record_heartbeat, set_on_call
-from deskline.realtime.signals import heartbeat_received, socket_connected
+from deskline.realtime.signals import heartbeats_received, socket_connected
 from tests.factories import create_company, create_device, create_user
 from tests.support.query_log import record_queries
 
@@ -54,9 +54,18 @@ def test_repeated_heartbeat_is_one_statement_and_no_event(user, list_states):
     commit(record_heartbeat, user)
 
     with record_queries() as statements:
-        commit(record_heartbeat, user)
+        commit(heartbeats_received.send, {user.id})
 
     assert (len(statements), list_states()) == (1, ["available"])
+
+
+def test_batch_of_heartbeats_brings_an_offline_user_online(user, list_states):
+    coworker = create_user(user.company)
+    commit(record_heartbeat, coworker)
+
+    commit(heartbeats_received.send, {user.id, coworker.id})
+
+    assert list_states() == ["available", "available"]
 
 
 def test_user_is_offline_after_90_seconds_without_a_heartbeat(user, list_states, run_expiry_after):
@@ -69,10 +78,10 @@ def test_user_is_offline_after_90_seconds_without_a_heartbeat(user, list_states,
     assert list_states() == ["available", "offline"]
 
 
-def test_heartbeat_of_any_device_keeps_the_user_online(user, list_states, run_expiry_after):
-    commit(heartbeat_received.send, create_device(user))
+def test_heartbeat_keeps_the_user_online(user, list_states, run_expiry_after):
+    commit(heartbeats_received.send, {user.id})
     run_expiry_after(60)
-    commit(heartbeat_received.send, create_device(user))
+    commit(heartbeats_received.send, {user.id})
 
     run_expiry_after(60)
 

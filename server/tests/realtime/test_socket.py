@@ -5,7 +5,7 @@ from deskline.core.database import db
 from deskline.core.events import publish_to_company, publish_to_users, socketio
 from deskline.core.transactions import commit_transaction
 from deskline.realtime.models import DeviceSocket
-from deskline.realtime.signals import heartbeat_received, socket_connected
+from deskline.realtime.signals import heartbeats_received, socket_connected
 from tests.factories import create_company, create_user
 from tests.support.api_client import run_isolated
 
@@ -76,11 +76,11 @@ def test_connection_and_heartbeat_are_signalled(connect, sign_in, user):
 
     with (
         socket_connected.connected_to(lambda device: connected_ids.append(device.id)),
-        heartbeat_received.connected_to(lambda device: heartbeat_ids.append(device.id)),
+        heartbeats_received.connected_to(lambda user_ids: heartbeat_ids.extend(user_ids)),
     ):
         run_isolated(connect(get_auth(client)).emit, "heartbeat")
 
-    assert connected_ids == heartbeat_ids == [client.device.id]
+    assert (connected_ids, heartbeat_ids) == ([client.device.id], [user.id])
 
 
 def test_revocation_disconnects_only_that_device(connect, sign_in, user):
