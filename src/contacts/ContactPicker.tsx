@@ -1,5 +1,5 @@
 import { DotsNineIcon } from 'phosphor-react-native/src/icons/DotsNine';
-import { type ReactElement, useMemo, useState } from 'react';
+import { memo, type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useCurrentUser } from '@/auth/currentUser';
@@ -41,12 +41,26 @@ const SCOPE_TEXT: Record<PickerScope, { placeholder: string; hint: string }> = {
 };
 
 /** Fills a `Page` that has `scroll={false}`. */
-export function ContactPicker({
+export function ContactPicker(props: ContactPickerProps): ReactElement {
+  const [query, setQuery] = useState('');
+  const listQuery = useDeferredValue(query);
+  const { placeholder } = SCOPE_TEXT[props.scope];
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchField value={query} onChangeText={setQuery} placeholder={placeholder} />
+      </View>
+      <TargetList query={listQuery} {...props} />
+    </>
+  );
+}
+
+const TargetList = memo(function TargetList({
+  query,
   scope,
   pinnedTargets,
   ...rowProps
-}: ContactPickerProps): ReactElement {
-  const [query, setQuery] = useState('');
+}: ContactPickerProps & { query: string }) {
   const { id: ownUserId, company } = useCurrentUser();
   const { region } = company;
   const officeQuery = useContacts();
@@ -60,27 +74,22 @@ export function ContactPicker({
     () => findPickerTargets(contacts, { query, scope, region, pinnedTargets }),
     [contacts, query, scope, region, pinnedTargets],
   );
-  const { placeholder, hint } = SCOPE_TEXT[scope];
 
+  if (targets.length === 0) {
+    return (
+      <QueryState query={officeQuery}>
+        <NoMatches message={SCOPE_TEXT[scope].hint} />
+      </QueryState>
+    );
+  }
   return (
-    <>
-      <View style={styles.search}>
-        <SearchField value={query} onChangeText={setQuery} placeholder={placeholder} />
-      </View>
-      {targets.length > 0 ? (
-        <List
-          data={targets}
-          keyExtractor={({ key }) => key}
-          renderItem={({ item }) => <TargetRow target={item} region={region} {...rowProps} />}
-        />
-      ) : (
-        <QueryState query={officeQuery}>
-          <NoMatches message={hint} />
-        </QueryState>
-      )}
-    </>
+    <List
+      data={targets}
+      keyExtractor={({ key }) => key}
+      renderItem={({ item }) => <TargetRow target={item} region={region} {...rowProps} />}
+    />
   );
-}
+});
 
 interface TargetRowProps extends Omit<ContactPickerProps, 'scope' | 'pinnedTargets'> {
   target: PickerTarget;

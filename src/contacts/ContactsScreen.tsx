@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 
 import { OfflineNotice } from '@/api/OfflineNotice';
 import { Button } from '@/ui/Button';
@@ -23,6 +23,8 @@ const SEGMENTS: { value: Segment; label: string }[] = [
 export function ContactsScreen(): ReactElement {
   const [segment, setSegment] = useState<Segment>('office');
   const [query, setQuery] = useState('');
+  // The typed character paints first, and a later keystroke interrupts the list's render.
+  const listQuery = useDeferredValue(query);
   const { dataUpdatedAt } = useContacts();
   const permission = useQuery(addressBookQuery).data?.permission;
   const isOffice = segment === 'office';
@@ -67,7 +69,7 @@ export function ContactsScreen(): ReactElement {
         </>
       }
     >
-      {isOffice ? <OfficeContacts query={query} /> : <MobileContacts query={query} />}
+      {isOffice ? <OfficeContacts query={listQuery} /> : <MobileContacts query={listQuery} />}
     </TabScreen>
   );
 }

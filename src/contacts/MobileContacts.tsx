@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { AddressBookIcon } from 'phosphor-react-native/src/icons/AddressBook';
 import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { getAdapters } from '@/device/adapters';
 import { Banner } from '@/ui/Banner';
@@ -32,7 +32,11 @@ const SETTINGS_ACTION = {
   onPress: () => void getAdapters().openSettings(),
 };
 
-export function MobileContacts({ query }: { query: string }): ReactElement {
+export const MobileContacts = memo(function MobileContacts({
+  query,
+}: {
+  query: string;
+}): ReactElement {
   const addressBook = useQuery(addressBookQuery);
   const contacts = useDeviceContacts() ?? [];
   const permission = addressBook.data?.permission;
@@ -62,7 +66,7 @@ export function MobileContacts({ query }: { query: string }): ReactElement {
       <ContactList contacts={contacts} query={query} />
     </QueryState>
   );
-}
+});
 
 export function LimitedAccessBanner(): ReactElement {
   return (

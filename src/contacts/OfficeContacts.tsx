@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
-import { type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 
 import { useCurrentUser } from '@/auth/currentUser';
 import { EmptyState } from '@/ui/EmptyState';
@@ -14,7 +14,11 @@ export function openNewContact(): void {
   router.push('/contacts/new');
 }
 
-export function OfficeContacts({ query }: { query: string }): ReactElement {
+export const OfficeContacts = memo(function OfficeContacts({
+  query,
+}: {
+  query: string;
+}): ReactElement {
   const ownUserId = useCurrentUser().id;
   const contactsQuery = useContacts();
   const contacts = useMemo(
@@ -37,4 +41,4 @@ export function OfficeContacts({ query }: { query: string }): ReactElement {
       <ContactList contacts={contacts} query={query} />
     </QueryState>
   );
-}
+});

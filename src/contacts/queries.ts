@@ -38,6 +38,8 @@ async function fetchSnapshot(signal: AbortSignal): Promise<ContactSnapshot> {
 export const contactsQuery = queryOptions({
   queryKey: CONTACTS_KEY,
   queryFn: ({ signal }) => fetchSnapshot(signal),
+  // With sharing, each observer would copy a changed list and build its own indexes of it.
+  structuralSharing: false,
   // contactCache stores this query.
   meta: { persist: false },
 });

@@ -32,7 +32,7 @@ export function normalizeText(text: string): string {
     .trim();
 }
 
-function createEntry(contact: Contact): SearchEntry {
+const getEntry = memoizeByReference((contact: Contact): SearchEntry => {
   const normalizedName = normalizeText(contact.name);
   const numbers = contact.numbers.map(({ e164 }) => e164.replace(/\D/g, ''));
   return {
@@ -41,7 +41,7 @@ function createEntry(contact: Contact): SearchEntry {
     numberText: [contact.extension, ...numbers].join(' '),
     letter: /^[a-z]/.test(normalizedName) ? normalizedName.charAt(0).toUpperCase() : OTHER_LETTER,
   };
-}
+});
 
 function compareEntries(first: SearchEntry, second: SearchEntry): number {
   const sectionOrder =
@@ -52,7 +52,7 @@ function compareEntries(first: SearchEntry, second: SearchEntry): number {
 
 /** Sorted from A to Z, then the names that start with another character. */
 export const getSearchIndex = memoizeByReference((contacts: Contact[]) =>
-  contacts.map(createEntry).sort(compareEntries),
+  contacts.map(getEntry).sort(compareEntries),
 );
 
 /**
@@ -61,6 +61,7 @@ export const getSearchIndex = memoizeByReference((contacts: Contact[]) =>
  */
 export function searchContacts(contacts: Contact[], query: string): SearchEntry[] {
   const text = normalizeText(query);
+  if (!text) return getSearchIndex(contacts);
   const words = text.split(/\s+/);
   const isNumber = /^(ext\.?|x)?[^a-z]+$/.test(text);
   // Leading zeros are a national or international prefix, which E.164 omits.
@@ -70,7 +71,6 @@ export function searchContacts(contacts: Contact[], query: string): SearchEntry[
       words.every((word) => normalizedName.includes(word)) ||
       (digits !== '' && numberText.includes(digits)),
   );
-  if (!text) return matches;
   const wordStart = ` ${words[0]}`;
   const isPrefixMatch = ({ normalizedName, numberText }: SearchEntry) =>
     digits

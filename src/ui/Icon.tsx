@@ -1,5 +1,5 @@
 import type { IconProps as GlyphProps } from 'phosphor-react-native';
-import type { ComponentType, ReactElement } from 'react';
+import { type ComponentType, memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { resolveColor, useTheme, type ColorName } from './theme';
@@ -15,11 +15,16 @@ interface IconProps {
 }
 
 /** A decorative Phosphor glyph. The enclosing control carries the accessible name. */
-export function Icon({ icon: Glyph, size = 20, color = 'text', weight }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  size = 20,
+  color = 'text',
+  weight,
+}: IconProps): ReactElement {
   const theme = useTheme();
   return (
     <View aria-hidden>
       <Glyph size={size} color={resolveColor(theme, color)} weight={weight} />
     </View>
   );
-}
+});

@@ -1,6 +1,6 @@
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { XCircleIcon } from 'phosphor-react-native/src/icons/XCircle';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { IconButton } from './IconButton';
 import { InputBox, type InputBoxProps } from './InputBox';
@@ -12,7 +12,20 @@ interface SearchFieldProps extends Omit<InputBoxProps, 'icon' | 'trailing'> {
   placeholder: string;
 }
 
-export function SearchField(props: SearchFieldProps): ReactElement {
+const ClearButton = memo(function ClearButton({
+  onChangeText,
+}: Pick<SearchFieldProps, 'onChangeText'>) {
+  return (
+    <IconButton
+      icon={XCircleIcon}
+      label="Clear search"
+      variant="plain"
+      onPress={() => onChangeText('')}
+    />
+  );
+});
+
+export const SearchField = memo(function SearchField(props: SearchFieldProps): ReactElement {
   return (
     <InputBox
       role="searchbox"
@@ -22,17 +35,8 @@ export function SearchField(props: SearchFieldProps): ReactElement {
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
-      trailing={
-        props.value !== '' && (
-          <IconButton
-            icon={XCircleIcon}
-            label="Clear search"
-            variant="plain"
-            onPress={() => props.onChangeText('')}
-          />
-        )
-      }
+      trailing={props.value !== '' && <ClearButton onChangeText={props.onChangeText} />}
       {...props}
     />
   );
-}
+});

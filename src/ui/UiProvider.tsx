@@ -5,12 +5,13 @@ import { AtkinsonHyperlegibleNext_700Bold } from '@expo-google-fonts/atkinson-hy
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { OverlayProvider } from './OverlayProvider';
-import { createStyles, fonts } from './theme';
+import { darkTheme, fonts, lightTheme, ThemeContext } from './theme';
 
 interface UiProviderProps {
   /** Called when the fonts have loaded or failed, so that the splash screen can hide. */
@@ -27,7 +28,7 @@ const FONT_FILES = {
 
 /** Sheets render at this level, so mount it inside every provider that their content needs. */
 export function UiProvider({ onReady, children }: UiProviderProps): ReactElement | null {
-  const styles = useStyles();
+  const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
   const isReady = areFontsLoaded || fontError !== null;
 
@@ -37,17 +38,17 @@ export function UiProvider({ onReady, children }: UiProviderProps): ReactElement
 
   if (!isReady) return null;
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <GestureHandlerRootView style={[styles.root, { backgroundColor: theme.colors.background }]}>
       <SafeAreaProvider>
         <KeyboardProvider>
           <StatusBar style="auto" />
-          <OverlayProvider>{children}</OverlayProvider>
+          <ThemeContext value={theme}>
+            <OverlayProvider>{children}</OverlayProvider>
+          </ThemeContext>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }
 
-const useStyles = createStyles((theme) => ({
-  root: { flex: 1, backgroundColor: theme.colors.background },
-}));
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme, type TextStyle } from 'react-native';
+import { createContext, useContext } from 'react';
+import { StyleSheet, type TextStyle } from 'react-native';
 
 export type Tone = 'accent' | 'secondary' | 'success' | 'danger' | 'warning' | 'neutral';
 export type ColorName = Tone | 'text' | 'muted' | 'onSolid';
@@ -134,8 +135,11 @@ export const lightTheme: Theme = {
   },
 };
 
+/** UiProvider subscribes to the colour scheme once, instead of once in every text and icon. */
+export const ThemeContext = createContext(lightTheme);
+
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  return useContext(ThemeContext);
 }
 
 export function resolveColor(theme: Theme, name: ColorName): string {
