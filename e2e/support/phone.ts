@@ -52,11 +52,21 @@ export async function waitForCachedText(page: Page, text: string): Promise<void>
     .toContain(text);
 }
 
+async function getApiPattern(page: Page): Promise<string> {
+  return `${await page.evaluate((key) => localStorage.getItem(key), storageKeys.apiUrl)}/**`;
+}
+
+/** Restarts the app online, with a server that leaves every request and socket unanswered. */
+export async function restartWithoutResponses(page: Page): Promise<void> {
+  await page.route(await getApiPattern(page), () => undefined);
+  await page.routeWebSocket(/\/ws\b/, () => undefined);
+  await page.reload();
+}
+
 /** Restarts the app with no network. The bundle still loads, as it does on a phone. */
 export async function restartOffline(page: Page): Promise<void> {
   await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
-  const apiUrl = await page.evaluate((key) => localStorage.getItem(key), storageKeys.apiUrl);
-  await page.route(`${apiUrl}/**`, (route) => route.abort('internetdisconnected'));
+  await page.route(await getApiPattern(page), (route) => route.abort('internetdisconnected'));
   await page.routeWebSocket(/\/ws\b/, (socket) => socket.close());
   await page.reload();
 }

@@ -39,6 +39,22 @@ test('only the first two pages of a list are saved', async () => {
   expect(query.state.data).toEqual({ pages: [1, 2], pageParams: [null, 'b'] });
 });
 
+test('long chats lose their oldest threads, so that Android can read the cache', async () => {
+  queryClient.setQueryData(['history'], ['record'], { updatedAt: 1 });
+  const messages = Array.from({ length: 25 }, () => '€'.repeat(4000));
+  for (let threadIndex = 0; threadIndex < 15; threadIndex += 1) {
+    queryClient.setQueryData(['messages', threadIndex], messages, { updatedAt: 2 + threadIndex });
+  }
+
+  const queries: { queryKey: unknown[] }[] = await readSavedQueries();
+
+  expect(Buffer.byteLength(JSON.stringify(queries))).toBeLessThan(2_000_000);
+  expect(queries.map(({ queryKey }) => queryKey)).toEqual([
+    ['history'],
+    ...[14, 13, 12, 11, 10].map((threadIndex) => ['messages', threadIndex]),
+  ]);
+});
+
 test('clearOfflineCache erases the saved data', async () => {
   queryClient.setQueryData(['history'], ['record']);
   expect(await readSavedQueries()).toHaveLength(1);

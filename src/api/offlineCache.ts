@@ -5,11 +5,15 @@ import { persistQueryClient } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 
 import { CACHE_MAX_AGE_MS, queryClient } from './queryClient';
+import { serializeCache } from './serializeCache';
 
-// Android cannot read an AsyncStorage value larger than 2 MB.
 const MAX_PERSISTED_PAGE_COUNT = 2;
 
-const persister = createAsyncStoragePersister({ storage: AsyncStorage, key: 'deskline.cache' });
+const persister = createAsyncStoragePersister({
+  storage: AsyncStorage,
+  key: 'deskline.cache',
+  serialize: serializeCache,
+});
 
 function isPaged(data: unknown): data is InfiniteData<unknown> {
   return typeof data === 'object' && data !== null && 'pageParams' in data;

@@ -1,0 +1,14 @@
+import { expect, test } from '../support/fixtures';
+import { restartWithoutResponses, waitForCachedText } from '../support/phone';
+
+test.use({ withActivity: true });
+
+test('a cold start shows the cached calls before any response', async ({ company, signIn }) => {
+  const { page } = await signIn(company.users.maya);
+  await waitForCachedText(page, 'Elena Marsh');
+
+  await restartWithoutResponses(page);
+
+  await expect(page.getByText('Elena Marsh').first()).toBeVisible();
+  await expect(page.getByText("You're offline")).toBeHidden();
+});
