@@ -8,6 +8,10 @@ const iconBarrelImport = {
   allowTypeImports: true,
   message: 'Import phosphor-react-native/src/icons/<Name>: the barrel adds 6 MB to the bundle.',
 };
+const dateBarrelImport = {
+  name: 'date-fns',
+  message: 'Import date-fns/<function>: the barrel adds every function to the bundle.',
+};
 const alertImport = {
   name: 'react-native',
   importNames: ['Alert'],
@@ -59,7 +63,7 @@ export default defineConfig(
       'no-restricted-globals': ['error', '__DEV__', 'window', 'document', 'localStorage'],
       'no-restricted-imports': [
         'error',
-        { paths: [iconBarrelImport, alertImport], patterns: [devImport] },
+        { paths: [iconBarrelImport, dateBarrelImport, alertImport], patterns: [devImport] },
       ],
       'no-restricted-syntax': ['error', doubleCast, browserBranch],
     },

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { set } from 'date-fns';
+import { set } from 'date-fns/set';
 
 import { setOnline } from '@/testing/api';
 import { renderScreen } from '@/testing/render';

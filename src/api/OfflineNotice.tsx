@@ -1,4 +1,4 @@
-import { isToday } from 'date-fns';
+import { isToday } from 'date-fns/isToday';
 
 import { formatDayAndTime, formatTime } from '@/format/time';
 import { OfflineBanner } from '@/ui/OfflineBanner';

@@ -1,5 +1,5 @@
 import { QueryClient } from '@tanstack/react-query';
-import { milliseconds } from 'date-fns';
+import { milliseconds } from 'date-fns/milliseconds';
 
 import { ApiError } from './ApiError';
 

@@ -4,7 +4,7 @@ import { useFormContext } from 'react-hook-form';
 
 import { FormTextField } from '@/ui/FormTextField';
 
-import type { Account } from './forms';
+import { type Account, AUTH_FIELD_RULES } from './forms';
 
 /** The company domain and user ID of the enclosing FormProvider. */
 export function AccountFields({ onSubmitEditing }: { onSubmitEditing: () => void }) {
@@ -14,6 +14,7 @@ export function AccountFields({ onSubmitEditing }: { onSubmitEditing: () => void
       <FormTextField
         control={control}
         name="domain"
+        rules={AUTH_FIELD_RULES.domain}
         label="Company domain"
         icon={BuildingsIcon}
         placeholder="yourcompany.com"
@@ -27,6 +28,7 @@ export function AccountFields({ onSubmitEditing }: { onSubmitEditing: () => void
       <FormTextField
         control={control}
         name="userId"
+        rules={AUTH_FIELD_RULES.userId}
         label="User ID"
         icon={UserIcon}
         autoComplete="username"

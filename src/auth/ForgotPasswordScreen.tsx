@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { KeyIcon } from 'phosphor-react-native/src/icons/Key';
 import { FormProvider, useForm } from 'react-hook-form';
@@ -9,17 +8,17 @@ import { Button } from '@/ui/Button';
 
 import { AccountFields } from './AccountFields';
 import { AuthStep } from './AuthStep';
-import { type Account, accountSchema } from './forms';
+import { type Account, trimAccount } from './forms';
 import { useAccountParams } from './useAccountParams';
 
 export function ForgotPasswordScreen() {
-  const form = useForm({ resolver: zodResolver(accountSchema), defaultValues: useAccountParams() });
+  const form = useForm({ defaultValues: useAccountParams() });
   const request = useApiMutation({
     mutationFn: (body: Account) => publicApi.post('/auth/password/forgot', { body }),
     onSuccess: (_, account) => router.navigate({ pathname: '/reset-password', params: account }),
     form,
   });
-  const submit = form.handleSubmit((account) => request.mutate(account));
+  const submit = form.handleSubmit((account) => request.mutate(trimAccount(account)));
 
   return (
     <AuthStep

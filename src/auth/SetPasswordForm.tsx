@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import { Keyboard } from 'react-native';
 import { Controller, FormProvider, useForm } from 'react-hook-form';
@@ -12,14 +11,18 @@ import { FormTextField } from '@/ui/FormTextField';
 import { Text } from '@/ui/Text';
 
 import { AccountFields } from './AccountFields';
-import { MIN_PASSWORD_LENGTH, setPasswordSchema, type SetPasswordValues } from './forms';
+import {
+  AUTH_FIELD_RULES,
+  MIN_PASSWORD_LENGTH,
+  type SetPasswordValues,
+  trimAccount,
+} from './forms';
 import { completeSignIn } from './signIn';
 import { useAccountParams } from './useAccountParams';
 
 /** Exchanges a reset code or an invitation code for a new password, and signs in. */
 export function SetPasswordForm({ showsAccountFields = false }) {
   const form = useForm({
-    resolver: zodResolver(setPasswordSchema),
     defaultValues: { ...useAccountParams(), code: '', newPassword: '' },
   });
   const reset = useApiMutation({
@@ -28,7 +31,9 @@ export function SetPasswordForm({ showsAccountFields = false }) {
     gcTime: 0,
     form,
   });
-  const submit = form.handleSubmit((values) => reset.isPending || reset.mutate(values));
+  const submit = form.handleSubmit(
+    (values) => reset.isPending || reset.mutate(trimAccount(values)),
+  );
 
   return (
     <FormProvider {...form}>
@@ -40,6 +45,7 @@ export function SetPasswordForm({ showsAccountFields = false }) {
         <Controller
           control={form.control}
           name="code"
+          rules={AUTH_FIELD_RULES.code}
           render={({ field, fieldState }) => (
             <CodeField
               label="6-digit code"
@@ -54,6 +60,7 @@ export function SetPasswordForm({ showsAccountFields = false }) {
       <FormTextField
         control={form.control}
         name="newPassword"
+        rules={AUTH_FIELD_RULES.newPassword}
         label="New password"
         hint={`At least ${MIN_PASSWORD_LENGTH} characters.`}
         icon={LockSimpleIcon}

@@ -13,6 +13,7 @@ import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
 
 import { AccountFields } from './AccountFields';
+import { AUTH_FIELD_RULES } from './forms';
 import { useSignInForm } from './useSignInForm';
 
 export function SignInScreen() {
@@ -44,6 +45,7 @@ export function SignInScreen() {
           <FormTextField
             control={form.control}
             name="password"
+            rules={AUTH_FIELD_RULES.password}
             label="Password"
             icon={LockSimpleIcon}
             secureTextEntry

@@ -1,28 +1,39 @@
-import { z } from 'zod';
+import { requireText } from '@/ui/requireText';
+
+export interface Account {
+  domain: string;
+  userId: string;
+}
+
+export type SignInValues = Account & { password: string };
+export type SetPasswordValues = Account & { code: string; newPassword: string };
 
 export const CODE_LENGTH = 6;
 export const MIN_PASSWORD_LENGTH = 10;
 const MAX_PASSWORD_LENGTH = 128;
 
-export const newPasswordSchema = z
-  .string()
-  .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`)
-  .max(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters.`);
+const SHORT_CODE_MESSAGE = `Enter the ${CODE_LENGTH}-digit code.`;
+const SHORT_PASSWORD_MESSAGE = `Use at least ${MIN_PASSWORD_LENGTH} characters.`;
 
-export const accountSchema = z.object({
-  domain: z.string().trim().min(1, 'Enter your company domain.'),
-  userId: z.string().trim().min(1, 'Enter your user ID.'),
-});
+export const AUTH_FIELD_RULES = {
+  domain: requireText('Enter your company domain.'),
+  userId: requireText('Enter your user ID.'),
+  password: { required: 'Enter your password.' },
+  currentPassword: { required: 'Enter your current password.' },
+  code: {
+    required: SHORT_CODE_MESSAGE,
+    minLength: { value: CODE_LENGTH, message: SHORT_CODE_MESSAGE },
+  },
+  newPassword: {
+    required: SHORT_PASSWORD_MESSAGE,
+    minLength: { value: MIN_PASSWORD_LENGTH, message: SHORT_PASSWORD_MESSAGE },
+    maxLength: {
+      value: MAX_PASSWORD_LENGTH,
+      message: `Use at most ${MAX_PASSWORD_LENGTH} characters.`,
+    },
+  },
+};
 
-export const signInSchema = accountSchema.extend({
-  password: z.string().min(1, 'Enter your password.'),
-});
-
-export const setPasswordSchema = accountSchema.extend({
-  code: z.string().length(CODE_LENGTH, 'Enter the 6-digit code.'),
-  newPassword: newPasswordSchema,
-});
-
-export type Account = z.infer<typeof accountSchema>;
-export type SignInValues = z.infer<typeof signInSchema>;
-export type SetPasswordValues = z.infer<typeof setPasswordSchema>;
+export function trimAccount<Values extends Account>(values: Values): Values {
+  return { ...values, domain: values.domain.trim(), userId: values.userId.trim() };
+}

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
@@ -7,7 +6,7 @@ import { useForm } from 'react-hook-form';
 
 import { publicApi } from '@/api/client';
 
-import { signInSchema, type SignInValues } from './forms';
+import { type SignInValues, trimAccount } from './forms';
 import { completeSignIn, getSignInErrorMessage } from './signIn';
 
 const LAST_DOMAIN_KEY = 'deskline.lastDomain';
@@ -21,10 +20,7 @@ async function submitCredentials(body: SignInValues): Promise<void> {
 }
 
 export function useSignInForm() {
-  const form = useForm({
-    resolver: zodResolver(signInSchema),
-    defaultValues: { domain: '', userId: '', password: '' },
-  });
+  const form = useForm({ defaultValues: { domain: '', userId: '', password: '' } });
   // A gcTime of 0 keeps the password out of the mutation cache.
   const login = useMutation({ mutationFn: submitCredentials, gcTime: 0 });
 
@@ -36,7 +32,7 @@ export function useSignInForm() {
 
   return {
     form,
-    submit: form.handleSubmit((values) => login.isPending || login.mutate(values)),
+    submit: form.handleSubmit((values) => login.isPending || login.mutate(trimAccount(values))),
     isSubmitting: login.isPending,
     errorMessage: getSignInErrorMessage(login.error),
   };

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -14,22 +13,13 @@ import { useDiscardGuard } from '@/ui/useDiscardGuard';
 
 import { ActionFields } from './ActionFields';
 import { deleteRule, type Rule, saveRule } from './queries';
-import {
-  buildRuleRequest,
-  getFormValues,
-  NEW_RULE_VALUES,
-  ruleFormSchema,
-  type RuleFormValues,
-} from './ruleForm';
+import { buildRuleRequest, getFormValues, NEW_RULE_VALUES, type RuleFormValues } from './ruleForm';
 import { TimeFrameFields } from './TimeFrameFields';
 
 /** Creates a rule when `rule` is undefined. */
 export function RuleEditor({ rule }: { rule?: Rule }): ReactElement {
   const { region } = useCurrentUser().company;
-  const form = useForm({
-    defaultValues: rule ? getFormValues(rule, region) : NEW_RULE_VALUES,
-    resolver: zodResolver(ruleFormSchema),
-  });
+  const form = useForm({ defaultValues: rule ? getFormValues(rule, region) : NEW_RULE_VALUES });
   const allowLeave = useDiscardGuard(form.formState.isDirty);
 
   function closeEditor(): void {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useController, useFormState, useWatch } from 'react-hook-form';
+import { useController, useFormState } from 'react-hook-form';
 
 import { useCurrentUser } from '@/auth/currentUser';
 import { getAdapters } from '@/device/adapters';
@@ -11,7 +11,7 @@ import { SegmentedControl } from '@/ui/SegmentedControl';
 import { Text } from '@/ui/Text';
 import { createStyles, radii, spacing } from '@/ui/theme';
 
-import type { RuleForm } from './ruleForm';
+import { type RuleForm, TIME_FRAME_RULES } from './ruleForm';
 import { DAY_NAMES, getShortDayName } from './ruleSummary';
 import { parseTimeOfDay, serializeTimeOfDay } from './timeOfDay';
 
@@ -56,11 +56,17 @@ export function TimeFrameFields({ form }: { form: RuleForm }): ReactElement {
 
 function DayChoices({ form }: { form: RuleForm }): ReactElement {
   const styles = useStyles();
-  const days = useWatch({ control: form.control, name: 'days' });
+  const { field } = useController({
+    control: form.control,
+    name: 'days',
+    rules: TIME_FRAME_RULES.days,
+  });
+  const days = field.value;
 
   function toggleDay(toggledDay: number): void {
     const nextDays = DAYS.filter((day) => days.includes(day) !== (day === toggledDay));
-    form.setValue('days', nextDays, { shouldDirty: true, shouldValidate: true });
+    field.onChange(nextDays);
+    void form.trigger('days');
   }
 
   return (
@@ -90,7 +96,8 @@ interface TimeFieldProps {
 function TimeField({ form, name, label, isInvalid }: TimeFieldProps): ReactElement {
   const styles = useStyles();
   const { DateTimeInput } = getAdapters();
-  const { field } = useController({ control: form.control, name });
+  const rules = name === 'end' ? TIME_FRAME_RULES.end : undefined;
+  const { field } = useController({ control: form.control, name, rules });
   return (
     <Row justify="space-between" style={[styles.timeField, isInvalid && styles.invalid]}>
       <Text aria-hidden variant="secondary" color="muted">

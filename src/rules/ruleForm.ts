@@ -1,35 +1,32 @@
 import type { UseFormReturn } from 'react-hook-form';
-import { z } from 'zod';
 
 import type { Schemas } from '@/api/types';
 import { formatPhoneNumber } from '@/format/phoneNumber';
 
 import type { Rule } from './queries';
 
-/** The server checks the name and the number, which depends on the company's calling limits. */
-export const ruleFormSchema = z
-  .object({
-    name: z.string(),
-    timeFrame: z.enum(['always', 'scheduled']),
-    days: z.array(z.number()),
-    start: z.string(),
-    end: z.string(),
-    action: z.custom<Rule['action']>(),
-    forwardTo: z.string(),
-    ringTimeoutSec: z.number(),
-    greetingId: z.string().nullable(),
-  })
-  .refine(({ timeFrame, days }) => timeFrame === 'always' || days.length > 0, {
-    path: ['days'],
-    error: 'Choose at least one day.',
-  })
-  .refine(({ timeFrame, start, end }) => timeFrame === 'always' || end > start, {
-    path: ['end'],
-    error: 'End time must be after the start time.',
-  });
+export interface RuleFormValues {
+  name: string;
+  timeFrame: 'always' | 'scheduled';
+  days: number[];
+  start: string;
+  end: string;
+  action: Rule['action'];
+  forwardTo: string;
+  ringTimeoutSec: number;
+  greetingId: string | null;
+}
 
-export type RuleFormValues = z.infer<typeof ruleFormSchema>;
 export type RuleForm = UseFormReturn<RuleFormValues>;
+
+/** The server checks the name and the number, which depends on the company's calling limits. */
+export const TIME_FRAME_RULES = {
+  days: { validate: (days: number[]) => days.length > 0 || 'Choose at least one day.' },
+  end: {
+    validate: (end: string, { start }: RuleFormValues) =>
+      end > start || 'End time must be after the start time.',
+  },
+};
 
 export const NEW_RULE_VALUES: RuleFormValues = {
   name: '',

@@ -1,11 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
 
 import { api } from '@/api/client';
 import { useApiMutation } from '@/api/useApiMutation';
-import { MIN_PASSWORD_LENGTH, newPasswordSchema } from '@/auth/forms';
+import { AUTH_FIELD_RULES, MIN_PASSWORD_LENGTH } from '@/auth/forms';
 import { Button } from '@/ui/Button';
 import { FormTextField } from '@/ui/FormTextField';
 import { Page } from '@/ui/Page';
@@ -13,19 +11,13 @@ import { navigateBack } from '@/ui/PageHeader';
 import { Text } from '@/ui/Text';
 import { useDiscardGuard } from '@/ui/useDiscardGuard';
 
-const passwordChangeSchema = z.object({
-  currentPassword: z.string().min(1, 'Enter your current password.'),
-  newPassword: newPasswordSchema,
-});
+const DEFAULT_VALUES = { currentPassword: '', newPassword: '' };
 
 export function PasswordScreen(): ReactElement {
-  const form = useForm({
-    resolver: zodResolver(passwordChangeSchema),
-    defaultValues: { currentPassword: '', newPassword: '' },
-  });
+  const form = useForm({ defaultValues: DEFAULT_VALUES });
   const allowLeave = useDiscardGuard(form.formState.isDirty);
   const mutation = useApiMutation({
-    mutationFn: (body: z.infer<typeof passwordChangeSchema>) => api.post('/me/password', { body }),
+    mutationFn: (body: typeof DEFAULT_VALUES) => api.post('/me/password', { body }),
     form,
     successMessage: 'Password changed',
     onSuccess() {
@@ -43,6 +35,7 @@ export function PasswordScreen(): ReactElement {
       <FormTextField
         control={form.control}
         name="currentPassword"
+        rules={AUTH_FIELD_RULES.currentPassword}
         label="Current password"
         secureTextEntry
         autoCapitalize="none"
@@ -53,6 +46,7 @@ export function PasswordScreen(): ReactElement {
       <FormTextField
         control={form.control}
         name="newPassword"
+        rules={AUTH_FIELD_RULES.newPassword}
         label="New password"
         hint={`At least ${MIN_PASSWORD_LENGTH} characters.`}
         secureTextEntry

@@ -1,5 +1,11 @@
 import type { ReactElement } from 'react';
-import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import {
+  useController,
+  type Control,
+  type FieldPath,
+  type FieldValues,
+  type UseControllerProps,
+} from 'react-hook-form';
 
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -9,16 +15,18 @@ interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
 > {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
+  rules?: UseControllerProps<Values>['rules'];
 }
 
 /** A TextField bound to react-hook-form. Move the focus with the form's `setFocus`. */
 export function FormTextField<Values extends FieldValues, Output = Values>({
   control,
   name,
+  rules,
   error,
   ...props
 }: FormTextFieldProps<Values, Output>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState } = useController({ control, name, rules });
   return (
     <TextField
       ref={field.ref}

@@ -1,11 +1,11 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { addMinutes, isFuture, roundToNearestMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { isFuture } from 'date-fns/isFuture';
+import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import { useLocalSearchParams } from 'expo-router';
 import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { z } from 'zod';
 
 import { useApiMutation } from '@/api/useApiMutation';
 import { useCoworker } from '@/contacts/useCoworker';
@@ -19,16 +19,15 @@ import { MenuRow } from '@/ui/MenuRow';
 import { Page } from '@/ui/Page';
 import { navigateBack } from '@/ui/PageHeader';
 import { Text } from '@/ui/Text';
+import { requireText } from '@/ui/requireText';
 import { useDiscardGuard } from '@/ui/useDiscardGuard';
 
 import { enqueueMessage } from '../outbox/outbox';
 import { MAX_TITLE_LENGTH, openChat, useShowThread } from './openThread';
 
 const MIN_NOTICE_MINUTES = 10;
-const meetingSchema = z.object({
-  title: z.string().trim().min(1, 'Enter a title.'),
-  startsAt: z.date().refine(isFuture, 'Choose a time in the future.'),
-});
+const TITLE_RULES = requireText('Enter a title.');
+const START_RULES = { validate: (date: Date) => isFuture(date) || 'Choose a time in the future.' };
 
 function getDefaultStart(): Date {
   const earliestStart = addMinutes(new Date(), MIN_NOTICE_MINUTES);
@@ -40,17 +39,20 @@ export function NewMeetingScreen(): ReactElement {
   const { threadId, userId = '' } = useLocalSearchParams<{ threadId?: string; userId?: string }>();
   const { DateTimeInput } = getAdapters();
   const coworker = useCoworker(userId);
-  const form = useForm({
-    resolver: zodResolver(meetingSchema),
-    defaultValues: { title: '', startsAt: getDefaultStart() },
+  const form = useForm({ defaultValues: { title: '', startsAt: getDefaultStart() } });
+  const { field, fieldState } = useController({
+    control: form.control,
+    name: 'startsAt',
+    rules: START_RULES,
   });
-  const { field, fieldState } = useController({ control: form.control, name: 'startsAt' });
   const allowLeave = useDiscardGuard(form.watch('title') !== '');
   const showThread = useShowThread();
   const invitation = useApiMutation({
-    async mutationFn({ title, startsAt }: z.infer<typeof meetingSchema>) {
+    async mutationFn({ title, startsAt }: { title: string; startsAt: Date }) {
       const thread = threadId ? { id: threadId } : await openChat([userId]);
-      enqueueMessage(thread.id, { meeting: { title, startsAt: startsAt.toISOString() } });
+      enqueueMessage(thread.id, {
+        meeting: { title: title.trim(), startsAt: startsAt.toISOString() },
+      });
       allowLeave();
       if ('kind' in thread) showThread(thread);
       else navigateBack();
@@ -74,6 +76,7 @@ export function NewMeetingScreen(): ReactElement {
       <FormTextField
         control={form.control}
         name="title"
+        rules={TITLE_RULES}
         label="Title"
         placeholder="What is it about?"
         maxLength={MAX_TITLE_LENGTH}
