@@ -53,6 +53,13 @@ def count_live_parties(user_id: UUID) -> int:
     return db.session.scalars(statement).one()
 
 
+def count_forwarded_parties(user_id: UUID) -> int:
+    statement = select(func.count()).where(
+        Party.user_id == user_id, IS_LIVE_PARTY, Party.is_forwarded
+    )
+    return db.session.scalars(statement).one()
+
+
 def list_busy_device_ids(user_id: UUID) -> set[UUID | None]:
     """Return the user's devices that ring or carry a call."""
     statement = select(Leg.device_id).join(Party).where(Party.user_id == user_id, IS_LIVE_PARTY)

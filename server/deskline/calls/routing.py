@@ -12,7 +12,7 @@ from deskline.calls.legs import dial_trunk, get_deadline
 from deskline.calls.lines import select_line
 from deskline.calls.models import Call, CallDirection, Party
 from deskline.calls.parties import MAX_CALLS_PER_USER, add_party, end_party
-from deskline.calls.queries import count_live_parties
+from deskline.calls.queries import count_forwarded_parties, count_live_parties
 from deskline.calls.ringing import add_callee, start_ringing
 from deskline.calls.values import (
     AutomatedDestination,
@@ -29,6 +29,8 @@ from deskline.gateways.telephony import CallerId
 from deskline.history.values import EndReason, TimelineKind
 
 TRUNK_RING_TIMEOUT_SEC = 120
+# Ends a loop through the trunk that arrives with another caller ID or at another number.
+MAX_FORWARDED_CALLS_PER_USER = 5
 
 
 @dataclass(frozen=True)
@@ -123,11 +125,16 @@ def _find_forward_destination(
     party: Party, plan: RingPlan, chain: ForwardChain
 ) -> Destination | None:
     """Return None for a loop, and for a number that may not be called."""
-    call = party.call
-    line = party.line or select_line(db.session.get_one(User, party.user_id), None)
+    call, user = party.call, db.session.get_one(User, party.user_id)
+    line = party.line or select_line(user, None)
     try:
         destination = resolve_number(call.company, plan.forward_to or "", line)
     except InvalidInputError:
+        return None
+    if (
+        isinstance(destination, ExternalDestination)
+        and count_forwarded_parties(user.id) >= MAX_FORWARDED_CALLS_PER_USER
+    ):
         return None
     is_loop = isinstance(destination, UserDestination) and destination.user_id in chain.user_ids
     needs_sole_caller = isinstance(destination, AutomatedDestination) and call.is_conference

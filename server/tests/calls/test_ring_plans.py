@@ -3,6 +3,7 @@ import pytest
 from deskline.audio.library import Sound
 from deskline.calls.announcements import create_announcement
 from deskline.calls.hooks import hooks
+from deskline.calls.routing import MAX_FORWARDED_CALLS_PER_USER
 from deskline.calls.values import RingAction, RingPlan
 from deskline.gateways.telephony import HangupCause
 
@@ -101,6 +102,16 @@ def test_forward_that_returns_through_trunk_is_refused(calls, maya, plans):
     returning_call = calls.call_from_trunk(maya.number, from_number=maya.number)
 
     assert calls.remote.get_channel(returning_call).hangup_cause is HangupCause.BUSY
+
+
+def test_trunk_loop_with_another_caller_id_ends_in_voicemail(calls, maya, plans):
+    plans["201"] = create_forward_plan(FORWARD_NUMBER)
+
+    callers = [calls.call_from_trunk(maya.number) for _ in range(MAX_FORWARDED_CALLS_PER_USER + 1)]
+
+    dialed_numbers = [channel.dialed_number for channel in calls.remote.list_channels()]
+    assert dialed_numbers.count(FORWARD_NUMBER) == MAX_FORWARDED_CALLS_PER_USER
+    assert calls.get_sound(callers[-1]) == Sound.VOICEMAIL_GREETING
 
 
 def test_unanswered_blind_transfer_follows_target_plan(calls, maya, daniel, active, plans):
