@@ -3,6 +3,7 @@
 from uuid import UUID
 
 from deskline.calls import timeline
+from deskline.calls.destinations import is_voicemail_destination
 from deskline.calls.endings import leave_call
 from deskline.calls.models import Party
 from deskline.calls.parties import apply_action, check_not_consulting
@@ -27,7 +28,7 @@ def add_to_conference(party: Party, user: User, text: str) -> None:
         message = f"A conference holds up to {MAX_PARTY_COUNT} people, including you."
         raise ConflictError("conference_full", message)
     destination = resolve_new_party(party, user, text)
-    if isinstance(destination, AutomatedDestination) or destination.number == party.number:
+    if isinstance(destination, AutomatedDestination) or is_voicemail_destination(destination):
         raise InvalidInputError("invalid_number", "Only another person can be added to a call.")
     if not call.is_conference:
         for member in call.live_parties:

@@ -2,12 +2,12 @@
 
 from typing import assert_never
 
-from sqlalchemy import select
+from sqlalchemy import Integer, cast, select
 
 from deskline.audio.library import Sound
 from deskline.calls.hooks import hooks
 from deskline.calls.values import Destination, ExternalDestination, Line, UserDestination
-from deskline.companies.models import BusinessNumber, Company, DestinationType, User
+from deskline.companies.models import BusinessNumber, Company, DestinationType, Role, User
 from deskline.core.database import db
 from deskline.core.errors import InvalidInputError
 from deskline.dialing.limits import check_number_allowed
@@ -36,6 +36,10 @@ def create_user_destination(user: User, *, is_voicemail_only: bool = False) -> U
         user_id=user.id,
         is_voicemail_only=is_voicemail_only,
     )
+
+
+def is_voicemail_destination(destination: Destination) -> bool:
+    return isinstance(destination, UserDestination) and destination.is_voicemail_only
 
 
 def resolve_dial_target(user: User, target: DialTarget, line: Line | None) -> Destination:
@@ -101,3 +105,13 @@ def find_default_destination(company: Company) -> Destination | None:
         return resolve_extension(company, company.default_extension or "")
     except DialRefusedError:
         return None
+
+
+def find_fallback_user(company: Company) -> User | None:
+    """Return an active administrator, else any active user, with the lowest extension."""
+    return db.session.scalar(
+        select(User)
+        .where(User.company_id == company.id, User.is_active)
+        .order_by(User.role != Role.ADMIN, cast(User.extension, Integer))
+        .limit(1)
+    )

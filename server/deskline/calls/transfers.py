@@ -3,7 +3,7 @@
 from deskline.calls import timeline
 from deskline.calls.automations import start_automation
 from deskline.calls.changes import mark_changed
-from deskline.calls.destinations import resolve_dial_target
+from deskline.calls.destinations import is_voicemail_destination, resolve_dial_target
 from deskline.calls.dial import check_call_limit, start_call
 from deskline.calls.endings import end_call, hang_up
 from deskline.calls.holding import get_connected_channel
@@ -14,13 +14,11 @@ from deskline.calls.parties import apply_action, check_not_consulting, end_party
 from deskline.calls.queries import find_linked_party
 from deskline.calls.routing import connect_destination, is_in_call
 from deskline.calls.states import Action, CallState, InvalidCallStateError, check_action_allowed
-from deskline.calls.values import Destination, UserDestination
+from deskline.calls.values import Destination
 from deskline.companies.models import User
 from deskline.core.errors import ConflictError, InvalidInputError
-from deskline.dialing.targets import StarCode, parse_dial_target
+from deskline.dialing.targets import VOICEMAIL_STAR_CODE, StarCode, parse_dial_target
 from deskline.history.values import EndReason, TimelineKind
-
-VOICEMAIL_STAR_CODE = "*99"
 
 
 def transfer_blind(party: Party, user: User, text: str) -> None:
@@ -86,10 +84,8 @@ def resolve_new_party(party: Party, user: User, text: str) -> Destination:
     if isinstance(target, StarCode) and target.code != VOICEMAIL_STAR_CODE:
         raise InvalidInputError("invalid_number", "Enter an extension or a full phone number.")
     destination = resolve_dial_target(user, target, select_party_line(party, user))
-    is_voicemail = isinstance(destination, UserDestination) and destination.is_voicemail_only
-    if is_in_call(party.call, destination) and not (
-        is_voicemail and destination.number == party.number
-    ):
+    is_own_voicemail = is_voicemail_destination(destination) and destination.number == party.number
+    if is_in_call(party.call, destination) and not is_own_voicemail:
         raise ConflictError("already_in_call", "That person is already on this call.")
     return destination
 

@@ -2,7 +2,7 @@
 
 from dataclasses import replace
 
-from sqlalchemy import Integer, cast, exists, select
+from sqlalchemy import exists, select
 
 from deskline.audio.library import Sound
 from deskline.calls import automations
@@ -10,6 +10,7 @@ from deskline.calls.destinations import (
     DialRefusedError,
     create_user_destination,
     find_default_destination,
+    find_fallback_user,
     resolve_extension,
 )
 from deskline.calls.endings import end_call
@@ -17,7 +18,7 @@ from deskline.calls.hooks import Automation
 from deskline.calls.models import Call
 from deskline.calls.routing import connect_destination
 from deskline.calls.values import AutomatedDestination, Destination, UserDestination
-from deskline.companies.models import BusinessNumber, Company, Role, User
+from deskline.companies.models import BusinessNumber, Company, User
 from deskline.company_audio.queries import get_company_greeting_url
 from deskline.core.database import db
 from deskline.greetings.service import GREETING_TIMEOUT_SEC
@@ -96,12 +97,7 @@ def _find_operator(company: Company) -> Destination | None:
     """Without a usable default extension, an administrator or else any user gets the call."""
     if destination := find_default_destination(company):
         return destination
-    user = db.session.scalar(
-        select(User)
-        .where(User.company_id == company.id, User.is_active)
-        .order_by(User.role != Role.ADMIN, cast(User.extension, Integer))
-        .limit(1)
-    )
+    user = find_fallback_user(company)
     return create_user_destination(user) if user else None
 
 

@@ -29,7 +29,8 @@ def is_extension(text: str) -> bool:
 def normalize_number(text: str, region: str) -> str | None:
     """Return `text` in E.164, or None if it is not a complete number as dialed in `region`."""
     digits = remove_separators(text)
-    if not re.fullmatch(r"\+?[0-9]+", digits):
+    # In some regions, an extension or an SMS short code has the length of a national number.
+    if is_extension(digits) or not re.fullmatch(r"\+?[0-9]+", digits):
         return None
     try:
         number = phonenumbers.parse(digits, region)

@@ -6,7 +6,9 @@ from deskline.companies.emergency import list_emergency_numbers
 from deskline.core.errors import InvalidInputError
 from deskline.dialing.numbers import is_extension, normalize_number, remove_separators
 
-STAR_CODE_LENGTH = 3
+FORWARD_STAR_CODE = "*72"
+VOICEMAIL_STAR_CODE = "*99"
+STAR_CODES_WITH_ARGUMENT = (FORWARD_STAR_CODE, VOICEMAIL_STAR_CODE)
 
 
 @dataclass(frozen=True)
@@ -39,7 +41,8 @@ def parse_dial_target(text: str, region: str) -> DialTarget:
         return EmergencyNumber(digits)
     if digits.startswith("*"):
         digits = digits.removesuffix("#")
-        return StarCode(digits[:STAR_CODE_LENGTH], digits[STAR_CODE_LENGTH:])
+        code = next(filter(digits.startswith, STAR_CODES_WITH_ARGUMENT), digits)
+        return StarCode(code, digits.removeprefix(code))
     if is_extension(digits):
         return Extension(digits)
     if e164 := normalize_number(digits, region):

@@ -7,7 +7,11 @@ from uuid import UUID
 from sqlalchemy import exists, select
 
 from deskline.calls import automations
-from deskline.calls.destinations import create_user_destination, find_default_destination
+from deskline.calls.destinations import (
+    create_user_destination,
+    find_default_destination,
+    find_fallback_user,
+)
 from deskline.calls.endings import end_call
 from deskline.calls.hooks import Automation, hooks
 from deskline.calls.models import Call, Party
@@ -68,8 +72,16 @@ class QueueAutomation(Automation):
 
 
 def send_to_voicemail(call: Call, queue: Queue) -> None:
-    """Use the company's default user if the queue's voicemail user is deactivated."""
+    destination = replace(_get_voicemail_owner(queue), is_voicemail_only=True)
+    connect_destination(automations.get_caller(call), destination)
+
+
+def _get_voicemail_owner(queue: Queue) -> UserDestination:
+    """Replace a deactivated voicemail user, whose messages nobody can play."""
     user = queue.voicemail_user
-    fallback = None if user.is_active else find_default_destination(call.company)
-    mailbox = fallback if isinstance(fallback, UserDestination) else create_user_destination(user)
-    connect_destination(automations.get_caller(call), replace(mailbox, is_voicemail_only=True))
+    if user.is_active:
+        return create_user_destination(user)
+    default_destination = find_default_destination(queue.company)
+    if isinstance(default_destination, UserDestination):
+        return default_destination
+    return create_user_destination(find_fallback_user(queue.company) or user)

@@ -5,6 +5,7 @@ from deskline.calls.announcements import create_announcement
 from deskline.calls.hooks import hooks
 from deskline.calls.values import Destination
 from deskline.companies.models import User
+from deskline.dialing.targets import FORWARD_STAR_CODE
 from deskline.rules.models import StarCodeFeature
 from deskline.rules.ring_plan import build_ring_plan, find_current_rule
 from deskline.rules.star_codes import disable_feature, enable_do_not_disturb, enable_forwarding
@@ -32,7 +33,7 @@ def dial_do_not_disturb_off(user: User, _argument: str) -> Destination:
 
 hooks.get_ring_plan = lambda user: build_ring_plan(user, find_current_rule(user))
 hooks.star_codes |= {
-    "*72": dial_forwarding_on,
+    FORWARD_STAR_CODE: dial_forwarding_on,
     "*73": dial_forwarding_off,
     "*78": dial_do_not_disturb_on,
     "*79": dial_do_not_disturb_off,

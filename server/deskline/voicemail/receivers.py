@@ -9,6 +9,7 @@ from deskline.calls.signals import call_missed, recording_finished
 from deskline.calls.values import Destination, UserDestination
 from deskline.companies.models import User
 from deskline.core.jobs import enqueue_job
+from deskline.dialing.targets import VOICEMAIL_STAR_CODE
 from deskline.voicemail.automation import (
     VOICEMAIL,
     VoicemailAutomation,
@@ -34,4 +35,4 @@ def enqueue_collection(recording_name: str) -> None:
 call_missed.connect(send_missed_call_push)
 hooks.get_voicemail = create_voicemail_destination
 hooks.automations[VOICEMAIL] = VoicemailAutomation()
-hooks.star_codes["*99"] = dial_voicemail
+hooks.star_codes[VOICEMAIL_STAR_CODE] = dial_voicemail

@@ -5,7 +5,7 @@ from hypothesis import strategies as st
 from deskline.companies.models import Company
 from deskline.core.errors import InvalidInputError
 from deskline.dialing.limits import check_number_allowed
-from deskline.dialing.numbers import format_number
+from deskline.dialing.numbers import format_number, normalize_number
 from deskline.dialing.targets import (
     EmergencyNumber,
     Extension,
@@ -24,6 +24,7 @@ from deskline.dialing.targets import (
         ("988", "US", EmergencyNumber("988")),
         ("9-1-1", "DE", EmergencyNumber("911")),
         ("*73#", "US", StarCode("*73", "")),
+        ("*731", "US", StarCode("*731", "")),
         ("*72 (202) 555-0142", "US", StarCode("*72", "2025550142")),
         ("\u202a(202) 555-0142\u202c", "US", ExternalNumber("+12025550142")),
         ("011 44 20 7946 0958", "US", ExternalNumber("+442079460958")),
@@ -40,6 +41,11 @@ def test_parse_dial_target(text, region, expected_target):
 def test_parse_rejects_incomplete_input(text):
     with pytest.raises(InvalidInputError):
         parse_dial_target(text, "US")
+
+
+@given(st.from_regex(r"[0-9]{2,6}", fullmatch=True), st.sampled_from(["US", "DE", "AT", "NZ"]))
+def test_extension_is_not_normalized_to_a_number(digits, region):
+    assert normalize_number(digits, region) is None
 
 
 @given(st.text(max_size=20) | st.text("0123456789+*# ()-", max_size=20))

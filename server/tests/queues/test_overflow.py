@@ -1,6 +1,7 @@
 import pytest
 
 from deskline.audio.library import DEFAULT_HOLD_MUSIC, Sound
+from deskline.companies.models import Role
 from deskline.gateways.push import PushKind
 from tests.queues.factories import set_status
 from tests.voicemail.factories import leave_message, list_voicemails
@@ -68,6 +69,18 @@ def test_default_user_replaces_a_deactivated_voicemail_user(calls, company, supp
     leave_message(calls, support.add_caller())
 
     assert len(list_voicemails(maya.client)) == 1
+
+
+def test_administrator_gets_the_message_when_the_default_is_a_queue(
+    calls, company, support, daniel
+):
+    company.default_extension = support.row.extension
+    support.voicemail_user.is_active = False
+    daniel.user.role = Role.ADMIN
+
+    leave_message(calls, support.add_caller())
+
+    assert len(list_voicemails(daniel.client)) == 1
 
 
 def test_voicemail_user_is_notified_of_an_overflowed_call(calls, gateways, support):

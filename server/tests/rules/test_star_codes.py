@@ -57,6 +57,12 @@ def test_star_78_sends_callers_to_voicemail_until_star_79(calls, maya):
     assert maya.list_calls()[0]["state"] == "ringing"
 
 
+def test_star_78_with_more_digits_is_unknown(maya):
+    response = maya.request("/calls", to="*781")
+
+    assert (response.json["code"], list_rules(maya.client)) == ("unknown_star_code", [])
+
+
 def test_star_code_works_from_desk_phone(calls, maya, desk):
     channel_id = calls.call_from_desk(desk, "*78")
 

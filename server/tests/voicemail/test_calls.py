@@ -95,6 +95,14 @@ def test_star_99_refuses_unknown_extension(maya):
     assert maya.request("/calls", to="*99999").json["message"] == "Extension not found"
 
 
+def test_voicemail_cannot_be_added_to_a_conference(calls, maya, daniel):
+    calls.call_from_trunk(maya.number)
+
+    response = maya.request(f"/calls/{maya.answer()['id']}/conference", to="*99204")
+
+    assert (response.status_code, daniel.list_records()) == (422, [])
+
+
 def test_caller_can_be_transferred_to_voicemail(calls, maya, daniel):
     caller = calls.call_from_trunk(maya.number)
     maya.act(maya.answer(), "transfer", to="*99204", mode="blind")
