@@ -112,6 +112,16 @@ def test_signed_out_mobile_is_not_rung(calls, maya, daniel, gateways):
     assert not gateways.push.deliveries
 
 
+def test_phone_that_changed_users_is_not_rung_for_the_previous_user(calls, maya, daniel, gateways):
+    register_push_token(maya)
+    maya.client.delete(f"/devices/{maya.device.id}")
+    register_push_token(daniel)
+
+    calls.call_from_trunk(maya.number)
+
+    assert (list(gateways.push.deliveries), daniel.list_calls()) == ([], [])
+
+
 def test_sign_out_ends_call_of_that_device(calls, maya, active):
     maya.client.delete(f"/devices/{maya.device.id}")
     calls.run_worker()

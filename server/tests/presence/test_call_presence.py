@@ -1,31 +1,23 @@
 import pytest
 
-from tests.factories import create_company
+from deskline.gateways.telephony import ChannelAnswered
+from deskline.presence.models import ManualState
+from deskline.presence.service import record_heartbeat, set_status
+from tests.support.api_client import run_isolated
 
 
 @pytest.fixture
-def company(app):
-    return create_company()
-
-
-@pytest.fixture
-def maya(calls, company):
-    return calls.create_employee(company, "201", "Maya")
-
-
-@pytest.fixture
-def list_states(calls, company, maya, socket_events):
+def list_states(maya, daniel, socket_events):
     """Return a function that lists Maya's states, as a co-worker received them."""
-    watcher = calls.create_employee(company, "204", "Daniel")
     return lambda: [
         item["state"]
-        for event in socket_events.list_payloads("presence", watcher.user)
+        for event in socket_events.list_payloads("presence", daniel.user)
         for item in event["items"]
         if item["userId"] == str(maya.user.id)
     ]
 
 
-def test_acceptance_9_dialing_shows_on_call_until_the_end(maya, list_states):
+def test_dialing_shows_on_call_until_the_end(maya, list_states):
     call = maya.dial("4155550142")
     assert list_states() == ["onCall"]
 
@@ -54,3 +46,15 @@ def test_user_stays_on_call_while_a_held_call_remains(calls, maya, list_states):
     maya.act(maya.dial("4155550143"), "end")
 
     assert list_states() == ["onCall"]
+
+
+def test_away_is_restored_when_the_answer_event_follows_the_hang_up(calls, maya, desk, list_states):
+    record_heartbeat(maya.user)
+    set_status(maya.user, ManualState.AWAY, None)
+    calls.call_from_desk(desk, "4155550142")
+    far_end = calls.answer(calls.find_channel_id("+14155550142"))
+
+    calls.hang_up(far_end)
+    run_isolated(lambda: calls.worker.process_event(ChannelAnswered(far_end)))
+
+    assert list_states()[-2:] == ["onCall", "away"]
