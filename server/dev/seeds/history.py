@@ -8,7 +8,6 @@ from sqlalchemy import select
 
 from deskline.companies.models import BusinessNumber, User
 from deskline.companies.queries import list_number_assignments
-from deskline.core.clock import get_current_time
 from deskline.core.database import db
 from deskline.dialing.numbers import format_number, is_extension
 from deskline.history.models import CallRecord
@@ -17,6 +16,7 @@ from deskline.history.values import RecordDirection as Direction
 from deskline.history.values import TimelineKind as Kind
 from deskline.queues.queries import find_queue
 from dev.seeds.company import SeededCompany
+from dev.seeds.times import get_sample_time
 
 ANSWER_DELAY_SEC = 6
 MOVE_DELAY_SEC = 105
@@ -44,23 +44,23 @@ CALLS_BY_USER = {
         SampleCall(0.5, Direction.MISSED, "+16285550173", None),
         SampleCall(0.8, Direction.OUT, "204", "Daniel Reyes", 48),
         SampleCall(1.2, Direction.MISSED, *TOM, has_voicemail=True),
-        SampleCall(24.5, Direction.IN, *GRACE, 665, queue_extension="500"),
-        SampleCall(25.4, Direction.IN, "212", "Priya Nair", 151),
-        SampleCall(26.3, Direction.OUT, *ELENA, 404),
-        SampleCall(28.1, Direction.OUT, *OWEN, 78),
-        SampleCall(49.0, Direction.MISSED, *ELENA, has_voicemail=True),
-        SampleCall(50.6, Direction.OUT, *TOM, 312),
-        SampleCall(73.2, Direction.IN, "231", "Ben Carver", 95),
-        SampleCall(75.9, Direction.OUT, "202", "Aisha Bello", 33),
+        SampleCall(17.5, Direction.IN, *GRACE, 665, queue_extension="500"),
+        SampleCall(19.0, Direction.IN, "212", "Priya Nair", 151),
+        SampleCall(20.85, Direction.OUT, *ELENA, 404),
+        SampleCall(22.65, Direction.OUT, *OWEN, 78),
+        SampleCall(43.4, Direction.MISSED, *ELENA, has_voicemail=True),
+        SampleCall(47.6, Direction.OUT, *TOM, 312),
+        SampleCall(67.2, Direction.IN, "231", "Ben Carver", 95),
+        SampleCall(71.9, Direction.OUT, "202", "Aisha Bello", 33),
     ),
     "daniel": (
         SampleCall(0.8, Direction.IN, "201", "Maya Okafor", 48),
-        SampleCall(3.1, Direction.OUT, *OWEN, 207),
-        SampleCall(27.0, Direction.MISSED, *GRACE),
+        SampleCall(1.6, Direction.OUT, *OWEN, 207),
+        SampleCall(21.3, Direction.MISSED, *GRACE),
     ),
-    "priya": (SampleCall(25.4, Direction.OUT, "201", "Maya Okafor", 151),),
-    "ben": (SampleCall(73.2, Direction.OUT, "201", "Maya Okafor", 95),),
-    "aisha": (SampleCall(75.9, Direction.IN, "201", "Maya Okafor", 33),),
+    "priya": (SampleCall(19.0, Direction.OUT, "201", "Maya Okafor", 151),),
+    "ben": (SampleCall(67.2, Direction.OUT, "201", "Maya Okafor", 95),),
+    "aisha": (SampleCall(71.9, Direction.IN, "201", "Maya Okafor", 33),),
 }
 
 
@@ -74,7 +74,7 @@ def _build_record(user: User, call: SampleCall) -> CallRecord:
     queue = find_queue(user.company_id, call.queue_extension)
     if queue:
         line = db.session.scalar(select(BusinessNumber).filter_by(destination_id=queue.id))
-    started_at = get_current_time() - timedelta(hours=call.age_hours)
+    started_at = get_sample_time(timedelta(hours=call.age_hours))
     is_missed = call.direction is Direction.MISSED
     return CallRecord(
         user_id=user.id,

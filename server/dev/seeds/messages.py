@@ -11,6 +11,7 @@ from deskline.messages.threads import get_membership, open_chat
 from deskline.sms.threads import open_sms
 from dev.sample_photo import draw_sample_photo
 from dev.seeds.company import SeededCompany
+from dev.seeds.times import get_sample_time
 
 DAY = 24 * 60
 PHOTO = "<photo>"
@@ -38,7 +39,7 @@ CHATS: dict[tuple[str, ...], list[Entry]] = {
         (66, "maya", "Thanks! If Owen calls back, his mobile is (650) 555-0186."),
         (54, "aisha", "The courier is in the lobby"),
     ],
-    ("ben",): [(DAY + 130, "maya", "How did the display turn out?"), (DAY + 120, "ben", PHOTO)],
+    ("ben",): [(DAY - 120, "maya", "How did the display turn out?"), (DAY - 130, "ben", PHOTO)],
     ("bianca",): [
         (3 * DAY + 70, "maya", "Try signing out and in again."),
         (3 * DAY + 60, "bianca", "Thanks, that fixed it!"),
@@ -80,7 +81,7 @@ def _add_entries(
 ) -> None:
     for age_minutes, sender_key, text in entries:
         sender = seeded.users[sender_key] if sender_key else None
-        sent_at = get_current_time() - timedelta(minutes=age_minutes)
+        sent_at = get_sample_time(timedelta(minutes=age_minutes))
         message = append_message(thread, sender, _build_content(text), sent_at=sent_at)
         message.status = MessageStatus.DELIVERED
     read_count = sum(age_minutes > MAX_UNREAD_AGE_MINUTES for age_minutes, _, _ in entries)
