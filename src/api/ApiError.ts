@@ -52,6 +52,10 @@ export function isUnauthorized(error: unknown): boolean {
   return error instanceof ApiError && error.status === 401;
 }
 
+export function isNotFound(error: unknown): boolean {
+  return error instanceof ApiError && error.status === 404;
+}
+
 export function isRetryable(error: unknown): boolean {
   return error instanceof ApiError && error.isRetryable;
 }

@@ -4,7 +4,7 @@ import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import { useBottomInset } from '@/ui/bottomInset';
 import { clamp } from '@/ui/clamp';
 import { Text } from '@/ui/Text';
-import { spacing } from '@/ui/theme';
+import { MIN_TOUCH_SIZE, spacing } from '@/ui/theme';
 
 import { INDEX_LETTERS } from './listItems';
 
@@ -12,6 +12,7 @@ export const ALPHABET_INDEX_WIDTH = 32;
 
 const MIN_LETTER_HEIGHT = 12;
 const MAX_LETTER_HEIGHT = 17;
+const HIT_SLOP = { left: MIN_TOUCH_SIZE - ALPHABET_INDEX_WIDTH };
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** A strip that scrolls the list to the letter under the finger. */
@@ -49,6 +50,7 @@ export const AlphabetIndex = memo(function AlphabetIndex({
       <View
         accessible
         role="slider"
+        hitSlop={HIT_SLOP}
         aria-label="Section index"
         aria-valuemin={0}
         aria-valuemax={INDEX_LETTERS.length - 1}
@@ -86,6 +88,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: spacing.sm,
     right: 0,
+    // hitSlop cannot extend past the parent's bounds.
+    paddingLeft: HIT_SLOP.left,
     justifyContent: 'center',
     pointerEvents: 'box-none',
   },

@@ -13,6 +13,11 @@ import type { ContactActions } from './useContactActions';
 
 const ROW_PROPS = { iconWeight: 'regular', chevron: false } as const;
 
+/** Inserts zero-width spaces, so that a long address wraps at "@" or a dot instead of mid-word. */
+function addBreakPoints(email: string): string {
+  return email.replace(/[@.]/g, '\u200B$&');
+}
+
 interface ContactDetailsProps {
   contact: Contact;
   region: string;
@@ -62,7 +67,8 @@ export function ContactDetails({
           {...ROW_PROPS}
           icon={EnvelopeSimpleIcon}
           overline="Email"
-          label={email}
+          label={addBreakPoints(email)}
+          aria-label={`Email ${email}`}
           onPress={() => actions.openEmail(email)}
         />
       )}

@@ -1,10 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
+import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
 import type { ReactElement } from 'react';
 
 import { AddToContactsRow } from '@/contacts/AddToContactsRow';
 import { formatDayAndTime } from '@/format/time';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
+import { EmptyState } from '@/ui/EmptyState';
 import { ListSkeleton } from '@/ui/ListSkeleton';
 import { Page } from '@/ui/Page';
 import { QueryState } from '@/ui/QueryState';
@@ -36,7 +38,18 @@ export function CallDetailScreen(): ReactElement {
           <AddToContactsRow number={record.remote} name={record.remoteName} />
         </>
       ) : (
-        <QueryState query={detailQuery}>{null}</QueryState>
+        <QueryState
+          query={detailQuery}
+          notFound={
+            <EmptyState
+              icon={PhoneIcon}
+              title="Call not found"
+              message="It is no longer in your call history."
+            />
+          }
+        >
+          {null}
+        </QueryState>
       )}
     </Page>
   );

@@ -1,12 +1,19 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
+import { ApiError } from '@/api/ApiError';
+
 import { QueryState } from './QueryState';
 import { Text } from './Text';
 
 function renderQueryState(overrides: object, isEmpty = false) {
   const query = { data: undefined, error: null, refetch: jest.fn(), ...overrides };
   render(
-    <QueryState query={query} isEmpty={isEmpty} empty={<Text>No calls yet</Text>}>
+    <QueryState
+      query={query}
+      isEmpty={isEmpty}
+      empty={<Text>No calls yet</Text>}
+      notFound={<Text>Call not found</Text>}
+    >
       <Text>Content</Text>
     </QueryState>,
   );
@@ -27,6 +34,11 @@ it('refetches on Retry after an error', () => {
   const query = renderQueryState({ error: new Error('timeout') });
   fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
   expect(query.refetch.mock.calls).toEqual([[]]);
+});
+
+it('shows the not-found view after a 404', () => {
+  renderQueryState({ error: new ApiError('refused', 404) });
+  expect(screen.getByText('Call not found')).toBeOnTheScreen();
 });
 
 it('keeps cached data visible when a refetch fails', () => {

@@ -1,6 +1,8 @@
 import { WifiSlashIcon } from 'phosphor-react-native/src/icons/WifiSlash';
 import type { ReactNode } from 'react';
 
+import { isNotFound } from '@/api/ApiError';
+
 import { EmptyState } from './EmptyState';
 import { getErrorMessage } from './errorMessage';
 import { ErrorState } from './ErrorState';
@@ -11,6 +13,8 @@ interface QueryStateProps<Data> {
   isEmpty?: boolean;
   empty?: ReactNode;
   loading?: ReactNode;
+  /** Replaces the error view after a 404, which Retry cannot fix. */
+  notFound?: ReactNode;
   children: ReactNode | ((data: Data) => ReactNode);
 }
 
@@ -20,6 +24,7 @@ export function QueryState<Data>({
   isEmpty,
   empty,
   loading,
+  notFound,
   children,
 }: QueryStateProps<Data>): ReactNode {
   if (query.data !== undefined) {
@@ -35,6 +40,7 @@ export function QueryState<Data>({
       />
     );
   }
+  if (notFound && isNotFound(query.error)) return notFound;
   if (query.error && query.fetchStatus !== 'fetching') {
     return <ErrorState message={getErrorMessage(query.error)} onRetry={query.refetch} />;
   }

@@ -5,6 +5,7 @@ import { BottomInsetContext } from './bottomInset';
 import { Column, Row } from './Flex';
 import { FLOATING_BUTTON_SIZE } from './FloatingButton';
 import { ScreenFrame } from './ScreenFrame';
+import { TabBarFade } from './TabBarFade';
 import { TAB_BAR_HEIGHT, useTabBarOffset } from './tabBarLayout';
 import { Text } from './Text';
 import { MIN_TOUCH_SIZE, spacing } from './theme';
@@ -47,6 +48,7 @@ export function TabScreen({
       <BottomInsetContext value={tabBarInset + floatingButtonInset}>
         <Column flex>{children}</Column>
       </BottomInsetContext>
+      <TabBarFade />
       {floatingButton ? (
         <View style={[styles.floatingButton, { bottom: tabBarInset }]}>{floatingButton}</View>
       ) : null}

@@ -1,6 +1,8 @@
 import type { Tone } from './theme';
 
-const AVATAR_TONES = ['accent', 'secondary', 'success', 'warning', 'danger'] as const;
+// Danger is left out: a red avatar reads as a missed call.
+const AVATAR_TONES = ['secondary', 'warning', 'accent', 'success'] as const;
+const HASH_MODULUS = 251;
 
 /** Returns the first letters of the first and last words, or '' if no word starts with a letter. */
 export function getInitials(name: string): string {
@@ -16,5 +18,5 @@ export function getInitials(name: string): string {
 
 export function getAvatarTone(name: string): Tone {
   const hash = [...name].reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  return AVATAR_TONES[hash % AVATAR_TONES.length] ?? 'accent';
+  return AVATAR_TONES[(hash % HASH_MODULUS) % AVATAR_TONES.length] ?? 'accent';
 }

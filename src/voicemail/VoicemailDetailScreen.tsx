@@ -4,7 +4,7 @@ import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { VoicemailIcon } from 'phosphor-react-native/src/icons/Voicemail';
 import type { ReactElement } from 'react';
 
-import { ApiError } from '@/api/ApiError';
+import { isNotFound } from '@/api/ApiError';
 import { OfflineNotice } from '@/api/OfflineNotice';
 import { useRemoteParty } from '@/contacts/names';
 import { formatDay, formatDayAndTime } from '@/format/time';
@@ -26,7 +26,7 @@ export function VoicemailDetailScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useQuery(getVoicemailQuery(id));
   const voicemail = query.data ?? findListedVoicemail(id);
-  const isPurged = query.error instanceof ApiError && query.error.status === 404;
+  const isPurged = isNotFound(query.error);
 
   if (isPurged || !voicemail) {
     return (

@@ -1,10 +1,11 @@
-import { Stack, useFocusEffect } from 'expo-router';
+import { useFocusEffect } from 'expo-router';
 import { type ReactElement, useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Column } from '@/ui/Flex';
 import { Page } from '@/ui/Page';
 import { navigateBack } from '@/ui/PageHeader';
+import { SlideUpTransition } from '@/ui/SlideUpTransition';
 import { spacing } from '@/ui/theme';
 import { useAnnouncement } from '@/ui/useAnnouncement';
 
@@ -22,7 +23,7 @@ export function ActiveCallScreen(): ReactElement {
   if (call && call.id !== lastCallId) setLastCallId(call.id);
   return (
     <>
-      <Stack.Screen options={{ animation: 'slide_from_bottom' }} />
+      <SlideUpTransition />
       {call ? <OngoingCallPage key={call.id} call={call} /> : <EndedCallPage id={lastCallId} />}
     </>
   );

@@ -1,4 +1,3 @@
-import { Stack } from 'expo-router';
 import { BackspaceIcon } from 'phosphor-react-native/src/icons/Backspace';
 import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
 import { type ReactElement, useCallback, useState } from 'react';
@@ -10,6 +9,7 @@ import { Column, Row } from '@/ui/Flex';
 import { IconButton } from '@/ui/IconButton';
 import { Keypad, useKeySize } from '@/ui/Keypad';
 import { Page } from '@/ui/Page';
+import { SlideUpTransition } from '@/ui/SlideUpTransition';
 import { MIN_TOUCH_SIZE, spacing } from '@/ui/theme';
 
 import { useCallStore } from '../state/callStore';
@@ -41,7 +41,7 @@ export function DialerScreen(): ReactElement {
 
   return (
     <Page plain backIcon="close" scroll={false}>
-      <Stack.Screen options={{ animation: 'slide_from_bottom' }} />
+      <SlideUpTransition />
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom }]}

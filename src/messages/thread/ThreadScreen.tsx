@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
+import { ChatCircleIcon } from 'phosphor-react-native/src/icons/ChatCircle';
 import type { ReactElement } from 'react';
 
+import { EmptyState } from '@/ui/EmptyState';
 import { Page } from '@/ui/Page';
 import { QueryState } from '@/ui/QueryState';
 
@@ -15,7 +17,18 @@ export function ThreadScreen(): ReactElement {
   }
   return (
     <Page title="Messages" scroll={false}>
-      <QueryState query={query}>{null}</QueryState>
+      <QueryState
+        query={query}
+        notFound={
+          <EmptyState
+            icon={ChatCircleIcon}
+            title="Conversation not found"
+            message="You may no longer have access to it."
+          />
+        }
+      >
+        {null}
+      </QueryState>
     </Page>
   );
 }
