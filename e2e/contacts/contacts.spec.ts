@@ -1,3 +1,5 @@
+import { getDirectLine } from '../calls/support';
+import { getButton, listSubmissions, sendText } from '../messages/support';
 import { expect, test } from '../support/fixtures';
 import { openTab, restartOffline, waitForCachedText } from '../support/phone';
 import { getContactRow } from './contactsPage';
@@ -29,6 +31,19 @@ test('a personal contact is created, edited and deleted', async ({ company, sign
   await pressButton('Delete contact');
   await page.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).click();
   await expect(page.getByText('No matches')).toBeVisible();
+});
+
+test('Text on a contact starts an SMS to their number', async ({ company, signIn, devConsole }) => {
+  const { page } = await signIn(company.users.maya, { path: '/contacts' });
+
+  await getContactRow(page, 'Aisha Bello').click();
+  await getButton(page, 'Text').click();
+  await getButton(page, 'Next: write message').click();
+  await sendText(page, 'Running late');
+
+  await expect
+    .poll(() => listSubmissions(devConsole, company.mainNumber))
+    .toMatchObject([{ to: getDirectLine(company.users.aisha), text: 'Running late' }]);
 });
 
 test('the index scrolls to a letter', async ({ company, signIn }) => {

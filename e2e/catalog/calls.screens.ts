@@ -1,0 +1,108 @@
+import { CUSTOMER, dial, expectConnected, pickTarget, pressKeys } from '../calls/support';
+import { LONG_NAME, test } from './support';
+
+const ELENA = { number: '+14155550142' };
+
+test.use({ withActivity: true });
+
+test('calls: history and dialer', async ({ page, company, signIn, capture, press, closeSheet }) => {
+  await signIn(company.users.maya);
+  await capture('calls/list', 'Elena Marsh');
+  await press('My status');
+  await capture('calls/status-sheet', page.getByRole('dialog'));
+  await closeSheet();
+  await press('Elena Marsh');
+  await capture('calls/detail', 'Moved to desk phone');
+  await press('Back');
+
+  await press('Dialer');
+  await capture('calls/dialer-empty', 'Calling from');
+  await page.getByRole('textbox').fill('4155550142');
+  await capture('calls/dialer', 'Work');
+  await press('Calling from');
+  await capture('calls/caller-id-sheet', 'People see this number');
+  await closeSheet();
+  await page.getByRole('textbox').fill('911');
+  await capture('calls/dialer-emergency', 'Emergency call');
+  await press('Close');
+
+  await page.context().setOffline(true);
+  await capture('calls/list-offline', "You're offline");
+});
+
+test('calls: permission denied', async ({ page, company, signIn, capture }) => {
+  const permissions = { microphone: 'denied', notifications: 'denied' };
+  await signIn(company.users.maya, { permissions });
+  await capture('calls/list-denied', /are off|is off/);
+  await dial(page, '204');
+  await capture('calls/dialer-denied', page.getByRole('alertdialog'));
+});
+
+test('calls: one call', async ({ page, company, phones, signIn, capture, press }) => {
+  await signIn(company.users.maya);
+  await dial(page, ELENA.number);
+  await capture('calls/active-dialing', 'Mute');
+  await phones.answer(ELENA);
+  await expectConnected(page);
+  await press('Speaker');
+  await capture('calls/active', 'Mute');
+  await press('Minimize');
+  await capture('calls/return-banner', 'Return to call');
+  await press('Return to call');
+
+  await press('Move to desk phone');
+  await capture('calls/active-moving', 'Your desk phone is ringing');
+  await phones.answer({ kind: 'desk' });
+  await capture('calls/active-on-desk', 'Move to mobile');
+  await press('Move to mobile');
+  await press('Keypad');
+  await pressKeys(page, '417');
+  await capture('calls/active-keypad', '417');
+  await page.context().setOffline(true);
+  await capture('calls/active-offline', 'Reconnecting…');
+});
+
+test('calls: transfer and conference', async ({
+  page,
+  company,
+  phones,
+  signIn,
+  capture,
+  press,
+}) => {
+  await signIn(company.users.maya);
+  await dial(page, ELENA.number);
+  await phones.answer(ELENA);
+  await expectConnected(page);
+  await press('Transfer');
+  await capture('calls/transfer-picker', 'Aisha Bello');
+  await pickTarget(page, 'Ben', 'Ben Carver');
+  await capture('calls/transfer-sheet', 'Attended');
+  await press('Attended');
+  await phones.answer({ kind: 'desk' });
+  await capture('calls/transfer-attended', 'Consulting');
+  await press('Cancel');
+
+  await press('Add');
+  await pickTarget(page, 'Aisha', 'Aisha Bello');
+  await phones.answer({ kind: 'desk' });
+  await press('Add');
+  await pickTarget(page, CUSTOMER.number, 'Use this number');
+  await capture('calls/conference', '4 of 6 parties');
+});
+
+test('calls: incoming, long text', async ({ company, phones, signIn, capture, press, page }) => {
+  const { maya } = company.users;
+  const { api } = await signIn(maya);
+  const numbers = [{ label: 'Work', e164: CUSTOMER.number }];
+  await api.post('/contacts', { name: LONG_NAME, numbers });
+  await phones.callDirectLine(maya);
+  await capture('calls/incoming-long', LONG_NAME);
+  await press('Answer');
+  await expectConnected(page);
+  await capture('calls/active-long', 'Mute');
+  await phones.callDirectLine(maya, ELENA.number);
+  await capture('calls/waiting', 'Hold and answer');
+  await press('Hold and answer');
+  await capture('calls/held-long', 'Swap');
+});

@@ -1,0 +1,39 @@
+import { setPermission } from '../support/phone';
+import { LONG_NAME, test } from './support';
+
+test.use({ withActivity: true });
+
+test('contacts: office', async ({ page, company, signIn, capture, press, closeSheet }) => {
+  await signIn(company.users.maya, { path: '/contacts' });
+  await capture('contacts/list', 'Aisha Bello');
+  await press('Ben Carver');
+  await capture('contacts/sheet', page.getByRole('dialog'));
+  await closeSheet();
+  await page.getByRole('searchbox').fill('zzz');
+  await capture('contacts/list-no-matches', 'No matches');
+  await page.getByRole('searchbox').clear();
+
+  await press('New contact');
+  await press('Save');
+  await capture('contacts/editor-invalid', page.locator('[aria-invalid=true]'));
+  await page.getByRole('textbox', { name: 'Name' }).fill(LONG_NAME);
+  await page.getByRole('textbox', { name: 'Phone number' }).fill('+44 20 7946 0018');
+  await page.getByRole('textbox', { name: 'Email' }).fill('alexandria.bergerdorff@bergerdorff-international.example');
+  await press('Back');
+  await capture('contacts/editor-discard', 'Discard changes?');
+  await press('Keep editing');
+  await press('Save');
+  await press('Alexandria');
+  await capture('contacts/sheet-long', page.getByRole('dialog'));
+  await closeSheet();
+  await page.context().setOffline(true);
+  await capture('contacts/list-offline', "You're offline");
+});
+
+test('contacts: mobile', async ({ page, company, signIn, capture, press }) => {
+  await signIn(company.users.maya, { path: '/contacts', permissions: { contacts: 'denied' } });
+  await press('Mobile', 'tab');
+  await capture('contacts/mobile-denied', 'Allow contacts access');
+  await setPermission(page, 'contacts', 'granted');
+  await capture('contacts/mobile', 'Bay Dental Care');
+});

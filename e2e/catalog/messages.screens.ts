@@ -1,0 +1,58 @@
+import { sendText, startNew } from '../messages/support';
+import { test } from './support';
+
+test.use({ withActivity: true });
+
+test('messages: threads', async ({ page, company, signIn, capture, press, closeSheet }) => {
+  await signIn(company.users.maya, { path: '/messages' });
+  await capture('messages/list', 'Daniel Reyes');
+  await page.getByRole('searchbox').fill('desk');
+  await capture('messages/search', 'The new desk');
+  await page.getByRole('searchbox').clear();
+
+  await press('Front desk team');
+  await capture('messages/group', 'If Owen calls back');
+  await press('Members');
+  await capture('messages/members-sheet', page.getByRole('dialog'));
+  await closeSheet();
+  await press('Back');
+
+  await press('Daniel Reyes');
+  await capture('messages/thread', 'Showroom review');
+  await press('Photo');
+  await capture('messages/photo', page.getByRole('button', { name: 'Close' }));
+  await press('Close');
+  await press('Attach');
+  await capture('messages/attach-sheet', 'Take photo');
+  await page.getByRole('dialog').getByRole('button', { name: 'Meeting invite' }).click();
+  await capture('messages/new-meeting', 'Send invite');
+  await press('(Close|Back)$');
+
+  await page.context().setOffline(true);
+  await sendText(page, `The order is at https://harborpine.example/orders/${'4817'.repeat(12)}`);
+  await capture('messages/thread-offline-long', 'The order is at');
+  await press('Back');
+  await capture('messages/list-offline', "You're offline");
+});
+
+test('messages: new and SMS', async ({ page, company, devConsole, signIn, capture, press }) => {
+  await signIn(company.users.maya, { path: '/messages' });
+  await press('New');
+  await capture('messages/new-sheet', 'With one or more co-workers');
+  await press('Chat');
+  await page.getByRole('checkbox', { name: 'Amir Haddad' }).click();
+  await page.getByRole('checkbox', { name: 'Ben Carver' }).click();
+  await capture('messages/new-chat', 'Start group chat');
+  await press('(Close|Back)$');
+
+  await startNew(page, 'SMS');
+  await capture('messages/new-sms-number', '40 business numbers');
+  await press('Next');
+  await capture('messages/new-sms-recipient', 'From Main line');
+  await page.getByRole('searchbox').fill('Elena');
+  await press('Elena Marsh');
+  await capture('messages/sms', 'Would Thursday at 10');
+  const inboundSms = { from: '+14155550142', to: company.mainNumber, text: 'STOP' };
+  await devConsole.post('/dev/sms/inbound', inboundSms);
+  await capture('messages/sms-opted-out', 'opted out of texts');
+});

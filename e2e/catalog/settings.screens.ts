@@ -1,0 +1,31 @@
+import { test } from './support';
+
+test.use({ withActivity: true });
+
+test('settings', async ({ page, company, signIn, capture, press }) => {
+  await signIn(company.users.maya, { path: '/more', permissions: { notifications: 'denied' } });
+  await capture('settings/more', 'Answering Rules');
+  await press('Available');
+  await capture('settings/status', page.getByRole('textbox', { name: 'Note' }));
+  await press('Back');
+  await press('Notifications');
+  await capture('settings/notifications-denied', 'Notify me about');
+  await press('Back');
+
+  await press('Profile');
+  await capture('settings/profile', 'Numbers I can call from');
+  await press('Time zone');
+  await capture('settings/time-zone', page.getByRole('radio'));
+  await press('Back');
+  await press('Back');
+
+  await press('My devices');
+  await capture('settings/devices', 'Mobile phones');
+  await press('Back');
+  await press('Change password');
+  await press('Change password');
+  await capture('settings/password-invalid', page.locator('[aria-invalid=true]'));
+  await press('Back');
+  await press('Sign out');
+  await capture('settings/sign-out', page.getByRole('alertdialog'));
+});
