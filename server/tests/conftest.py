@@ -1,3 +1,4 @@
+import logging
 import os
 
 import pytest
@@ -103,8 +104,11 @@ def socket_events(app, monkeypatch):
 
 
 @pytest.fixture
-def calls(app, gateways, clock):
-    return CallDriver(app, gateways.telephony, clock)
+def calls(app, gateways, clock, caplog):
+    """Fails the test on a logged error, because the call worker continues after a failed step."""
+    yield CallDriver(app, gateways.telephony, clock)
+    records = caplog.get_records("setup") + caplog.get_records("call")
+    assert [record.exc_info for record in records if record.levelno >= logging.ERROR] == []
 
 
 @pytest.fixture

@@ -40,15 +40,15 @@ def leave_call(party: Party, reason: EndReason, ended_by: Party | None = None) -
     call = party.call
     end_party(party, reason, ended_by=ended_by)
     remaining = call.live_parties
-    co_workers = [
+    coworkers = [
         other for other in remaining if other.is_local_user and other.state is not CallState.RINGING
     ]
-    if len(remaining) < 2 or not co_workers:
+    if len(remaining) < 2 or not coworkers:
         is_failure = reason is EndReason.FAILED
         end_call(call, reason if is_failure else EndReason.REMOTE_HUNG_UP, party)
         return
     if party.is_host:
-        co_workers[0].is_host = True
+        coworkers[0].is_host = True
     _report_to_others(party, "left")
 
 

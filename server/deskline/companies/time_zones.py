@@ -27,8 +27,8 @@ def _load_city_zones() -> list[ZoneInfo]:
 
 
 def list_city_time_zones() -> TimeZoneList:
-    now = get_current_time()
-    offsets = {zone.key: now.astimezone(zone).utcoffset() for zone in _load_city_zones()}
+    current_time = get_current_time()
+    offsets = {zone.key: current_time.astimezone(zone).utcoffset() for zone in _load_city_zones()}
     return TimeZoneList(
         items=[
             TimeZoneSchema(

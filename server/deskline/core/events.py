@@ -28,11 +28,8 @@ def get_company_room(company_id: UUID) -> str:
 
 
 def publish_to_users(event: Event, user_ids: Iterable[UUID]) -> None:
-    _publish_event(event, [get_user_room(user_id) for user_id in user_ids])
-
-
-def publish_to_company(event: Event, company_id: UUID) -> None:
-    _publish_event(event, [get_company_room(company_id)])
+    rooms = [get_user_room(user_id) for user_id in user_ids]
+    run_after_commit(lambda: emit_event(event, rooms))
 
 
 def emit_event(event: Event, rooms: list[str]) -> None:
@@ -40,7 +37,3 @@ def emit_event(event: Event, rooms: list[str]) -> None:
     # Socket.IO treats an empty room list as a broadcast to every client.
     if rooms:
         socketio.emit(event.event_name, event.model_dump(mode="json"), to=rooms)  # type: ignore[arg-type]
-
-
-def _publish_event(event: Event, rooms: list[str]) -> None:
-    run_after_commit(lambda: emit_event(event, rooms))

@@ -119,9 +119,9 @@ def expire_heartbeats() -> None:
 
 def list_presences(company_id: UUID, since: datetime | None) -> PresenceList:
     """List the company's presences, or only those that changed after `since`."""
-    now = get_current_time()
+    current_time = get_current_time()
     statement = select(Presence).where(Presence.company_id == company_id)
-    if since is not None and since <= now:
+    if since is not None and since <= current_time:
         statement = statement.where(Presence.updated_at >= since)
     items = [PresenceSchema.model_validate(row) for row in db.session.scalars(statement)]
-    return PresenceList(items=items, next_since=now - SYNC_OVERLAP)
+    return PresenceList(items=items, next_since=current_time - SYNC_OVERLAP)

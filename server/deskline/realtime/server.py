@@ -52,7 +52,7 @@ def receive_heartbeat(*_arguments: object) -> None:
 
 
 @socketio.on("disconnect")
-def forget_socket(_reason: str) -> None:
+def delete_socket_row(_reason: str) -> None:
     with transaction():
         db.session.execute(delete(DeviceSocket).where(DeviceSocket.sid == _get_sid()))
 

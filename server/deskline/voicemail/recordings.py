@@ -40,7 +40,7 @@ def import_recording(name: str) -> Voicemail | None:
 
 
 def audit_recordings() -> list[str]:
-    """Return the finished recordings that await import, and clean up after the imported ones."""
+    """Return the finished recordings that await import, and delete the imported ones."""
     rows = db.session.scalars(select(PendingRecording)).all()
     telephony = get_gateways().telephony
     finished_names = set(telephony.list_recordings()) if rows else set()

@@ -9,16 +9,11 @@ from deskline.core.database import db
 
 
 @pytest.fixture
-def client(sign_in, user):
-    return sign_in(user)
-
-
-@pytest.fixture
 def refresh(anonymous_client):
     return lambda token: anonymous_client.post("/auth/refresh", json={"refreshToken": token})
 
 
-def travel_forward(**duration):
+def advance_system_time(**duration):
     return time_machine.travel(datetime.now(UTC) + timedelta(**duration))
 
 
@@ -43,19 +38,19 @@ def test_token_types_are_not_interchangeable(client, anonymous_client, refresh):
 def test_access_token_expires_after_it_was_accepted(client):
     assert client.get("/me").status_code == 200
 
-    with travel_forward(minutes=16):
+    with advance_system_time(minutes=16):
         assert client.get("/me").status_code == 401
 
 
 @pytest.mark.parametrize(("minutes", "expected_status"), [(14, 200), (16, 401)])
 def test_access_token_lasts_fifteen_minutes(client, minutes, expected_status):
-    with travel_forward(minutes=minutes):
+    with advance_system_time(minutes=minutes):
         assert client.get("/me").status_code == expected_status
 
 
 @pytest.mark.parametrize(("days", "expected_status"), [(29, 200), (31, 401)])
 def test_refresh_token_lasts_thirty_days(client, refresh, days, expected_status):
-    with travel_forward(days=days):
+    with advance_system_time(days=days):
         assert refresh(client.tokens.refresh_token).status_code == expected_status
 
 

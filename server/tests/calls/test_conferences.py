@@ -55,13 +55,13 @@ def test_others_keep_talking_while_host_holds(calls, maya, active, guest):
     assert calls.get_sound(guest) is None
 
 
-def test_conference_without_co_worker_ends_with_host(calls, maya, active, guest):
+def test_conference_without_coworker_ends_with_host(calls, maya, active, guest):
     maya.act(active.call, "end")
 
     assert calls.is_engine_idle()
 
 
-def test_conference_continues_with_co_worker(calls, maya, daniel, active, guest):
+def test_conference_continues_with_coworker(calls, maya, daniel, active, guest):
     maya.act(active.call, "conference", to="204")
     call = daniel.answer()
     maya.act(active.call, "end")

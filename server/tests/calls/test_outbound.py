@@ -6,17 +6,29 @@ from tests.factories import create_company, create_number, create_user
 NUMBER = "+14155550142"
 
 
-def test_answered_call_is_bridged_and_recorded(calls, maya):
+def test_caller_hears_ringback_while_dialing(calls, maya):
     call = maya.dial("(415) 555-0142")
-    assert call["state"] == "dialing"
+
+    assert (call["state"], call["remoteNumber"]) == ("dialing", NUMBER)
     assert calls.get_sound(maya.channel_id) == "ringback"
 
+
+def test_answered_call_is_bridged(calls, maya):
+    call = maya.dial(NUMBER)
+
     far_end = calls.answer(calls.find_channel_id(NUMBER))
+
     assert maya.get_call(call)["state"] == "active"
     assert calls.get_audible_ids(far_end) == {maya.channel_id}
 
+
+def test_ended_call_has_a_record_with_its_duration(calls, maya):
+    maya.dial(NUMBER)
+    far_end = calls.answer(calls.find_channel_id(NUMBER))
+
     calls.advance_time(65)
     calls.hang_up(far_end)
+
     [record] = maya.list_records()
     assert (record["direction"], record["remote"]) == ("out", NUMBER)
     assert record["durationSec"] == pytest.approx(65, abs=5)

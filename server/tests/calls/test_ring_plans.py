@@ -68,7 +68,7 @@ def test_unanswered_forward_reaches_voicemail(calls, maya, plans):
     assert calls.find_channel_id(FORWARD_NUMBER) is None
 
 
-def test_unanswered_forward_to_co_worker_keeps_timeout(calls, maya, daniel, plans):
+def test_unanswered_forward_to_coworker_keeps_timeout(calls, maya, daniel, plans):
     plans["201"] = create_forward_plan(daniel.number)
     caller = calls.call_from_trunk(maya.number)
     assert len(daniel.list_calls()) == 1

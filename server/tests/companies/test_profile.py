@@ -2,12 +2,7 @@ import pytest
 
 from deskline.companies.emergency import list_emergency_numbers
 from deskline.devices.models import DeviceType
-from tests.factories import create_company, create_device, create_number, create_user
-
-
-@pytest.fixture
-def user(app):
-    return create_user(create_company())
+from tests.factories import create_device, create_number
 
 
 def test_business_numbers_are_the_voice_numbers_with_the_primary_first(user, sign_in):

@@ -8,11 +8,6 @@ from tests.factories import add_row, create_company, create_number, create_user
 from tests.support.query_log import record_queries
 
 
-@pytest.fixture
-def user(app):
-    return create_user(create_company())
-
-
 def create_contact(owner, name="Elena Marsh", e164="+14155550142"):
     numbers = [{"label": "Work", "e164": e164, "extension": None}]
     return add_row(PersonalContact(owner_id=owner.id, name=name, numbers=numbers))

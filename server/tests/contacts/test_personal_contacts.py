@@ -5,17 +5,7 @@ from hypothesis import strategies as st
 from deskline.contacts import service
 from deskline.contacts.numbers import parse_contact_number
 from deskline.contacts.schemas import ContactNumberRequest
-from tests.factories import create_company, create_user
-
-
-@pytest.fixture
-def user(app):
-    return create_user(create_company())
-
-
-@pytest.fixture
-def client(user, sign_in):
-    return sign_in(user)
+from tests.factories import create_user
 
 
 def build_body(*numbers, **values):

@@ -1,25 +1,13 @@
 from datetime import timedelta
 
-import pytest
-
 from deskline.core.transactions import commit_transaction
 from deskline.devices.service import create_desk_phone
 from deskline.devices.signals import device_revoked
 from deskline.devices.tasks import revoke_expired_devices
-from tests.factories import create_company, create_user
+from tests.factories import create_user
 from tests.support.api_client import run_isolated
 
 REGISTRATION = {"label": "iPhone", "platform": "ios", "pushToken": "alert", "voipToken": "voip"}
-
-
-@pytest.fixture
-def user(app):
-    return create_user(create_company())
-
-
-@pytest.fixture
-def client(user, sign_in):
-    return sign_in(user)
 
 
 def register(client, body=REGISTRATION):

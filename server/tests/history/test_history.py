@@ -1,20 +1,13 @@
 from datetime import UTC, datetime, timedelta
 from uuid import uuid4
 
-import pytest
-
 from deskline.history.models import CallRecord
 from deskline.history.service import mark_voicemail_left
 from deskline.history.values import EndReason, RecordDirection
-from tests.factories import add_row, create_company, create_user
+from tests.factories import add_row, create_user
 from tests.support.query_log import record_queries
 
 START_TIME = datetime(2027, 1, 5, tzinfo=UTC)
-
-
-@pytest.fixture
-def user(app):
-    return create_user(create_company())
 
 
 def create_record(user, minute=0, **values):
@@ -51,7 +44,7 @@ def test_missed_filter(user, sign_in):
     assert get_ids(items) == [str(missed_record.id)]
 
 
-def test_records_of_co_worker_are_hidden(user, sign_in):
+def test_records_of_coworker_are_hidden(user, sign_in):
     record = create_record(create_user(user.company))
     client = sign_in(user)
 

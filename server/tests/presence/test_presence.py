@@ -10,11 +10,6 @@ from tests.support.query_log import record_queries
 
 
 @pytest.fixture
-def user(app):
-    return create_user(create_company())
-
-
-@pytest.fixture
 def list_changes(user, socket_events):
     """Return a function that lists the presences that a co-worker has received."""
     watcher = create_user(user.company)

@@ -33,7 +33,7 @@ def test_hold_and_resume(calls, maya, caller, call):
     assert calls.get_audible_ids(caller) == {maya.channel_id}
 
 
-def test_conference_adds_a_co_worker(calls, maya, daniel, caller, call):
+def test_conference_adds_a_coworker(calls, maya, daniel, caller, call):
     maya.act(call, "conference", to="204")
 
     daniel.answer()
@@ -95,7 +95,7 @@ def test_attended_transfer_to_a_closed_queue_reaches_its_voicemail(
     assert calls.get_sound(caller) == Sound.VOICEMAIL_GREETING
 
 
-def test_co_worker_dials_a_queue_and_gets_no_wrap_up(support, maya, daniel):
+def test_coworker_dials_a_queue_and_gets_no_wrap_up(support, maya, daniel):
     support.sign_in(daniel, maya)
     call = daniel.dial("500")
     maya.answer()

@@ -2,7 +2,7 @@ import pytest
 from sqlalchemy import select
 
 from deskline.core.database import db
-from deskline.core.events import publish_to_company, publish_to_users, socketio
+from deskline.core.events import emit_event, get_company_room, publish_to_users, socketio
 from deskline.core.transactions import commit_transaction
 from deskline.realtime.models import DeviceSocket
 from deskline.realtime.signals import heartbeats_received, socket_connected
@@ -17,11 +17,6 @@ class StubEvent:
 
     def model_dump(self, mode):
         return {}
-
-
-@pytest.fixture
-def user(app):
-    return create_user(create_company())
 
 
 @pytest.fixture
@@ -65,8 +60,7 @@ def test_company_event_stays_in_the_company(connect, sign_in, user):
     users = [user, create_user(user.company), create_user(create_company())]
     sockets = [connect(get_auth(sign_in(item))) for item in users]
 
-    publish_to_company(StubEvent(), user.company_id)
-    commit_transaction()
+    emit_event(StubEvent(), [get_company_room(user.company_id)])
 
     assert [has_test_event(socket) for socket in sockets] == [True, True, False]
 

@@ -51,11 +51,13 @@ def test_hang_up_while_worker_is_down_loses_nothing(calls, caller, assert_stored
     ],
 )
 def test_audit_completes_import_that_failed(
-    calls, caller, assert_stored_once, monkeypatch, get_target, function_name, error
+    calls, caller, assert_stored_once, monkeypatch, caplog, get_target, function_name, error
 ):
     with monkeypatch.context() as patch:
         patch.setattr(get_target(calls), function_name, Mock(side_effect=error))
         leave_message(calls, caller)
+    # The injected failure is logged as an error, which the `calls` fixture would report.
+    caplog.clear()
     assert len(calls.gateway.list_recordings()) == 1
 
     run_audit()
