@@ -29,7 +29,7 @@ export function createBrowserAudioAdapters(): AudioAdapters {
     audioSession: { configure: async () => undefined, release: async () => undefined },
     startPlayer: startBrowserPlayer,
     useRecorder,
-    deleteRecording: ({ uri }) => URL.revokeObjectURL(uri),
+    deleteAudioFile: ({ uri }) => URL.revokeObjectURL(uri),
     pickAudioFile,
   };
 }

@@ -59,3 +59,8 @@ export function isNotFound(error: unknown): boolean {
 export function isRetryable(error: unknown): boolean {
   return error instanceof ApiError && error.isRetryable;
 }
+
+/** For a deletion: its repeat after a lost response finds nothing, which is a success. */
+export function ignoreNotFound(error: unknown): undefined {
+  if (!isNotFound(error)) throw error;
+}

@@ -67,3 +67,11 @@ test('an offline change fails immediately and is not sent on reconnect', async (
   setOnline(true);
   expect(mockApi.history).toHaveLength(0);
 });
+
+test('a lost response invalidates the cache, since the change may have been applied', async () => {
+  queryClient.setQueryData(['names', 'all'], []);
+  mockApi.onPost('/names').timeout();
+  await submitForm();
+  await screen.findByRole('button', { name: 'Retry' });
+  expect(queryClient.getQueryState(['names', 'all'])?.isInvalidated).toBe(true);
+});

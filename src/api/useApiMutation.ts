@@ -11,6 +11,7 @@ import { showErrorToast, showToast } from '@/ui/toast';
 import { isRetryable } from './ApiError';
 import { applyFieldErrors, type FormErrorTarget } from './fieldErrors';
 import { queryClient } from './queryClient';
+import { refetchAfterLostResponse } from './queryUpdates';
 
 interface FeedbackOptions<Values extends FieldValues> {
   /** Key prefixes of the queries to refetch after a success. */
@@ -47,6 +48,7 @@ export function useApiMutation<
       const isShownInForm = form && applyFieldErrors(error, form);
       const retry = isRetryable(error) ? () => mutation.mutate(variables) : undefined;
       if (!isShownInForm) showErrorToast(error, retry);
+      refetchAfterLostResponse(error);
       return options.onError?.(...args);
     },
   });

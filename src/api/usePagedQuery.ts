@@ -43,8 +43,11 @@ export function usePagedQuery<Item>(options: PagedQueryOptions<Page<Item>>) {
     select: flattenPages<Item>,
   });
 
-  function loadMore() {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+  async function loadMore() {
+    if (!query.hasNextPage || query.isFetchingNextPage) return;
+    // Cancelling a refetch would leave the loaded pages stale, yet marked as fresh.
+    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+    await query.fetchNextPage({ cancelRefetch: false });
   }
 
   return { ...query, loadMore };

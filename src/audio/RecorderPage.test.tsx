@@ -38,7 +38,7 @@ test('a recording under 3 s cannot be saved, and Retake deletes it', async () =>
   expect(getButton('Name and save')).toBeDisabled();
 
   await pressButton('Retake');
-  expect(getAdapters().deleteRecording).toHaveBeenCalledWith(RECORDED_FILE);
+  expect(getAdapters().deleteAudioFile).toHaveBeenCalledWith(RECORDED_FILE);
 });
 
 test('the recording stops by itself at 120 s', async () => {
@@ -60,7 +60,7 @@ test('a ringing call stops the recording, which is kept, and keeps the audio ses
   expect(getAdapters().audioSession.release).not.toHaveBeenCalled();
 });
 
-test('a failed save keeps the recording and its name for Retry', async () => {
+test('a failed save keeps the recording, its name and idempotency key for Retry', async () => {
   const save = jest.fn().mockRejectedValue(new ApiError('unreachable'));
   renderRecorder(save);
   await recordUntil(5, '0:05');
@@ -71,8 +71,9 @@ test('a failed save keeps the recording and its name for Retry', async () => {
   await pressButton('Save');
   await pressButton('Retry');
 
-  await waitFor(() => expect(save).toHaveBeenNthCalledWith(2, RECORDED_FILE, 'Standard'));
-  expect(getAdapters().deleteRecording).not.toHaveBeenCalled();
+  const expectedArguments = [RECORDED_FILE, 'Standard', save.mock.calls[0][2]];
+  await waitFor(() => expect(save).toHaveBeenNthCalledWith(2, ...expectedArguments));
+  expect(getAdapters().deleteAudioFile).not.toHaveBeenCalled();
 });
 
 test('without microphone access it offers Settings', async () => {

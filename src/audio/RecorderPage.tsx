@@ -15,6 +15,7 @@ import { Column, Row } from '@/ui/Flex';
 import { Page } from '@/ui/Page';
 import { navigateBack } from '@/ui/PageHeader';
 import { Text } from '@/ui/Text';
+import { useCloseScreen } from '@/ui/useCloseScreen';
 import { useDiscardGuard } from '@/ui/useDiscardGuard';
 import { Waveform } from '@/ui/Waveform';
 
@@ -30,7 +31,7 @@ interface RecorderPageProps {
   prompt: string;
   defaultName: string;
   nameHint: string;
-  save: (file: LocalFile, name: string) => Promise<unknown>;
+  save: (file: LocalFile, name: string, idempotencyKey: string) => Promise<unknown>;
 }
 
 function RecorderNotice({ isBlockedByCall }: { isBlockedByCall: boolean }): ReactElement {
@@ -49,26 +50,28 @@ function RecorderNotice({ isBlockedByCall }: { isBlockedByCall: boolean }): Reac
 export function RecorderPage(props: RecorderPageProps): ReactElement {
   const controls = useRecording();
   const { recording, isBlockedByCall } = controls;
-  const { durationSec, amplitudes } = recording;
+  const { id, durationSec, amplitudes } = recording;
   const audioUrl = recording.file?.uri ?? '';
   const playback = usePlayback({ id: audioUrl, audioUrl, durationSec });
   const permission = usePermission('microphone', getAdapters().microphone);
   const isBlocked = isBlockedByCall || permission.status === 'denied';
   const [isNaming, setIsNaming] = useState(false);
   const form = useForm({ defaultValues: { name: props.defaultName } });
+  const closeScreen = useCloseScreen();
   const allowLeave = useDiscardGuard(recording.status !== 'idle');
   const file = getSavableFile(recording);
 
   const saveMutation = useApiMutation({
-    mutationFn: (input: { file: LocalFile; name: string }) => props.save(input.file, input.name),
+    mutationFn: (input: { file: LocalFile; name: string; id: string }) =>
+      props.save(input.file, input.name, input.id),
     form,
     successMessage: 'Greeting saved',
     onSuccess() {
       allowLeave();
-      navigateBack();
+      closeScreen();
     },
   });
-  const submit = form.handleSubmit(({ name }) => file && saveMutation.mutate({ file, name }));
+  const submit = form.handleSubmit(({ name }) => file && saveMutation.mutate({ file, name, id }));
 
   async function close(): Promise<void> {
     if (recording.status === 'recording') await controls.stop();

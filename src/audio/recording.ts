@@ -8,6 +8,8 @@ export const MAX_RECORDING_SEC = 120;
 const NOISE_FLOOR_DB = -55;
 
 export interface Recording {
+  /** Unique to each take; the idempotency key of its upload. */
+  id: string;
   status: 'idle' | 'starting' | 'recording' | 'stopping' | 'recorded';
   durationSec: number;
   amplitudes: number[];
@@ -16,6 +18,7 @@ export interface Recording {
 }
 
 export const EMPTY_RECORDING: Recording = {
+  id: '',
   status: 'idle',
   durationSec: 0,
   amplitudes: [],

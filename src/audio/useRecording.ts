@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 
@@ -28,7 +29,7 @@ export interface RecordingControls {
 }
 
 export function useRecording(): RecordingControls {
-  const { useRecorder, audioSession, microphone, deleteRecording } = getAdapters();
+  const { useRecorder, audioSession, microphone, deleteAudioFile } = getAdapters();
   const recorder = useRecorder();
   const [recording, setRecording] = useState(EMPTY_RECORDING);
   const isBlockedByCall = useCallStore(selectIsCallUsingAudio);
@@ -50,7 +51,7 @@ export function useRecording(): RecordingControls {
     const permission = await requestPermission('microphone', microphone);
     if (permission !== 'granted' || isCallUsingAudio()) return;
     stopPlayback();
-    setRecording({ ...EMPTY_RECORDING, status: 'starting' });
+    setRecording({ ...EMPTY_RECORDING, id: randomUUID(), status: 'starting' });
     try {
       await audioSession.configure('recording');
       if (isCallUsingAudio()) return discard();
@@ -81,7 +82,7 @@ export function useRecording(): RecordingControls {
     return () => clearInterval(timer);
   }, [status]);
 
-  useEffect(() => (file ? () => deleteRecording(file) : undefined), [file, deleteRecording]);
+  useEffect(() => (file ? () => deleteAudioFile(file) : undefined), [file, deleteAudioFile]);
   useEffect(() => releaseAudioSession, []);
 
   return { recording, isBlockedByCall, start, stop, discard };

@@ -28,6 +28,7 @@ export function HoldMusicRow({ music }: { music: HoldMusic }): ReactElement {
   });
   const deletion = useApiMutation({ mutationFn: deleteHoldMusic, successMessage: 'Track deleted' });
   const details = [
+    selection.isPending ? 'Selecting…' : null,
     isUpload ? 'Uploaded' : music.artist,
     formatTimer(music.durationSec),
     sizeBytes ? formatFileSize(sizeBytes) : null,

@@ -1,7 +1,9 @@
 import { queryOptions } from '@tanstack/react-query';
 
+import { ignoreNotFound } from '@/api/ApiError';
 import { api } from '@/api/client';
 import { queryClient } from '@/api/queryClient';
+import { replaceQueryData } from '@/api/queryUpdates';
 import type { Schemas } from '@/api/types';
 import type { Track } from '@/audio/playback';
 import type { LocalFile } from '@/device/uploads';
@@ -16,7 +18,7 @@ export const companyAudioQuery = queryOptions({
 });
 
 async function storeResponse(response: Promise<CompanyAudio>): Promise<void> {
-  queryClient.setQueryData(companyAudioQuery.queryKey, await response);
+  await replaceQueryData(companyAudioQuery.queryKey, await response);
 }
 
 function refetchCompanyAudio(): Promise<CompanyAudio> {
@@ -57,5 +59,6 @@ export function selectHoldMusic(id: string): Promise<void> {
 }
 
 export function deleteHoldMusic(id: string): Promise<void> {
-  return storeResponse(api.delete('/company-audio/hold-music/{id}', { path: { id } }));
+  const response = api.delete('/company-audio/hold-music/{id}', { path: { id } });
+  return storeResponse(response).catch(ignoreNotFound);
 }

@@ -1,7 +1,9 @@
 import { useState } from 'react';
 
 import { ApiError } from '@/api/ApiError';
+import { refetchAfterLostResponse } from '@/api/queryUpdates';
 import { getAdapters } from '@/device/adapters';
+import type { PickedFile } from '@/device/audio/types';
 import type { LocalFile } from '@/device/uploads';
 import { getErrorMessage } from '@/ui/errorMessage';
 import { showToast } from '@/ui/toast';
@@ -34,8 +36,10 @@ export function useAudioUpload(options: AudioUploadOptions): AudioUpload {
 
   async function pickAndUpload(): Promise<void> {
     setErrorMessage(undefined);
+    const { pickAudioFile, deleteAudioFile } = getAdapters();
+    let file: PickedFile | null = null;
     try {
-      const file = await getAdapters().pickAudioFile();
+      file = await pickAudioFile();
       if (!file) return;
       // The server would refuse it too, but a phone may report that as a broken connection.
       if ((file.sizeBytes ?? 0) > MAX_UPLOAD_SIZE_BYTES) return setErrorMessage(TOO_LARGE_MESSAGE);
@@ -46,8 +50,10 @@ export function useAudioUpload(options: AudioUploadOptions): AudioUpload {
     } catch (error) {
       const fileError = error instanceof ApiError ? error.fieldErrors.file : undefined;
       setErrorMessage(fileError ?? getErrorMessage(error));
+      refetchAfterLostResponse(error);
     } finally {
       setProgressText(undefined);
+      if (file) deleteAudioFile(file);
     }
   }
 

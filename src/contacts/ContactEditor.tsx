@@ -2,14 +2,15 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useApiMutation } from '@/api/useApiMutation';
+import { useIdempotencyKey } from '@/api/useIdempotencyKey';
 import { Avatar } from '@/ui/Avatar';
 import { Button } from '@/ui/Button';
 import { confirmAction } from '@/ui/dialog';
 import { Column } from '@/ui/Flex';
 import { FormTextField } from '@/ui/FormTextField';
 import { Page } from '@/ui/Page';
-import { navigateBack } from '@/ui/PageHeader';
 import { Text } from '@/ui/Text';
+import { useCloseScreen } from '@/ui/useCloseScreen';
 import { useDiscardGuard } from '@/ui/useDiscardGuard';
 
 import type { ContactFormValues } from './contactForm';
@@ -25,15 +26,18 @@ interface ContactEditorProps {
 /** The server validates the fields, and its errors appear beside them. */
 export function ContactEditor({ contactId, defaultValues }: ContactEditorProps): ReactElement {
   const form = useForm({ defaultValues });
+  const idempotencyKey = useIdempotencyKey();
+  const closeScreen = useCloseScreen();
   const allowLeave = useDiscardGuard(form.formState.isDirty);
 
   function closeEditor() {
     allowLeave();
-    navigateBack();
+    closeScreen();
   }
 
   const saveMutation = useApiMutation({
-    mutationFn: (values: ContactFormValues) => saveContact(values, contactId),
+    mutationFn: (values: ContactFormValues) =>
+      saveContact(values, { id: contactId, idempotencyKey }),
     form,
     successMessage: 'Contact saved',
     onSuccess: closeEditor,

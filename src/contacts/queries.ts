@@ -1,5 +1,6 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 
+import { ignoreNotFound } from '@/api/ApiError';
 import { api } from '@/api/client';
 import { queryClient } from '@/api/queryClient';
 import type { Schemas } from '@/api/types';
@@ -68,14 +69,17 @@ function replaceCachedContact(id: string, replacements: Contact[]): void {
   saveSnapshot(snapshot, true).catch(logCacheFailure);
 }
 
-export async function saveContact(body: Schemas['ContactRequest'], id?: string): Promise<void> {
+export async function saveContact(
+  body: Schemas['ContactRequest'],
+  { id, idempotencyKey }: { id?: string; idempotencyKey: string },
+): Promise<void> {
   const contact = id
     ? await api.put('/contacts/{id}', { path: { id }, body })
-    : await api.post('/contacts', { body });
+    : await api.post('/contacts', { body, idempotencyKey });
   replaceCachedContact(contact.id, [contact]);
 }
 
 export async function deleteContact(id: string): Promise<void> {
-  await api.delete('/contacts/{id}', { path: { id } });
+  await api.delete('/contacts/{id}', { path: { id } }).catch(ignoreNotFound);
   replaceCachedContact(id, []);
 }

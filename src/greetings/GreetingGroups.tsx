@@ -36,6 +36,7 @@ export function GreetingGroups({ greetings }: { greetings: Greeting[] }): ReactE
       <GreetingRow
         key={id}
         greeting={greeting}
+        isActivating={activation.isPending && activation.variables.id === id}
         onOpen={() => setOpenId(id)}
         // With no rules, the default is the only choice.
         onSetActive={() => (rules?.length === 0 ? activation.mutate({ id }) : setOpenId(id))}

@@ -19,11 +19,13 @@ import { deleteGreeting, getGreetingTrack, type Greeting } from './queries';
 
 interface GreetingRowProps {
   greeting: Greeting;
+  isActivating: boolean;
   onOpen: () => void;
   onSetActive: () => void;
 }
 
-export function GreetingRow({ greeting, onOpen, onSetActive }: GreetingRowProps): ReactElement {
+export function GreetingRow(props: GreetingRowProps): ReactElement {
+  const { greeting, isActivating, onOpen, onSetActive } = props;
   const { id, name, active, isDefault, rules } = greeting;
   const playback = usePlayback(getGreetingTrack(greeting));
   const deletion = useApiMutation({
@@ -69,6 +71,7 @@ export function GreetingRow({ greeting, onOpen, onSetActive }: GreetingRowProps)
               aria-label={`Set active, ${name}`}
               variant="neutral"
               size="small"
+              loading={isActivating}
               onPress={onSetActive}
             />
           )}

@@ -1,12 +1,15 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { queryClient } from '@/api/queryClient';
 import { getRequestBodies, mockApi } from '@/testing/api';
 import { pressButton } from '@/testing/calls/screens';
+import { createDeferred } from '@/testing/deferred';
 import { renderScreen } from '@/testing/render';
 import { signInTestUser } from '@/testing/session';
 import { createGreeting, createRule, createRuleList } from '@/testing/voice';
 
 import { GreetingsScreen } from './GreetingsScreen';
+import { activateGreeting, greetingsQuery } from './queries';
 
 beforeEach(() => {
   signInTestUser();
@@ -37,4 +40,40 @@ test('a greeting is deleted after a confirmation', async () => {
   await pressButton('Delete');
 
   expect(await screen.findByText('No greetings yet')).toBeOnTheScreen();
+});
+
+test('Retry of a deletion whose response was lost succeeds', async () => {
+  const url = '/greetings/greeting-1';
+  mockApi.onDelete(url).timeoutOnce().onDelete(url).reply(404);
+  await pressButton('Delete Standard');
+  await pressButton('Delete');
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Greeting deleted')).toBeOnTheScreen();
+});
+
+test('a list that was requested before an activation does not revert it', async () => {
+  const staleResponse = createDeferred<[number, unknown]>();
+  mockApi.onGet('/greetings').reply(() => staleResponse.promise);
+  mockApi.onPost().reply(200, { items: [createGreeting({ active: true, isDefault: true })] });
+  await screen.findByText('Standard');
+  const refetch = queryClient.refetchQueries({ queryKey: greetingsQuery.queryKey });
+
+  await act(() => activateGreeting('greeting-1'));
+  staleResponse.resolve([200, { items: [createGreeting()] }]);
+  await act(() => refetch);
+
+  expect(queryClient.getQueryData(greetingsQuery.queryKey)?.items).toMatchObject([
+    { active: true },
+  ]);
+});
+
+test('Set active is busy until the server responds', async () => {
+  mockApi.onPost().reply(() => createDeferred<[number]>().promise);
+
+  await pressButton('Set active, Standard');
+  fireEvent.press(await screen.findByRole('radio', { name: /Default/ }));
+
+  expect(await screen.findByRole('button', { name: /^Set active/, busy: true })).toBeOnTheScreen();
 });

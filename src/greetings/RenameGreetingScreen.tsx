@@ -6,7 +6,7 @@ import { useApiMutation } from '@/api/useApiMutation';
 import { GreetingNameField } from '@/audio/GreetingNameField';
 import { Button } from '@/ui/Button';
 import { Page } from '@/ui/Page';
-import { navigateBack } from '@/ui/PageHeader';
+import { useCloseScreen } from '@/ui/useCloseScreen';
 import { useDiscardGuard } from '@/ui/useDiscardGuard';
 
 import { renameGreeting, useGreetings } from './queries';
@@ -15,13 +15,14 @@ export function RenameGreetingScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const greeting = useGreetings().data?.find((item) => item.id === id);
   const form = useForm({ defaultValues: { name: greeting?.name ?? '' } });
+  const closeScreen = useCloseScreen();
   const allowLeave = useDiscardGuard(form.formState.isDirty);
   const renaming = useApiMutation({
     mutationFn: (name: string) => renameGreeting(id, name),
     form,
     onSuccess() {
       allowLeave();
-      navigateBack();
+      closeScreen();
     },
   });
   const submit = form.handleSubmit(({ name }) => renaming.mutate(name));

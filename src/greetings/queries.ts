@@ -1,7 +1,9 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 
+import { ignoreNotFound } from '@/api/ApiError';
 import { api } from '@/api/client';
 import { queryClient } from '@/api/queryClient';
+import { replaceQueryData } from '@/api/queryUpdates';
 import type { Schemas } from '@/api/types';
 import type { Track } from '@/audio/playback';
 import type { LocalFile } from '@/device/uploads';
@@ -34,29 +36,33 @@ function updateGreetings(update: (items: Greeting[]) => Greeting[]): void {
   void queryClient.invalidateQueries({ queryKey: greetingsQuery.queryKey });
 }
 
-function storeGreetings(list: GreetingList): void {
-  queryClient.setQueryData(greetingsQuery.queryKey, list);
+async function storeResponse(response: Promise<GreetingList>): Promise<void> {
+  await replaceQueryData(greetingsQuery.queryKey, await response);
 }
 
-export async function createGreeting(file: LocalFile, name: string): Promise<void> {
-  const greeting = await api.upload('/greetings', { file, fields: { name } });
-  updateGreetings((items) => [greeting, ...items]);
+export async function createGreeting(
+  file: LocalFile,
+  name: string,
+  idempotencyKey: string,
+): Promise<void> {
+  const greeting = await api.upload('/greetings', { file, fields: { name }, idempotencyKey });
+  updateGreetings((items) => [greeting, ...items.filter(({ id }) => id !== greeting.id)]);
 }
 
 export async function deleteGreeting(id: string): Promise<void> {
-  await api.delete('/greetings/{id}', { path: { id } });
+  await api.delete('/greetings/{id}', { path: { id } }).catch(ignoreNotFound);
   updateGreetings((items) => items.filter((greeting) => greeting.id !== id));
 }
 
 export async function renameGreeting(id: string, name: string): Promise<void> {
-  storeGreetings(await api.patch('/greetings/{id}', { path: { id }, body: { name } }));
+  await storeResponse(api.patch('/greetings/{id}', { path: { id }, body: { name } }));
 }
 
 /** Without `ruleId`, the greeting becomes the default. */
 export async function activateGreeting(id: string, ruleId?: string): Promise<void> {
-  storeGreetings(await api.post('/greetings/{id}/activate', { path: { id }, body: { ruleId } }));
+  await storeResponse(api.post('/greetings/{id}/activate', { path: { id }, body: { ruleId } }));
 }
 
 export async function deactivateGreeting(id: string): Promise<void> {
-  storeGreetings(await api.post('/greetings/{id}/deactivate', { path: { id } }));
+  await storeResponse(api.post('/greetings/{id}/deactivate', { path: { id } }));
 }

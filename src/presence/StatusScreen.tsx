@@ -7,10 +7,10 @@ import { Button } from '@/ui/Button';
 import { Column, Row } from '@/ui/Flex';
 import { FormTextField } from '@/ui/FormTextField';
 import { Page } from '@/ui/Page';
-import { navigateBack } from '@/ui/PageHeader';
 import { QueryState } from '@/ui/QueryState';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
+import { useCloseScreen } from '@/ui/useCloseScreen';
 import { useDiscardGuard } from '@/ui/useDiscardGuard';
 
 import { saveStatus, type Status, useStatus } from './status';
@@ -34,13 +34,14 @@ function StatusForm({ status }: { status: Status }): ReactElement {
     values: { state: status.state, note: status.note ?? '' },
     resetOptions: { keepDirtyValues: true },
   });
+  const closeScreen = useCloseScreen();
   const allowLeave = useDiscardGuard(form.formState.isDirty);
   const mutation = useApiMutation({
     mutationFn: saveStatus,
     form,
     onSuccess() {
       allowLeave();
-      navigateBack();
+      closeScreen();
     },
   });
   const submit = form.handleSubmit((values) => mutation.mutate(values));

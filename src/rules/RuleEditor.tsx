@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useApiMutation } from '@/api/useApiMutation';
+import { useIdempotencyKey } from '@/api/useIdempotencyKey';
 import { useCurrentUser } from '@/auth/currentUser';
 import { Button } from '@/ui/Button';
 import { confirmAction } from '@/ui/dialog';
 import { FormTextField } from '@/ui/FormTextField';
 import { Page } from '@/ui/Page';
-import { navigateBack } from '@/ui/PageHeader';
 import { Section } from '@/ui/Section';
+import { useCloseScreen } from '@/ui/useCloseScreen';
 import { useDiscardGuard } from '@/ui/useDiscardGuard';
 
 import { ActionFields } from './ActionFields';
@@ -20,16 +21,18 @@ import { TimeFrameFields } from './TimeFrameFields';
 export function RuleEditor({ rule }: { rule?: Rule }): ReactElement {
   const { region } = useCurrentUser().company;
   const form = useForm({ defaultValues: rule ? getFormValues(rule, region) : NEW_RULE_VALUES });
+  const idempotencyKey = useIdempotencyKey();
+  const closeScreen = useCloseScreen();
   const allowLeave = useDiscardGuard(form.formState.isDirty);
 
   function closeEditor(): void {
     allowLeave();
-    navigateBack();
+    closeScreen();
   }
 
   const saving = useApiMutation({
     mutationFn: (values: RuleFormValues) =>
-      saveRule(buildRuleRequest(values, rule?.enabled ?? true), rule?.id),
+      saveRule(buildRuleRequest(values, rule?.enabled ?? true), { id: rule?.id, idempotencyKey }),
     form,
     successMessage: 'Rule saved',
     onSuccess: closeEditor,

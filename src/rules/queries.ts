@@ -2,6 +2,7 @@ import { queryOptions, useQuery } from '@tanstack/react-query';
 import { milliseconds } from 'date-fns/milliseconds';
 import { useIsFocused } from 'expo-router';
 
+import { ignoreNotFound } from '@/api/ApiError';
 import { api } from '@/api/client';
 import { queryClient } from '@/api/queryClient';
 import type { Schemas } from '@/api/types';
@@ -36,18 +37,23 @@ function refetchRulesAndGreetings(): void {
   void queryClient.invalidateQueries({ queryKey: greetingsQuery.queryKey });
 }
 
-export async function saveRule(body: Schemas['RuleRequest'], id?: string): Promise<void> {
+export async function saveRule(
+  body: Schemas['RuleRequest'],
+  { id, idempotencyKey }: { id?: string; idempotencyKey: string },
+): Promise<void> {
   const savedRule = id
     ? await api.put('/rules/{id}', { path: { id }, body })
-    : await api.post('/rules', { body });
+    : await api.post('/rules', { body, idempotencyKey });
   updateCachedRules((rules) =>
-    id ? rules.map((rule) => (rule.id === id ? savedRule : rule)) : [...rules, savedRule],
+    rules.some((rule) => rule.id === savedRule.id)
+      ? rules.map((rule) => (rule.id === savedRule.id ? savedRule : rule))
+      : [...rules, savedRule],
   );
   refetchRulesAndGreetings();
 }
 
 export async function deleteRule(id: string): Promise<void> {
-  await api.delete('/rules/{id}', { path: { id } });
+  await api.delete('/rules/{id}', { path: { id } }).catch(ignoreNotFound);
   updateCachedRules((rules) => rules.filter((rule) => rule.id !== id));
   refetchRulesAndGreetings();
 }

@@ -7,14 +7,15 @@ import { AUTH_FIELD_RULES, MIN_PASSWORD_LENGTH } from '@/auth/forms';
 import { Button } from '@/ui/Button';
 import { FormTextField } from '@/ui/FormTextField';
 import { Page } from '@/ui/Page';
-import { navigateBack } from '@/ui/PageHeader';
 import { Text } from '@/ui/Text';
+import { useCloseScreen } from '@/ui/useCloseScreen';
 import { useDiscardGuard } from '@/ui/useDiscardGuard';
 
 const DEFAULT_VALUES = { currentPassword: '', newPassword: '' };
 
 export function PasswordScreen(): ReactElement {
   const form = useForm({ defaultValues: DEFAULT_VALUES });
+  const closeScreen = useCloseScreen();
   const allowLeave = useDiscardGuard(form.formState.isDirty);
   const mutation = useApiMutation({
     mutationFn: (body: typeof DEFAULT_VALUES) => api.post('/me/password', { body }),
@@ -22,7 +23,7 @@ export function PasswordScreen(): ReactElement {
     successMessage: 'Password changed',
     onSuccess() {
       allowLeave();
-      navigateBack();
+      closeScreen();
     },
   });
   const submit = form.handleSubmit((values) => mutation.mutate(values));

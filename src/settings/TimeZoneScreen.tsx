@@ -11,15 +11,16 @@ import { NoMatches } from '@/contacts/NoMatches';
 import { Chip } from '@/ui/Chip';
 import { List } from '@/ui/List';
 import { Page } from '@/ui/Page';
-import { navigateBack } from '@/ui/PageHeader';
 import { QueryState } from '@/ui/QueryState';
 import { SearchField } from '@/ui/SearchField';
 import { SelectRow } from '@/ui/SelectRow';
 import { spacing } from '@/ui/theme';
+import { useCloseScreen } from '@/ui/useCloseScreen';
 
 import { describeTimeZone, getCityName, searchTimeZones } from './timeZones';
 
 export function TimeZoneScreen(): ReactElement {
+  const closeScreen = useCloseScreen();
   const [query, setQuery] = useState('');
   const { timeZone, company } = useCurrentUser();
   const phoneTimeZone = useCalendars()[0].timeZone ?? '';
@@ -33,7 +34,7 @@ export function TimeZoneScreen(): ReactElement {
     invalidates: [['rules']],
     onSuccess(user) {
       queryClient.setQueryData(currentUserQuery.queryKey, user);
-      navigateBack();
+      closeScreen();
     },
   });
   const selectedName = mutation.isPending ? mutation.variables : timeZone;

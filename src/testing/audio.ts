@@ -16,7 +16,7 @@ export function createTestAudioAdapters(): AudioAdapters {
     },
     startPlayer: jest.fn(() => ({ seek: jest.fn(), setRate: jest.fn(), release: jest.fn() })),
     useRecorder: () => recorder,
-    deleteRecording: jest.fn(),
+    deleteAudioFile: jest.fn(),
     pickAudioFile: jest.fn(async () => null),
   };
 }

@@ -7,7 +7,7 @@ import { useStartCall } from '@/calls/useStartCall';
 import { ActionTile } from '@/ui/ActionTile';
 import { Button } from '@/ui/Button';
 import { Row } from '@/ui/Flex';
-import { navigateBack } from '@/ui/PageHeader';
+import { useCloseScreen } from '@/ui/useCloseScreen';
 
 import { listActions, MARK_READ, runAction, type VoicemailAction } from './actions';
 import type { Voicemail } from './queries';
@@ -18,6 +18,7 @@ export function VoicemailActions({ voicemail }: { voicemail: Voicemail }): React
   const { startCall, isStarting } = useStartCall();
   const [isPending, setIsPending] = useState(false);
   const isOnline = useIsOnline();
+  const closeScreen = useCloseScreen();
   const shouldMarkRead = useRef(true);
 
   useEffect(() => {
@@ -30,7 +31,7 @@ export function VoicemailActions({ voicemail }: { voicemail: Voicemail }): React
     // Otherwise the effect would undo Mark unread.
     shouldMarkRead.current = false;
     setIsPending(true);
-    if (await runAction(action, id)) navigateBack();
+    if (await runAction(action, id)) closeScreen();
     else setIsPending(false);
   }
 

@@ -2,6 +2,7 @@ import { type InfiniteData, queryOptions, useInfiniteQuery } from '@tanstack/rea
 
 import { api } from '@/api/client';
 import { queryClient } from '@/api/queryClient';
+import { restartQueries } from '@/api/queryUpdates';
 import type { Schemas } from '@/api/types';
 import {
   type Page,
@@ -13,7 +14,7 @@ import {
 export type Voicemail = Schemas['VoicemailSchema'];
 export type Folder = Schemas['VoicemailFolder'];
 
-export const VOICEMAIL_KEY = ['voicemail'];
+const VOICEMAIL_KEY = ['voicemail'];
 const LIST_KEY = [...VOICEMAIL_KEY, 'list'];
 const FOLDERS: Folder[] = ['inbox', 'saved', 'trash'];
 
@@ -59,7 +60,7 @@ export function findListedVoicemail(id: string): Voicemail | undefined {
 }
 
 export function refetchVoicemail(): void {
-  void queryClient.invalidateQueries({ queryKey: VOICEMAIL_KEY });
+  void restartQueries(VOICEMAIL_KEY).then(prefetchFolders);
 }
 
 /** Shows a changed voicemail at once. The refetch adds it to a new folder and updates the badge. */

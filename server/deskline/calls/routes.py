@@ -12,6 +12,7 @@ from deskline.calls.schemas import CallSchema
 from deskline.calls.states import InvalidCallStateError
 from deskline.calls.views import build_call_view
 from deskline.core.api import create_blueprint
+from deskline.core.idempotency import IdempotencyHeaders
 from deskline.core.schemas import IdPath
 from deskline.devices.models import DeviceType
 
@@ -32,7 +33,7 @@ def get_call(path: IdPath) -> CallSchema:
 
 
 @blueprint.post("/calls", responses={201: CallSchema})
-def dial_call(body: schemas.DialRequest, header: schemas.DialHeaders) -> tuple[CallSchema, int]:
+def dial_call(body: schemas.DialRequest, header: IdempotencyHeaders) -> tuple[CallSchema, int]:
     device = get_current_device()
     with change_calls(device.user.company_id):
         party = dial_from_mobile(device, body.to, body.caller_id_used, header.idempotency_key)

@@ -14,10 +14,6 @@ from deskline.history.values import EndReason
 DialerInput = Annotated[str, Field(min_length=1, max_length=64)]
 
 
-class DialHeaders(RequestSchema):
-    idempotency_key: str | None = Field(default=None, alias="Idempotency-Key", max_length=200)
-
-
 class DialRequest(RequestSchema):
     to: DialerInput
     caller_id_used: str | None = None

@@ -9,6 +9,7 @@ from deskline.contacts.schemas import (
     ContactSchema,
 )
 from deskline.core.api import create_blueprint
+from deskline.core.idempotency import IdempotencyHeaders
 from deskline.core.schemas import IdPath
 
 blueprint = create_blueprint("contacts")
@@ -26,8 +27,9 @@ def get_contacts_checksum() -> ContactChecksum:
 
 
 @blueprint.post("/contacts", responses={201: ContactSchema})
-def create_contact(body: ContactRequest) -> tuple[ContactSchema, int]:
-    return service.serialize_contact(service.create_contact(get_current_user(), body)), 201
+def create_contact(body: ContactRequest, header: IdempotencyHeaders) -> tuple[ContactSchema, int]:
+    contact = service.create_contact(get_current_user(), body, header.idempotency_key)
+    return service.serialize_contact(contact), 201
 
 
 @blueprint.put("/contacts/<uuid:id>", responses={200: ContactSchema})

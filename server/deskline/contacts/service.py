@@ -20,7 +20,9 @@ from deskline.contacts.schemas import (
 from deskline.core.database import ResultRow, db
 from deskline.core.errors import ConflictError
 from deskline.core.events import publish_to_users
+from deskline.core.idempotency import derive_entity_id
 from deskline.core.queries import get_or_404
+from deskline.core.transactions import acquire_advisory_lock
 
 MAX_CONTACT_COUNT = 5000
 
@@ -45,7 +47,14 @@ def list_contacts(user: User, query: ContactPageQuery) -> ContactPage:
     return ContactPage(items=items, next_cursor=next_cursor)
 
 
-def create_contact(owner: User, values: ContactRequest) -> PersonalContact:
+def create_contact(
+    owner: User, values: ContactRequest, idempotency_key: str | None
+) -> PersonalContact:
+    """A repeated `idempotency_key` updates the contact that it created."""
+    acquire_advisory_lock(owner.id)
+    contact_id = derive_entity_id(owner.id, idempotency_key)
+    if db.session.get(PersonalContact, contact_id):
+        return update_contact(owner, contact_id, values)
     contact_count = db.session.scalars(
         select(func.count()).where(PersonalContact.owner_id == owner.id)
     ).one()
@@ -54,7 +63,7 @@ def create_contact(owner: User, values: ContactRequest) -> PersonalContact:
             "too_many_contacts",
             f"You can keep up to {MAX_CONTACT_COUNT:,} contacts. Delete one to add another.",
         )
-    contact = PersonalContact(owner_id=owner.id)
+    contact = PersonalContact(id=contact_id, owner_id=owner.id)
     _assign_values(contact, values, owner.company.region)
     db.session.add(contact)
     return contact

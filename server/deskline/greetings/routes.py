@@ -2,6 +2,7 @@ from collections.abc import Sequence
 
 from deskline.auth.current import get_current_device, get_current_user
 from deskline.core.api import create_blueprint
+from deskline.core.idempotency import IdempotencyHeaders
 from deskline.core.schemas import IdPath
 from deskline.greetings import queries, service
 from deskline.greetings.models import Greeting
@@ -27,10 +28,13 @@ def list_greetings() -> GreetingList:
 
 @blueprint.post("/greetings", responses={201: GreetingSchema})
 @accept_upload
-def create_greeting(form: CreateGreetingForm) -> tuple[GreetingSchema, int]:
+def create_greeting(
+    form: CreateGreetingForm, header: IdempotencyHeaders
+) -> tuple[GreetingSchema, int]:
     audio = decode_audio_upload(read_upload(form.file), service.GREETING_CONSTRAINTS)
-    greeting = service.create_greeting(get_current_user().id, form.name, audio)
-    return _serialize_greeting(greeting, rules=[]), 201
+    user_id = get_current_user().id
+    greeting = service.create_greeting(user_id, form.name, audio, header.idempotency_key)
+    return _serialize_greeting(greeting, list_rules(user_id)), 201
 
 
 @blueprint.patch("/greetings/<uuid:id>", responses={200: GreetingList})

@@ -6,6 +6,7 @@ from sqlalchemy import exists, select, update
 
 from deskline.core.database import db
 from deskline.core.errors import ConflictError
+from deskline.core.idempotency import derive_entity_id
 from deskline.core.queries import get_or_404
 from deskline.core.transactions import acquire_advisory_lock
 from deskline.greetings.models import Greeting
@@ -33,12 +34,19 @@ def lock_greeting(user_id: UUID, greeting_id: UUID) -> Greeting:
     return get_or_404(Greeting, Greeting.id == greeting_id, Greeting.user_id == user_id)
 
 
-def create_greeting(user_id: UUID, name: str, audio: Audio) -> Greeting:
+def create_greeting(
+    user_id: UUID, name: str, audio: Audio, idempotency_key: str | None = None
+) -> Greeting:
+    """A repeated `idempotency_key` renames the greeting that it created."""
     acquire_advisory_lock(user_id)
+    greeting_id = derive_entity_id(user_id, idempotency_key)
+    if existing_greeting := db.session.get(Greeting, greeting_id):
+        existing_greeting.name = name
+        return existing_greeting
     if len(list_greetings(user_id)) >= MAX_GREETING_COUNT:
         message = f"You can keep up to {MAX_GREETING_COUNT} greetings. Delete one first."
         raise ConflictError("too_many_greetings", message)
-    greeting = Greeting(user_id=user_id, name=name, media_file=store_audio(audio))
+    greeting = Greeting(id=greeting_id, user_id=user_id, name=name, media_file=store_audio(audio))
     db.session.add(greeting)
     db.session.flush()
     return greeting

@@ -3,6 +3,7 @@ from uuid import UUID
 from deskline.auth.current import get_current_device, get_current_user
 from deskline.core.api import create_blueprint
 from deskline.core.errors import NotFoundError
+from deskline.core.idempotency import IdempotencyHeaders
 from deskline.core.jobs import enqueue_job
 from deskline.core.pagination import PageQuery
 from deskline.core.queries import get_or_404
@@ -75,7 +76,7 @@ def list_messages(path: IdPath, query: schemas.MessageQuery) -> MessagePage:
 
 @blueprint.post("/threads/<uuid:id>/messages", responses={201: MessageSchema})
 def send_text(
-    path: IdPath, header: schemas.SendHeaders, body: schemas.SendMessageRequest
+    path: IdPath, header: IdempotencyHeaders, body: schemas.SendMessageRequest
 ) -> tuple[MessageSchema, int]:
     message = send_message(
         _get_own_thread(path.id),
@@ -90,7 +91,7 @@ def send_text(
 @blueprint.post("/threads/<uuid:id>/images", responses={201: MessageSchema})
 @accept_upload
 def send_image(
-    path: IdPath, header: schemas.SendHeaders, form: schemas.SendImageForm
+    path: IdPath, header: IdempotencyHeaders, form: schemas.SendImageForm
 ) -> tuple[MessageSchema, int]:
     message = send_message(
         _get_own_thread(path.id),

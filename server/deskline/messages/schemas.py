@@ -31,10 +31,6 @@ class MessagePath(IdPath):
     message_id: UUID = Field(alias="message_id")
 
 
-class SendHeaders(RequestSchema):
-    idempotency_key: str | None = Field(default=None, alias="Idempotency-Key", max_length=200)
-
-
 class OpenChatRequest(RequestSchema):
     member_ids: list[UUID] = Field(min_length=1, max_length=MAX_COWORKER_COUNT)
     title: Title | None = None

@@ -1,6 +1,7 @@
 from deskline.auth.current import get_current_user
 from deskline.core.api import create_blueprint
 from deskline.core.database import db
+from deskline.core.idempotency import IdempotencyHeaders
 from deskline.core.schemas import IdPath
 from deskline.rules import queries, service
 from deskline.rules.matching import find_unreachable_rule_ids
@@ -23,8 +24,9 @@ def list_rules() -> RuleList:
 
 
 @blueprint.post("/rules", responses={201: AnsweringRuleSchema})
-def create_rule(body: RuleRequest) -> tuple[AnsweringRuleSchema, int]:
-    return _serialize_rule(service.create_rule(get_current_user(), body)), 201
+def create_rule(body: RuleRequest, header: IdempotencyHeaders) -> tuple[AnsweringRuleSchema, int]:
+    rule = service.create_rule(get_current_user(), body, header.idempotency_key)
+    return _serialize_rule(rule), 201
 
 
 @blueprint.put("/rules/order", responses={200: RuleList})

@@ -7,6 +7,7 @@ from deskline.calls.values import RingAction
 from deskline.companies.models import Company, User
 from deskline.core.database import db
 from deskline.core.errors import ConflictError, InvalidFieldError, InvalidInputError
+from deskline.core.idempotency import derive_entity_id
 from deskline.core.queries import get_or_404
 from deskline.core.transactions import acquire_advisory_lock
 from deskline.dialing.limits import check_number_allowed
@@ -24,13 +25,22 @@ def lock_rule(user_id: UUID, rule_id: UUID) -> AnsweringRule:
     return get_or_404(AnsweringRule, AnsweringRule.id == rule_id, AnsweringRule.user_id == user_id)
 
 
-def create_rule(user: User, request: RuleRequest) -> AnsweringRule:
+def create_rule(
+    user: User, request: RuleRequest, idempotency_key: str | None = None
+) -> AnsweringRule:
+    """A repeated `idempotency_key` updates the rule that it created."""
     acquire_advisory_lock(user.id)
+    rule_id = derive_entity_id(user.id, idempotency_key)
+    if existing_rule := db.session.get(AnsweringRule, rule_id):
+        update_rule(user, existing_rule, request)
+        return existing_rule
     rules = list_rules(user.id)
     if len(rules) >= MAX_RULE_COUNT:
         message = f"You can have up to {MAX_RULE_COUNT} rules. Delete one first."
         raise ConflictError("too_many_rules", message)
-    rule = AnsweringRule(user_id=user.id, priority=rules[-1].priority + 1 if rules else 1)
+    rule = AnsweringRule(
+        id=rule_id, user_id=user.id, priority=rules[-1].priority + 1 if rules else 1
+    )
     update_rule(user, rule, request)
     db.session.add(rule)
     return rule

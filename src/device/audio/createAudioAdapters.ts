@@ -18,7 +18,7 @@ export function createAudioAdapters(): AudioAdapters {
     audioSession: createAudioSession(),
     startPlayer,
     useRecorder: useRecorderWithScreenOn,
-    deleteRecording({ uri }) {
+    deleteAudioFile({ uri }) {
       const file = new File(uri);
       if (file.exists) file.delete();
     },

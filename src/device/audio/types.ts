@@ -40,7 +40,7 @@ export interface AudioAdapters {
   startPlayer(options: PlayerOptions): Player;
   /** A hook, because expo-audio releases its recorder with the component. */
   useRecorder(): Recorder;
-  deleteRecording(file: LocalFile): void;
+  deleteAudioFile(file: LocalFile): void;
   /** Resolves to null if the user cancels. */
   pickAudioFile(): Promise<PickedFile | null>;
 }

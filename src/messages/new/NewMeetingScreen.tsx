@@ -17,9 +17,9 @@ import { FormTextField } from '@/ui/FormTextField';
 import { MenuGroup } from '@/ui/MenuGroup';
 import { MenuRow } from '@/ui/MenuRow';
 import { Page } from '@/ui/Page';
-import { navigateBack } from '@/ui/PageHeader';
 import { Text } from '@/ui/Text';
 import { requireText } from '@/ui/requireText';
+import { useCloseScreen } from '@/ui/useCloseScreen';
 import { useDiscardGuard } from '@/ui/useDiscardGuard';
 
 import { enqueueMessage } from '../outbox/outbox';
@@ -45,6 +45,7 @@ export function NewMeetingScreen(): ReactElement {
     name: 'startsAt',
     rules: START_RULES,
   });
+  const closeScreen = useCloseScreen();
   const allowLeave = useDiscardGuard(form.watch('title') !== '');
   const showThread = useShowThread();
   const invitation = useApiMutation({
@@ -55,7 +56,7 @@ export function NewMeetingScreen(): ReactElement {
       });
       allowLeave();
       if ('kind' in thread) showThread(thread);
-      else navigateBack();
+      else closeScreen();
     },
   });
   const inputProps = { value: field.value, onChange: field.onChange };

@@ -46,7 +46,14 @@ export function NewSmsScreen(): ReactElement {
   const openThread = (toNumber: string) => opening.mutate([line.e164, toNumber]);
   if (isChoosingRecipient) {
     const showNumbers = () => setIsChoosingRecipient(false);
-    return <SmsRecipientStep lineLabel={line.label} onSelect={openThread} onBack={showNumbers} />;
+    return (
+      <SmsRecipientStep
+        lineLabel={line.label}
+        isOpening={opening.isPending}
+        onSelect={openThread}
+        onBack={showNumbers}
+      />
+    );
   }
   return (
     <Page

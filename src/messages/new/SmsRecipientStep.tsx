@@ -7,12 +7,13 @@ import { Text } from '@/ui/Text';
 
 interface SmsRecipientStepProps {
   lineLabel: string;
+  isOpening: boolean;
   onSelect: (toNumber: string) => void;
   onBack: () => void;
 }
 
 export function SmsRecipientStep(props: SmsRecipientStepProps): ReactElement {
-  const { lineLabel, onSelect, onBack } = props;
+  const { lineLabel, isOpening, onSelect, onBack } = props;
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onBack();
@@ -27,7 +28,7 @@ export function SmsRecipientStep(props: SmsRecipientStepProps): ReactElement {
       subtitle={`From ${lineLabel}`}
       action={
         <Text variant="secondary" color="muted">
-          Step 2 of 2
+          {isOpening ? 'Opening…' : 'Step 2 of 2'}
         </Text>
       }
       onBack={onBack}

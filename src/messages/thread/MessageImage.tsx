@@ -1,8 +1,9 @@
 import { Image } from 'expo-image';
 import { ImageBrokenIcon } from 'phosphor-react-native/src/icons/ImageBroken';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { onSocketConnect } from '@/api/socketEvents';
 import { clamp } from '@/ui/clamp';
 import { Icon } from '@/ui/Icon';
 import { createStyles, radii, spacing } from '@/ui/theme';
@@ -35,6 +36,8 @@ export function MessageImage({ bubble, size }: { bubble: Bubble; size: ImageSize
   const storedUri = useStoredImageUri(entry?.image?.id);
   const source = message ? getImageSource(message, 'thumbnailUrl') : { uri: storedUri };
   const [failedUri, setFailedUri] = useState<string>();
+  // A download that failed with the network can succeed at the same URL.
+  useEffect(() => onSocketConnect(() => setFailedUri(undefined)), []);
   const aspectRatio = clamp(size.width / size.height || 1, MIN_ASPECT_RATIO, MAX_ASPECT_RATIO);
   return (
     <View style={[styles.frame, { aspectRatio }]}>

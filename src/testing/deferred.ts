@@ -1,0 +1,6 @@
+/** A promise that the test resolves, to hold back a response. */
+export function createDeferred<Value>() {
+  let resolve!: (value: Value) => void;
+  const promise = new Promise<Value>((resolvePromise) => (resolve = resolvePromise));
+  return { promise, resolve };
+}
