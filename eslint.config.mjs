@@ -12,6 +12,10 @@ const dateBarrelImport = {
   name: 'date-fns',
   message: 'Import date-fns/<function>: the barrel adds every function to the bundle.',
 };
+const phoneNumberBarrelImport = {
+  name: 'libphonenumber-js',
+  message: 'Import libphonenumber-js/min, which omits the deprecated functions.',
+};
 const alertImport = {
   name: 'react-native',
   importNames: ['Alert'],
@@ -63,7 +67,10 @@ export default defineConfig(
       'no-restricted-globals': ['error', '__DEV__', 'window', 'document', 'localStorage'],
       'no-restricted-imports': [
         'error',
-        { paths: [iconBarrelImport, dateBarrelImport, alertImport], patterns: [devImport] },
+        {
+          paths: [iconBarrelImport, dateBarrelImport, phoneNumberBarrelImport, alertImport],
+          patterns: [devImport],
+        },
       ],
       'no-restricted-syntax': ['error', doubleCast, browserBranch],
     },

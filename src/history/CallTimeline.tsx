@@ -1,6 +1,6 @@
 import { ArrowBendUpRightIcon } from 'phosphor-react-native/src/icons/ArrowBendUpRight';
 import { ArrowsLeftRightIcon } from 'phosphor-react-native/src/icons/ArrowsLeftRight';
-import { BellRingingIcon } from 'phosphor-react-native/src/icons/BellRinging';
+import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
 import { PhoneCallIcon } from 'phosphor-react-native/src/icons/PhoneCall';
 import { PhoneDisconnectIcon } from 'phosphor-react-native/src/icons/PhoneDisconnect';
 import { PhoneOutgoingIcon } from 'phosphor-react-native/src/icons/PhoneOutgoing';
@@ -30,7 +30,7 @@ type TimelineEntry = CallRecordDetail['timeline'][number];
 const MARKERS: Record<TimelineEntry['kind'], { icon: IconComponent; tone?: Tone }> = {
   dialed: { icon: PhoneOutgoingIcon },
   rule: { icon: SignpostIcon },
-  rang: { icon: BellRingingIcon },
+  rang: { icon: BellIcon },
   answered: { icon: PhoneCallIcon, tone: 'success' },
   forwarded: { icon: ArrowBendUpRightIcon, tone: 'accent' },
   moved: { icon: ArrowsLeftRightIcon, tone: 'accent' },

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { DevicesIcon } from 'phosphor-react-native/src/icons/Devices';
-import { LockKeyIcon } from 'phosphor-react-native/src/icons/LockKey';
-import { UserCircleIcon } from 'phosphor-react-native/src/icons/UserCircle';
+import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
+import { UserIcon } from 'phosphor-react-native/src/icons/User';
 import type { ReactElement } from 'react';
 
 import { MenuGroup } from '@/ui/MenuGroup';
@@ -10,18 +10,14 @@ import { MenuRow } from '@/ui/MenuRow';
 export function AccountGroup(): ReactElement {
   return (
     <MenuGroup title="Account">
-      <MenuRow
-        icon={UserCircleIcon}
-        label="Profile"
-        onPress={() => router.push('/settings/profile')}
-      />
+      <MenuRow icon={UserIcon} label="Profile" onPress={() => router.push('/settings/profile')} />
       <MenuRow
         icon={DevicesIcon}
         label="My devices"
         onPress={() => router.push('/settings/devices')}
       />
       <MenuRow
-        icon={LockKeyIcon}
+        icon={LockSimpleIcon}
         label="Change password"
         onPress={() => router.push('/settings/password')}
       />

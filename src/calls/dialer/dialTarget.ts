@@ -1,4 +1,4 @@
-import { AsYouType, isSupportedCountry, parseDigits } from 'libphonenumber-js';
+import { AsYouType, isSupportedCountry, parseDigits } from 'libphonenumber-js/min';
 
 import { parsePhoneNumber } from '@/format/phoneNumber';
 

@@ -1,4 +1,4 @@
-import { SegmentedMessage } from 'sms-segments-calculator';
+import { split } from 'split-sms';
 
 import type { Thread } from '../types';
 
@@ -7,7 +7,7 @@ const MAX_LENGTHS: Record<Thread['kind'], number> = { chat: 4000, sms: 1600 };
 const COUNTER_THRESHOLD = 200;
 
 export function countSegments(text: string): number {
-  return new SegmentedMessage(text).segmentsCount;
+  return split(text, { summary: true }).parts.length;
 }
 
 /** Counts code points, as the server does. Excess text is reported and never cut off. */

@@ -1,4 +1,4 @@
-import { findPhoneNumbersInText, isSupportedCountry } from 'libphonenumber-js';
+import { findPhoneNumbersInText, isSupportedCountry } from 'libphonenumber-js/min';
 import { find as findLinks } from 'linkifyjs';
 
 export interface TextSpan {
