@@ -71,7 +71,8 @@ def _apply_changes(changes: ChangeSet) -> None:
         for channel in {leg.channel for party in parties for leg in party.legs if leg.channel}:
             update_channel(channel)
         for party in parties:
-            if party.user_id and not party.is_forwarded:
+            # Only the end of a forwarded call is published, so that the app refetches its history.
+            if party.user_id and (not party.is_forwarded or party.ended_at):
                 party.version += 1
                 publish_to_users(build_call_view(party), [party.user_id])
     db.session.execute(select(func.pg_notify(NOTIFICATION_CHANNEL, "")))

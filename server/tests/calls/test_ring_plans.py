@@ -59,6 +59,15 @@ def test_forward_shows_business_number_and_rings_no_device(calls, maya, plans, s
     assert "Forwarded to (415) 555-0177" in maya.list_timeline_titles()
 
 
+def test_end_of_forwarded_call_is_published(calls, maya, plans, socket_events):
+    plans["201"] = create_forward_plan(FORWARD_NUMBER)
+
+    calls.hang_up(calls.call_from_trunk(maya.number))
+
+    events = socket_events.list_payloads("call.state", maya.user)
+    assert [(event["state"], event["endReason"]) for event in events] == [("ended", "missed")]
+
+
 def test_unanswered_forward_reaches_voicemail(calls, maya, plans):
     plans["201"] = create_forward_plan(FORWARD_NUMBER)
     caller = calls.call_from_trunk(maya.number)
