@@ -9,19 +9,16 @@ from queue import Empty
 
 from deskline.gateways.telephony import (
     Bridge,
-    BridgeTarget,
     CallerId,
     Channel,
     ChannelAudioStarted,
     ChannelRinging,
     ChannelState,
-    ChannelTarget,
     Destination,
     EndpointKind,
     EngineConnected,
     HangupCause,
     PlaybackFinished,
-    PlaybackTarget,
     RecordingFinished,
     SipEndpoint,
     TelephonyEvent,
@@ -106,7 +103,7 @@ class FakeTelephonyGateway:
         with self._lock_state() as state:
             channel = state.channels.get(channel_id)
             if channel and channel.is_inbound and channel.state is ChannelState.RINGING:
-                state.playbacks.pop(ChannelTarget(channel_id), None)
+                state.playbacks.pop(channel_id, None)
                 channel.state = ChannelState.ANSWERED
                 channel.has_ringback = False
 
@@ -142,40 +139,39 @@ class FakeTelephonyGateway:
             for channel in state.list_bridge_members(bridge_id):
                 channel.bridge_id = None
             state.bridge_ids.discard(bridge_id)
-            state.playbacks.pop(BridgeTarget(bridge_id), None)
 
     def add_to_bridge(self, bridge_id: str, channel_id: str) -> None:
         with self._lock_state() as state:
             channel = state.channels.get(channel_id)
             if channel and bridge_id in state.bridge_ids and channel.bridge_id != bridge_id:
-                state.playbacks.pop(ChannelTarget(channel_id), None)
+                state.playbacks.pop(channel_id, None)
                 channel.bridge_id = bridge_id
 
     def remove_from_bridge(self, bridge_id: str, channel_id: str) -> None:
         with self._lock_state() as state:
             channel = state.channels.get(channel_id)
             if channel and channel.bridge_id == bridge_id:
-                state.playbacks.pop(ChannelTarget(channel_id), None)
+                state.playbacks.pop(channel_id, None)
                 channel.bridge_id = None
 
     def play_audio(
-        self, target: PlaybackTarget, playback_id: str, url: str, *, loop: bool = False
+        self, channel_id: str, playback_id: str, url: str, *, loop: bool = False
     ) -> None:
         with self._lock_state() as state:
-            previous_playback = state.playbacks.get(target)
+            previous_playback = state.playbacks.get(channel_id)
             if previous_playback and previous_playback.id == playback_id:
                 if previous_playback.is_finished:
-                    state.events.put(PlaybackFinished(target, playback_id))
-            elif state.has_target(target):
-                self._start_playback(target, FakePlayback(playback_id, url, loop))
+                    state.events.put(PlaybackFinished(channel_id, playback_id))
+            elif channel_id in state.channels:
+                self._start_playback(channel_id, FakePlayback(playback_id, url, loop))
 
-    def stop_audio(self, target: PlaybackTarget) -> None:
+    def stop_audio(self, channel_id: str) -> None:
         with self._lock_state() as state:
-            state.playbacks.pop(target, None)
+            state.playbacks.pop(channel_id, None)
 
-    def get_playback_id(self, target: PlaybackTarget) -> str | None:
+    def get_playback_id(self, channel_id: str) -> str | None:
         with self._lock_state() as state:
-            playback = state.get_running_playback(target)
+            playback = state.get_running_playback(channel_id)
             return playback.id if playback else None
 
     def start_recording(
@@ -218,13 +214,12 @@ class FakeTelephonyGateway:
         members = self._state.list_bridge_members(bridge_id)
         return Bridge(bridge_id, frozenset(member.id for member in members))
 
-    def _start_playback(self, target: PlaybackTarget, playback: FakePlayback) -> None:
-        self._state.playbacks[target] = playback
-        for listener in self._state.list_listeners(target):
-            listener.played_urls.append(playback.url)
+    def _start_playback(self, channel_id: str, playback: FakePlayback) -> None:
+        self._state.playbacks[channel_id] = playback
+        self._state.channels[channel_id].played_urls.append(playback.url)
         if self._playback_duration_sec is not None and not playback.is_looped:
             timer = threading.Timer(
-                self._playback_duration_sec, self._state.finish_playback, (target, playback)
+                self._playback_duration_sec, self._state.finish_playback, (channel_id, playback)
             )
             timer.daemon = True
             timer.start()

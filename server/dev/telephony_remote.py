@@ -3,14 +3,12 @@
 import uuid
 
 from deskline.gateways.telephony import (
-    BridgeTarget,
     CallerId,
     ChannelAnswered,
     ChannelArrived,
     ChannelHoldChanged,
     ChannelRinging,
     ChannelState,
-    ChannelTarget,
     DtmfReceived,
     EngineConnected,
     EngineDisconnected,
@@ -77,8 +75,8 @@ class FakeRemoteParties:
     def finish_playbacks(self) -> None:
         """End every playback that is not looped."""
         with self._state.lock:
-            for target, playback in self._state.playbacks.items():
-                self._state.finish_playback(target, playback)
+            for channel_id, playback in self._state.playbacks.items():
+                self._state.finish_playback(channel_id, playback)
 
     def set_registered(self, endpoint_id: str, *, is_registered: bool) -> None:
         if is_registered:
@@ -123,12 +121,9 @@ class FakeRemoteParties:
             return {member.id for member in members} - {channel_id}
 
     def get_audible_url(self, channel_id: str) -> str | None:
-        """Return the URL that is playing on the channel or on its bridge."""
+        """Return the URL that is playing on the channel."""
         with self._state.lock:
-            playback = self._state.get_running_playback(ChannelTarget(channel_id))
-            bridge_id = self.get_channel(channel_id).bridge_id
-            if playback is None and bridge_id is not None:
-                playback = self._state.get_running_playback(BridgeTarget(bridge_id))
+            playback = self._state.get_running_playback(channel_id)
             return playback.url if playback else None
 
     def _add_inbound_channel(

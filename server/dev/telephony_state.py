@@ -8,10 +8,8 @@ from deskline.gateways.telephony import (
     CallerId,
     ChannelEnded,
     ChannelState,
-    ChannelTarget,
     HangupCause,
     PlaybackFinished,
-    PlaybackTarget,
     RecordingFinished,
     SipEndpoint,
     TelephonyEvent,
@@ -56,30 +54,21 @@ class FakeEngineState:
     channels: dict[str, FakeChannel] = field(default_factory=dict)
     ended_channels: dict[str, FakeChannel] = field(default_factory=dict)
     bridge_ids: set[str] = field(default_factory=set)
-    playbacks: dict[PlaybackTarget, FakePlayback] = field(default_factory=dict)
+    playbacks: dict[str, FakePlayback] = field(default_factory=dict)
     recordings: dict[str, bytes] = field(default_factory=dict)
 
     def list_bridge_members(self, bridge_id: str) -> list[FakeChannel]:
         return [channel for channel in self.channels.values() if channel.bridge_id == bridge_id]
 
-    def list_listeners(self, target: PlaybackTarget) -> list[FakeChannel]:
-        if isinstance(target, ChannelTarget):
-            return [self.channels[target.id]]
-        return self.list_bridge_members(target.id)
-
-    def has_target(self, target: PlaybackTarget) -> bool:
-        is_channel = isinstance(target, ChannelTarget)
-        return target.id in (self.channels if is_channel else self.bridge_ids)
-
-    def get_running_playback(self, target: PlaybackTarget) -> FakePlayback | None:
-        playback = self.playbacks.get(target)
+    def get_running_playback(self, channel_id: str) -> FakePlayback | None:
+        playback = self.playbacks.get(channel_id)
         return playback if playback and not playback.is_finished else None
 
-    def finish_playback(self, target: PlaybackTarget, playback: FakePlayback) -> None:
+    def finish_playback(self, channel_id: str, playback: FakePlayback) -> None:
         with self.lock:
-            if self.get_running_playback(target) is playback and not playback.is_looped:
+            if self.get_running_playback(channel_id) is playback and not playback.is_looped:
                 playback.is_finished = True
-                self.events.put(PlaybackFinished(target, playback.id))
+                self.events.put(PlaybackFinished(channel_id, playback.id))
 
     def finish_recording(self, channel: FakeChannel) -> None:
         if channel.recording_name is not None:
@@ -92,7 +81,7 @@ class FakeEngineState:
         if channel is None:
             return
         self.finish_recording(channel)
-        self.playbacks.pop(ChannelTarget(channel_id), None)
+        self.playbacks.pop(channel_id, None)
         channel.bridge_id = None
         channel.hangup_cause = cause
         self.ended_channels[channel_id] = channel

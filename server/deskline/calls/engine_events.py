@@ -34,8 +34,8 @@ def handle_event(event: telephony.TelephonyEvent) -> None:
             _change_channel(engine_id, channel_events.handle_hold_key, is_held)
         case telephony.DtmfReceived(engine_id, digit):
             _change_channel(engine_id, channel_events.handle_digit, digit)
-        case telephony.PlaybackFinished(target, playback_id):
-            _change_channel(target.id, channel_events.handle_playback_finished, playback_id)
+        case telephony.PlaybackFinished(engine_id, playback_id):
+            _change_channel(engine_id, channel_events.handle_playback_finished, playback_id)
         case telephony.RecordingFinished(recording_name):
             recording_finished.send(recording_name)
             _handle_recording_finished(recording_name)

@@ -11,7 +11,6 @@ from deskline.core.database import db
 from deskline.core.dependencies import get_gateways
 from deskline.gateways.telephony import (
     Bridge,
-    ChannelTarget,
     EndpointDestination,
     HangupCause,
     TelephonyGateway,
@@ -107,18 +106,17 @@ def _apply_audio(
     gateway: TelephonyGateway, engine_id: str, channel: Channel, current_bridge_id: str | None
 ) -> None:
     audio, applied = channel.audio, channel.applied_audio or AudioState()
-    target = ChannelTarget(engine_id)
     if applied.recording and applied.recording != audio.recording:
         gateway.stop_recording(applied.recording.name)
     if applied.playback and not audio.playback:
-        gateway.stop_audio(target)
+        gateway.stop_audio(engine_id)
     if audio.bridge_id:
         gateway.create_bridge(str(audio.bridge_id))
         gateway.add_to_bridge(str(audio.bridge_id), engine_id)
     elif current_bridge_id:
         gateway.remove_from_bridge(current_bridge_id, engine_id)
     if (playback := audio.playback) and channel.playback_id:
-        gateway.play_audio(target, channel.playback_id, playback.url, loop=playback.is_looped)
+        gateway.play_audio(engine_id, channel.playback_id, playback.url, loop=playback.is_looped)
     if recording := audio.recording:
         gateway.start_recording(
             engine_id,

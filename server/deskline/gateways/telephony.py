@@ -72,19 +72,6 @@ class Bridge:
 
 
 @dataclass(frozen=True)
-class ChannelTarget:
-    id: str
-
-
-@dataclass(frozen=True)
-class BridgeTarget:
-    id: str
-
-
-PlaybackTarget = ChannelTarget | BridgeTarget
-
-
-@dataclass(frozen=True)
 class EngineConnected:
     """The event stream opened. Events since the previous connection are lost."""
 
@@ -154,7 +141,7 @@ class DtmfReceived:
 class PlaybackFinished:
     """A playback reached its end or failed. A stopped or replaced playback sends no event."""
 
-    target: PlaybackTarget
+    channel_id: str
     playback_id: str
 
 
@@ -236,17 +223,17 @@ class TelephonyGateway(Protocol):
         """Take the channel out of the bridge, which stops the channel's playback."""
 
     def play_audio(
-        self, target: PlaybackTarget, playback_id: str, url: str, *, loop: bool = False
+        self, channel_id: str, playback_id: str, url: str, *, loop: bool = False
     ) -> None:
-        """Play the 8 kHz WAV at `url`, replacing any other playback on `target`.
+        """Play the 8 kHz WAV at `url`, replacing any other playback on `channel_id`.
 
         Repeating a finished `playback_id` plays nothing and sends `PlaybackFinished` again.
         """
 
-    def stop_audio(self, target: PlaybackTarget) -> None: ...
+    def stop_audio(self, channel_id: str) -> None: ...
 
-    def get_playback_id(self, target: PlaybackTarget) -> str | None:
-        """Return the ID of the playback that is running on `target`."""
+    def get_playback_id(self, channel_id: str) -> str | None:
+        """Return the ID of the playback that is running on `channel_id`."""
 
     def start_recording(
         self, channel_id: str, recording_name: str, *, max_duration_sec: int, max_silence_sec: int

@@ -5,14 +5,12 @@ from collections.abc import Callable
 from deskline.gateways.asterisk.causes import parse_cause
 from deskline.gateways.asterisk.client import AriObject
 from deskline.gateways.telephony import (
-    BridgeTarget,
     CallerId,
     ChannelAnswered,
     ChannelArrived,
     ChannelEnded,
     ChannelHoldChanged,
     ChannelRinging,
-    ChannelTarget,
     DtmfReceived,
     PlaybackFinished,
     RecordingFinished,
@@ -20,11 +18,6 @@ from deskline.gateways.telephony import (
 )
 
 TRUNK_ENDPOINT_ID = "trunk"
-
-
-def is_sip_channel(channel: AriObject) -> bool:
-    """False for the helper channels that Asterisk adds to play audio into a bridge."""
-    return str(channel["name"]).startswith("PJSIP/")
 
 
 def _parse_stasis_start(message: AriObject) -> TelephonyEvent | None:
@@ -50,16 +43,13 @@ def _parse_dial(message: AriObject) -> TelephonyEvent | None:
     return None
 
 
-def _parse_channel_destroyed(message: AriObject) -> TelephonyEvent | None:
-    if not is_sip_channel(message["channel"]):
-        return None
+def _parse_channel_destroyed(message: AriObject) -> TelephonyEvent:
     return ChannelEnded(message["channel"]["id"], parse_cause(message["cause"]))
 
 
 def _parse_playback_finished(message: AriObject) -> TelephonyEvent:
-    target_type, _, target_id = message["playback"]["target_uri"].partition(":")
-    target = ChannelTarget(target_id) if target_type == "channel" else BridgeTarget(target_id)
-    return PlaybackFinished(target, message["playback"]["id"])
+    channel_id = message["playback"]["target_uri"].removeprefix("channel:")
+    return PlaybackFinished(channel_id, message["playback"]["id"])
 
 
 def _parse_recording_finished(message: AriObject) -> TelephonyEvent:

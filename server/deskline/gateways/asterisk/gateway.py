@@ -14,18 +14,16 @@ from deskline.gateways.asterisk.client import (
 )
 from deskline.gateways.asterisk.endpoints import AsteriskEndpoints
 from deskline.gateways.asterisk.event_stream import AriEventStream
-from deskline.gateways.asterisk.events import TRUNK_ENDPOINT_ID, is_sip_channel
+from deskline.gateways.asterisk.events import TRUNK_ENDPOINT_ID
 from deskline.gateways.asterisk.playbacks import AsteriskPlaybacks
 from deskline.gateways.asterisk.recordings import AsteriskRecordings
 from deskline.gateways.telephony import (
     Bridge,
-    BridgeTarget,
     CallerId,
     Channel,
     ChannelAudioStarted,
     ChannelEnded,
     ChannelState,
-    ChannelTarget,
     Destination,
     HangupCause,
     PlaybackFinished,
@@ -100,7 +98,7 @@ class AsteriskGateway(AsteriskEndpoints, AsteriskPlaybacks, AsteriskRecordings):
         channel = self.get_channel(channel_id)
         if channel and channel.state is ChannelState.RINGING:
             # Asterisk queues the answer behind a running playback.
-            self.stop_audio(ChannelTarget(channel_id))
+            self.stop_audio(channel_id)
             self._client.send_command("POST", f"/channels/{channel_id}/answer")
 
     def watch_audio(self, channel_id: str) -> None:
@@ -128,21 +126,20 @@ class AsteriskGateway(AsteriskEndpoints, AsteriskPlaybacks, AsteriskRecordings):
         self._client.send_command("POST", f"/bridges/{bridge_id}", params)
 
     def destroy_bridge(self, bridge_id: str) -> None:
-        self.stop_audio(BridgeTarget(bridge_id))
         self._client.send_command("DELETE", f"/bridges/{bridge_id}")
 
     def add_to_bridge(self, bridge_id: str, channel_id: str) -> None:
         bridge = self.get_bridge(bridge_id)
         if bridge is None or channel_id in bridge.channel_ids:
             return
-        self.stop_audio(ChannelTarget(channel_id))
+        self.stop_audio(channel_id)
         params = {"channel": channel_id, "inhibitConnectedLineUpdates": "true"}
         self._change_membership(f"/bridges/{bridge_id}/addChannel", params)
 
     def remove_from_bridge(self, bridge_id: str, channel_id: str) -> None:
         bridge = self.get_bridge(bridge_id)
         if bridge and channel_id in bridge.channel_ids:
-            self.stop_audio(ChannelTarget(channel_id))
+            self.stop_audio(channel_id)
             self._change_membership(f"/bridges/{bridge_id}/removeChannel", {"channel": channel_id})
 
     def _poll_watched_channels(self) -> None:
@@ -157,7 +154,7 @@ class AsteriskGateway(AsteriskEndpoints, AsteriskPlaybacks, AsteriskRecordings):
 
     def _resolve_event(self, event: TelephonyEvent) -> TelephonyEvent | None:
         if isinstance(event, ChannelEnded):
-            self._set_latest_ari_id(ChannelTarget(event.channel_id), None)
+            self._set_latest_ari_id(event.channel_id, None)
         return self._resolve_playback_event(event) if isinstance(event, PlaybackFinished) else event
 
     def _dial_channel(self, channel_id: str) -> None:
@@ -180,7 +177,7 @@ class AsteriskGateway(AsteriskEndpoints, AsteriskPlaybacks, AsteriskRecordings):
 
 def _is_controlled(channel: AriObject) -> bool:
     """False for emergency calls, which call control must never see or hang up."""
-    return is_sip_channel(channel) and channel["dialplan"]["app_name"] == "Stasis"
+    return bool(channel["dialplan"]["app_name"] == "Stasis")
 
 
 def _parse_channel(channel: AriObject) -> Channel:

@@ -9,7 +9,6 @@ from deskline.gateways.telephony import (
     ChannelHoldChanged,
     ChannelRinging,
     ChannelState,
-    ChannelTarget,
     DtmfReceived,
     EndpointDestination,
     HangupCause,
@@ -134,8 +133,8 @@ class ChannelContract:
         gateway.add_to_bridge(bridge_id, missing_id)
         gateway.remove_from_bridge(bridge_id, missing_id)
         gateway.destroy_bridge(missing_id)
-        gateway.play_audio(ChannelTarget(missing_id), "prompt", driver.get_audio_url("beep"))
-        gateway.stop_audio(ChannelTarget(missing_id))
+        gateway.play_audio(missing_id, "prompt", driver.get_audio_url("beep"))
+        gateway.stop_audio(missing_id)
         gateway.start_recording(missing_id, missing_id, max_duration_sec=5, max_silence_sec=5)
         gateway.stop_recording(missing_id)
         gateway.delete_recording(missing_id)

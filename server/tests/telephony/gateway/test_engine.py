@@ -6,7 +6,6 @@ from deskline.audio.library import Sound, get_audio_path
 from deskline.gateways.telephony import (
     ChannelArrived,
     ChannelEnded,
-    ChannelTarget,
     EngineConnected,
     EngineDisconnected,
     RecordingFinished,
@@ -67,9 +66,8 @@ def test_ended_channel_does_not_arrive_again(driver):
 
 def test_looped_audio_repeats(driver):
     phone, channel_id = driver.connect_outside_phone()
-    target = ChannelTarget(channel_id)
 
-    driver.gateway.play_audio(target, "loop", driver.get_audio_url(Sound.BEEP), loop=True)
+    driver.gateway.play_audio(channel_id, "loop", driver.get_audio_url(Sound.BEEP), loop=True)
     phone.capture_samples(duration_sec=1.5)
 
     phone.wait_to_hear_file(get_audio_path(Sound.BEEP))
