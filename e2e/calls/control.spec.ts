@@ -1,5 +1,6 @@
 import { expect } from '../support/fixtures';
-import { callCustomer, expectConnected, getButton, pickTarget, pressKeys, test } from './support';
+import { getButton } from '../support/phone';
+import { callCustomer, expectConnected, pickTarget, pressKeys, test } from './support';
 
 test('acceptance 4: a call moves to the desk phone and back without a gap', async ({
   company,

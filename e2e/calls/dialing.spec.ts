@@ -1,13 +1,6 @@
 import { expect } from '../support/fixtures';
-import {
-  CUSTOMER,
-  dial,
-  expectConnected,
-  getButton,
-  getDirectLine,
-  pressKeys,
-  test,
-} from './support';
+import { getButton } from '../support/phone';
+import { CUSTOMER, dial, expectConnected, getDirectLine, pressKeys, test } from './support';
 
 test('acceptance 2: the far end sees the chosen line, and the call is recorded', async ({
   company,

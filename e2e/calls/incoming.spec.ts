@@ -1,6 +1,6 @@
 import { expect } from '../support/fixtures';
-import { signOut } from '../support/phone';
-import { callCustomer, CUSTOMER, expectConnected, getButton, test } from './support';
+import { getButton, signOut } from '../support/phone';
+import { callCustomer, CUSTOMER, expectConnected, test } from './support';
 
 test('an answered call connects, can be minimized, and leaves a timeline', async ({
   company,

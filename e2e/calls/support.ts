@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { DevConsole, TestCompany, TestUser } from '../support/DevConsole';
 import { test as base, expect } from '../support/fixtures';
+import { getButton } from '../support/phone';
 
 export const CUSTOMER = { number: '+12025550142', formatted: '(202) 555-0142' };
 
@@ -21,7 +22,7 @@ export interface Channel {
 type ChannelFilter = Partial<Pick<Channel, 'id' | 'kind' | 'state' | 'number'>>;
 
 /** The far ends and desk phones of one company, on the fake telephony gateway. */
-export class RemotePhones {
+class RemotePhones {
   constructor(
     private readonly devConsole: DevConsole,
     private readonly company: TestCompany,
@@ -86,10 +87,6 @@ export function getDirectLine(user: TestUser): string {
   const line = user.numbers.find(({ label }) => label === 'Direct line');
   if (!line) throw new Error(`User ${user.userId} has no number labelled "Direct line"`);
   return line.e164;
-}
-
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 export async function pressKeys(page: Page, digits: string): Promise<void> {

@@ -2,9 +2,9 @@ import type { Locator, Page } from '@playwright/test';
 
 import type { Schemas } from '@/api/types';
 
-import { getButton } from '../calls/support';
 import { expect, test } from '../support/fixtures';
 import type { JsonClient } from '../support/JsonClient';
+import { getButton } from '../support/phone';
 
 const getCompanyAudio = (api: JsonClient) =>
   api.get<Schemas['CompanyAudioSchema']>('/company-audio');

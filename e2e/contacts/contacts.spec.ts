@@ -1,7 +1,7 @@
 import { getDirectLine } from '../calls/support';
-import { getButton, listSubmissions, sendText } from '../messages/support';
+import { listSubmissions, sendText } from '../messages/support';
 import { expect, test } from '../support/fixtures';
-import { openTab, restartOffline, waitForCachedText } from '../support/phone';
+import { getButton, openTab, restartOffline, waitForCachedText } from '../support/phone';
 import { getContactRow } from './contactsPage';
 
 test('a personal contact is created, edited and deleted', async ({ company, signIn }) => {

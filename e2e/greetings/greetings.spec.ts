@@ -2,8 +2,9 @@ import path from 'node:path';
 
 import type { Schemas } from '@/api/types';
 
-import { getButton, test } from '../calls/support';
+import { test } from '../calls/support';
 import { expect } from '../support/fixtures';
+import { getButton } from '../support/phone';
 
 test('acceptance 8: callers hear a recorded, active greeting, which cannot be deleted', async ({
   signIn,

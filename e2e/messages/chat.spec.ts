@@ -1,10 +1,9 @@
 import { expect, test } from '../support/fixtures';
-import { getTab, launchFromNotification } from '../support/phone';
+import { getButton, getTab, launchFromNotification } from '../support/phone';
 import {
   attachImage,
   createChat,
   getBubbles,
-  getButton,
   getComposer,
   listMessages,
   sendText,

@@ -1,12 +1,10 @@
-import type { Page } from '@playwright/test';
-
 import { expect, test } from '../support/fixtures';
-import { waitForCachedText } from '../support/phone';
+import { blockSocket, loseNextResponse } from '../support/network';
+import { getButton, waitForCachedText } from '../support/phone';
 import {
   attachImage,
   createChat,
   getBubbles,
-  getButton,
   listMessages,
   listSubmissions,
   REMOTE_NUMBER,
@@ -16,23 +14,6 @@ import {
 const SEND_URL = /\/threads\/[^/]+\/(messages|images)$/;
 // The outbox sends its entries one request at a time.
 const DRAIN_OPTIONS = { timeout: 60_000 };
-
-/** Keeps the socket down, so that only a response can confirm a message. */
-async function blockSocket(page: Page): Promise<void> {
-  await page.routeWebSocket(/\/ws\b/, (socket) => socket.close());
-}
-
-/** Lets the server store the next message, and drops its response. */
-async function loseNextResponse(page: Page): Promise<{ isLost: boolean }> {
-  const state = { isLost: false };
-  await page.route(SEND_URL, async (route) => {
-    if (state.isLost || route.request().method() !== 'POST') return route.fallback();
-    await route.fetch();
-    state.isLost = true;
-    await route.abort('connectionreset');
-  });
-  return state;
-}
 
 test('50 messages across a disconnect, a restart and a lost response arrive once, in order', async ({
   company,
@@ -61,7 +42,7 @@ test('50 messages across a disconnect, a restart and a lost response arrive once
   await page.goto(`/threads/${id}`);
   await expect.poll(listTexts, DRAIN_OPTIONS).toHaveLength(35);
 
-  const response = await loseNextResponse(page);
+  const response = await loseNextResponse(page, 'POST', SEND_URL);
   for (const text of texts.slice(35)) await sendText(page, text);
 
   await expect.poll(listTexts, DRAIN_OPTIONS).toEqual(texts);
@@ -88,7 +69,7 @@ test('Retry after a lost response makes one message and one carrier submission',
   // With the clock stopped, no automatic retry comes before the button.
   await page.clock.install();
   await page.clock.pauseAt(Date.now() + 1000);
-  await loseNextResponse(page);
+  await loseNextResponse(page, 'POST', SEND_URL);
 
   await sendText(page, 'Your order is ready');
   await getButton(page, 'Retry').press('Enter');

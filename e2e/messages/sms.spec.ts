@@ -1,12 +1,6 @@
 import { expect, test } from '../support/fixtures';
-import {
-  getButton,
-  getComposer,
-  listSubmissions,
-  REMOTE_NUMBER,
-  sendText,
-  startNew,
-} from './support';
+import { getButton } from '../support/phone';
+import { getComposer, listSubmissions, REMOTE_NUMBER, sendText, startNew } from './support';
 
 test('acceptance 10: the last of 40 SMS numbers can be reached and sends the message', async ({
   company,

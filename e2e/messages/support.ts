@@ -7,6 +7,7 @@ import type { Schemas } from '@/api/types';
 import { ROOT_DIRECTORY } from '../../scripts/processes';
 import type { DevConsole, TestUser } from '../support/DevConsole';
 import type { JsonClient } from '../support/JsonClient';
+import { getButton } from '../support/phone';
 
 export const REMOTE_NUMBER = '+12025550142';
 const IMAGE_PATH = path.join(ROOT_DIRECTORY, 'assets/icon.png');
@@ -31,10 +32,6 @@ export async function listMessages(api: JsonClient, threadId: string) {
 /** What the carrier has been asked to send from a business number, newest first. */
 export async function listSubmissions(devConsole: DevConsole, from: string) {
   return (await devConsole.get<{ items: Submission[] }>('/dev/sms', { from })).items;
-}
-
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 export function getComposer(page: Page) {

@@ -1,6 +1,6 @@
-import { expectConnected, getButton, pickTarget } from '../calls/support';
+import { expectConnected, pickTarget } from '../calls/support';
 import { expect } from '../support/fixtures';
-import { openTab } from '../support/phone';
+import { getButton, openTab } from '../support/phone';
 import { chooseNotReady, expectWaiting, getQueueSwitch, getStatusTab, test } from './support';
 
 test('an agent works a shift', async ({ signIn, company, phones, fillQueue }) => {

@@ -3,8 +3,9 @@ import { format, nextTuesday } from 'date-fns';
 
 import type { Schemas } from '@/api/types';
 
-import { getButton, test } from '../calls/support';
+import { test } from '../calls/support';
 import { expect } from '../support/fixtures';
+import { getButton } from '../support/phone';
 
 const FORWARD_NUMBER = '+12025550177';
 

@@ -4,6 +4,10 @@ import { storageKeys } from '../../dev/storageKeys';
 
 type TabName = 'Calls' | 'Contacts' | 'Voicemail' | 'Messages' | 'More';
 
+export function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true });
+}
+
 export function getTab(page: Page, name: TabName) {
   return page.getByRole('tab', { name: new RegExp(`^${name}(,|$)`) });
 }

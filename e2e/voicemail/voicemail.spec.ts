@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { getButton } from '../calls/support';
 import type { DevConsole, TestUser } from '../support/DevConsole';
 import { expect, test } from '../support/fixtures';
 import {
+  getButton,
   getTab,
   launchFromNotification,
   restartOffline,

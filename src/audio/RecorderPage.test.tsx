@@ -5,7 +5,7 @@ import { applyCall, resetCallStore } from '@/calls/state/callStore';
 import { getAdapters } from '@/device/adapters';
 import { RECORDED_FILE } from '@/testing/audio';
 import { createRingingCall } from '@/testing/calls/factories';
-import { pressButton } from '@/testing/calls/screens';
+import { pressButton } from '@/testing/interactions';
 import { renderScreen } from '@/testing/render';
 import { signInTestUser } from '@/testing/session';
 

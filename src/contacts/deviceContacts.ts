@@ -30,7 +30,7 @@ export const addressBookQuery = queryOptions({
   meta: { persist: false },
 });
 
-export function convertDeviceContact(record: DeviceContact, region: string): Contact {
+function convertDeviceContact(record: DeviceContact, region: string): Contact {
   const numbers = record.phones.map(({ label, number }) => ({
     label,
     // A short code has no E.164 form, and is dialed as it was typed.

@@ -51,7 +51,7 @@ function compareEntries(first: SearchEntry, second: SearchEntry): number {
 }
 
 /** Sorted from A to Z, then the names that start with another character. */
-export const getSearchIndex = memoizeByReference((contacts: Contact[]) =>
+const getSearchIndex = memoizeByReference((contacts: Contact[]) =>
   contacts.map(getEntry).sort(compareEntries),
 );
 

@@ -24,7 +24,7 @@ interface GreetingSheetProps {
 
 export function GreetingSheet(props: GreetingSheetProps): ReactElement {
   const { greeting, rules, onActivate, onDeactivate, onClose } = props;
-  const closeThen = (action: () => void) => () => {
+  const createClosingHandler = (action: () => void) => () => {
     onClose();
     action();
   };
@@ -42,7 +42,7 @@ export function GreetingSheet(props: GreetingSheetProps): ReactElement {
         title="Default"
         subtitle="Unless a rule has its own greeting"
         selected={greeting.isDefault}
-        onPress={closeThen(() => onActivate())}
+        onPress={createClosingHandler(() => onActivate())}
       />
       {rules.map((rule) => (
         <SelectRow
@@ -51,7 +51,7 @@ export function GreetingSheet(props: GreetingSheetProps): ReactElement {
           title={rule.name}
           subtitle={`${describeTimeFrame(rule)}${rule.enabled ? '' : ' · Rule is off'}`}
           selected={greeting.rules.some(({ id }) => id === rule.id)}
-          onPress={closeThen(() => onActivate(rule.id))}
+          onPress={createClosingHandler(() => onActivate(rule.id))}
         />
       ))}
       <Row gap="md" style={styles.buttons}>
@@ -59,10 +59,15 @@ export function GreetingSheet(props: GreetingSheetProps): ReactElement {
           flex
           label="Rename"
           variant="neutral"
-          onPress={closeThen(() => router.push(`/greetings/${greeting.id}`))}
+          onPress={createClosingHandler(() => router.push(`/greetings/${greeting.id}`))}
         />
         {greeting.active && (
-          <Button flex label="Stop using" variant="neutral" onPress={closeThen(onDeactivate)} />
+          <Button
+            flex
+            label="Stop using"
+            variant="neutral"
+            onPress={createClosingHandler(onDeactivate)}
+          />
         )}
       </Row>
     </Sheet>

@@ -2,8 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { queryClient } from '@/api/queryClient';
 import { getRequestBodies, mockApi } from '@/testing/api';
-import { pressButton } from '@/testing/calls/screens';
 import { createDeferred } from '@/testing/deferred';
+import { pressButton } from '@/testing/interactions';
 import { renderScreen } from '@/testing/render';
 import { signInTestUser } from '@/testing/session';
 import { createGreeting, createRule, createRuleList } from '@/testing/voice';

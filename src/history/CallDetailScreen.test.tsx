@@ -3,8 +3,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { queryClient } from '@/api/queryClient';
 import { getRequestBodies, mockApi, setOnline } from '@/testing/api';
 import { createRecord } from '@/testing/calls/factories';
-import { pressButton } from '@/testing/calls/screens';
 import { startCallService } from '@/testing/calls/service';
+import { pressButton } from '@/testing/interactions';
 import { renderScreen } from '@/testing/render';
 import { TEST_SESSION } from '@/testing/session';
 

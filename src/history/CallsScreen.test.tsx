@@ -3,8 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { getAdapters } from '@/device/adapters';
 import { mockApi, setOnline } from '@/testing/api';
 import { createCall, createRecord } from '@/testing/calls/factories';
-import { pressButton } from '@/testing/calls/screens';
 import { receiveCallState, startCallService } from '@/testing/calls/service';
+import { pressButton } from '@/testing/interactions';
 import { renderScreen } from '@/testing/render';
 
 import { CallsScreen } from './CallsScreen';

@@ -28,7 +28,7 @@ export function fetchMessage(threadId: string, messageId: string): Promise<Messa
 }
 
 /** Keeps the higher version of a known message. Only the first page takes a new one. */
-export function mergeMessage(items: Message[], message: Message, isFirstPage: boolean): Message[] {
+function mergeMessage(items: Message[], message: Message, isFirstPage: boolean): Message[] {
   if (items.some(({ id }) => id === message.id)) {
     return items.map((item) =>
       item.id === message.id && item.version < message.version ? message : item,

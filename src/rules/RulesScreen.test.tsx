@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getRequestBodies, mockApi, setOnline } from '@/testing/api';
-import { pressButton } from '@/testing/calls/screens';
+import { pressButton } from '@/testing/interactions';
 import { renderScreen } from '@/testing/render';
 import { signInTestUser } from '@/testing/session';
 import { createRule, createRuleList } from '@/testing/voice';

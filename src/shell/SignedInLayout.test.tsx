@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { Text } from 'react-native';
 
 import { useCallStore } from '@/calls/state/callStore';
-import { pressButton } from '@/testing/calls/screens';
 import { establishCall, startCallService } from '@/testing/calls/service';
+import { pressButton } from '@/testing/interactions';
 import { renderRoutes } from '@/testing/render';
 import { confirmAction } from '@/ui/dialog';
 import { Sheet } from '@/ui/Sheet';

@@ -6,11 +6,11 @@ import { createUploads } from '@/device/uploads';
 import { createTestAudioAdapters } from './audio';
 import { createTestCallAdapters } from './calls/adapters';
 
-export const mockSubscription = () => jest.fn(() => jest.fn());
+const mockSubscription = () => jest.fn(() => jest.fn());
 
-export const mockAsyncAction = () => jest.fn(async () => undefined);
+const mockAsyncAction = () => jest.fn(async () => undefined);
 
-export function mockGrantedPermission(): PermissionAdapter<'granted'> {
+function mockGrantedPermission(): PermissionAdapter<'granted'> {
   return {
     getPermission: jest.fn().mockResolvedValue('granted'),
     requestPermission: jest.fn().mockResolvedValue('granted'),

@@ -14,7 +14,7 @@ export function createQueue(overrides: Partial<Queue> = {}): Queue {
   };
 }
 
-export function createAgentStatus(overrides: Partial<AgentStatus> = {}): AgentStatus {
+function createAgentStatus(overrides: Partial<AgentStatus> = {}): AgentStatus {
   return {
     userId: 'user-1',
     state: 'ready',

@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { getAdapters } from '@/device/adapters';
 import { getRequestBodies, mockApi } from '@/testing/api';
 import { getLastPlayer } from '@/testing/audio';
-import { pressButton } from '@/testing/calls/screens';
+import { pressButton } from '@/testing/interactions';
 import { renderScreen } from '@/testing/render';
 import { signInTestUser } from '@/testing/session';
 import { createVoicemail } from '@/testing/voice';

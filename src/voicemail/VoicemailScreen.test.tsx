@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { dispatchSocketEvent } from '@/api/socketEvents';
 import { mockApi } from '@/testing/api';
-import { pressButton } from '@/testing/calls/screens';
+import { pressButton } from '@/testing/interactions';
 import { renderScreen } from '@/testing/render';
 import { signInTestUser } from '@/testing/session';
 import { createVoicemail } from '@/testing/voice';

@@ -9,8 +9,8 @@ import {
   createParticipants,
   createRingingCall,
 } from '@/testing/calls/factories';
-import { pressButton } from '@/testing/calls/screens';
 import { establishCall, receiveCallState, startCallService } from '@/testing/calls/service';
+import { pressButton } from '@/testing/interactions';
 import { getCurrentUrl, renderScreen } from '@/testing/render';
 
 import { CallOverlay } from '../CallOverlay';

@@ -4,7 +4,7 @@ import { getAdapters } from '@/device/adapters';
 import { getRequestBodies, mockApi, setOnline } from '@/testing/api';
 import { createCall, createJoin } from '@/testing/calls/factories';
 import { startCallService } from '@/testing/calls/service';
-import { pressButton } from '@/testing/calls/screens';
+import { pressButton } from '@/testing/interactions';
 import { getCurrentUrl, renderScreen } from '@/testing/render';
 
 import { CallOverlay } from '../CallOverlay';

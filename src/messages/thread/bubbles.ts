@@ -28,13 +28,13 @@ export interface Bubble extends BubbleContent {
   showsStatus: boolean;
 }
 
-function fromMessage(message: Message, ownUserId: string): BubbleContent {
+function convertMessage(message: Message, ownUserId: string): BubbleContent {
   const key = (message.senderId === ownUserId && message.clientId) || message.id;
   const { senderId, senderName, text, imageSize, meeting, sentAt, status } = message;
   return { key, senderId, senderName, text, imageSize, meeting, sentAt, status, message };
 }
 
-function fromEntry(entry: OutboxEntry, ownUserId: string): BubbleContent {
+function convertEntry(entry: OutboxEntry, ownUserId: string): BubbleContent {
   return {
     key: entry.id,
     senderId: ownUserId,
@@ -63,9 +63,9 @@ export function buildBubbles(
   entries: OutboxEntry[],
   { ownUserId, isSms }: { ownUserId: string; isSms: boolean },
 ): Bubble[] {
-  const stored = messages.map((message) => fromMessage(message, ownUserId));
+  const stored = messages.map((message) => convertMessage(message, ownUserId));
   const storedKeys = new Set(stored.map(({ key }) => key));
-  const unsent = entries.map((entry) => fromEntry(entry, ownUserId)).reverse();
+  const unsent = entries.map((entry) => convertEntry(entry, ownUserId)).reverse();
   const contents = [...unsent.filter(({ key }) => !storedKeys.has(key)), ...stored];
 
   const isOutgoing = ({ senderId }: BubbleContent) =>

@@ -18,7 +18,7 @@ export function createJoin(token = 'token-1'): CallJoin {
   };
 }
 
-export function createParticipant(number: string, name: string): Participant {
+function createParticipant(number: string, name: string): Participant {
   return { id: number, number, name, userId: null, state: 'active', isSelf: false, isHost: false };
 }
 
