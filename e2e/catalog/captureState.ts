@@ -15,7 +15,7 @@ const VARIANTS = [
 const STABLE_FRAME_COUNT = 6;
 const MAX_FRAME_COUNT = 60;
 
-/** Waits until the DOM stops changing, or gives up on a state that never rests, as in playback. */
+/** Waits until the DOM stops changing, or times out if it never does, as during playback. */
 async function waitForStableLayout(page: Page): Promise<void> {
   await page.evaluate(
     async ([stableFrameCount, maxFrameCount]) => {

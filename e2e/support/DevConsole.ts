@@ -24,7 +24,7 @@ export interface Push {
   data: Record<string, unknown>;
 }
 
-/** The dev server's /dev routes, which play the outside world. */
+/** The dev server's /dev routes, which simulate external systems. */
 export class DevConsole extends JsonClient {
   createCompany(withActivity: boolean): Promise<TestCompany> {
     return this.post('/dev/companies', { withActivity });

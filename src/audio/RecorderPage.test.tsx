@@ -29,15 +29,22 @@ beforeEach(() => {
   signInTestUser();
 });
 
-test('a recording under 3 s cannot be saved, and Retake deletes it', async () => {
+test('a recording under 3 s cannot be saved', async () => {
   renderRecorder();
   await recordUntil(2.9, '0:02');
 
   await pressButton('Stop');
   expect(screen.getByText('Too short')).toBeOnTheScreen();
   expect(getButton('Name and save')).toBeDisabled();
+});
+
+test('Retake deletes the recording', async () => {
+  renderRecorder();
+  await recordUntil(5, '0:05');
+  await pressButton('Stop');
 
   await pressButton('Retake');
+
   expect(getAdapters().deleteAudioFile).toHaveBeenCalledWith(RECORDED_FILE);
 });
 

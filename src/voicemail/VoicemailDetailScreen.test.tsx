@@ -34,14 +34,21 @@ test('the audio plays when there is no transcript', async () => {
   await waitFor(() => expect(getLastPlayer().url).toBe(createVoicemail().audioUrl));
 });
 
-test('Speed and Speaker apply to the audio that is playing', async () => {
+test('Speed applies to the audio that is playing', async () => {
   renderDetail();
   await waitFor(getLastPlayer);
 
   await pressButton('Speed, 1×');
-  await pressButton('Speaker');
 
   expect(getLastPlayer().setRate).toHaveBeenLastCalledWith(1.5);
+});
+
+test('Speaker applies to the audio that is playing', async () => {
+  renderDetail();
+  await waitFor(getLastPlayer);
+
+  await pressButton('Speaker');
+
   expect(getAdapters().audioSession.configure).toHaveBeenLastCalledWith('speaker');
 });
 

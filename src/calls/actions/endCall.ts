@@ -5,7 +5,7 @@ import { refreshCalls } from '../state/refreshCalls';
 import { isLocalCall, selectLocalCalls } from '../state/selectors';
 import { runCallAction } from './runCallAction';
 
-// The phone goes quiet at once, even offline; refreshCalls resends a hang-up that was lost.
+// The audio stops immediately, even offline; refreshCalls resends a hang-up that was lost.
 async function leaveCall(id: string, action: 'end' | 'decline'): Promise<void> {
   markCallLeft(id);
   await api.post(`/calls/{id}/${action}`, { path: { id } }).then(applyCall, refreshCalls);
