@@ -15,7 +15,8 @@ export function ForgotPasswordScreen() {
   const form = useForm({ defaultValues: useAccountParams() });
   const request = useApiMutation({
     mutationFn: (body: Account) => publicApi.post('/auth/password/forgot', { body }),
-    onSuccess: (_, account) => router.navigate({ pathname: '/reset-password', params: account }),
+    onSuccess: (_, account) =>
+      router.navigate({ pathname: '/reset-password', params: { ...account } }),
     form,
   });
   const submit = form.handleSubmit((account) => request.mutate(trimAccount(account)));
