@@ -1,10 +1,6 @@
 import { requireText } from '@/ui/requireText';
 
-export interface Account {
-  domain: string;
-  userId: string;
-}
-
+export type Account = { domain: string; userId: string };
 export type SignInValues = Account & { password: string };
 export type SetPasswordValues = Account & { code: string; newPassword: string };
 
