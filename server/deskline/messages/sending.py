@@ -4,14 +4,14 @@ from sqlalchemy import select
 
 from deskline.companies.models import User
 from deskline.core.database import db
-from deskline.core.errors import InvalidFieldError
+from deskline.core.errors import ConflictError, InvalidFieldError
 from deskline.core.jobs import enqueue_job
 from deskline.media.images import UndecodableImageError
 from deskline.messages.models import Message, Thread, ThreadKind
 from deskline.messages.schemas import MAX_CHAT_LENGTH, MAX_SMS_LENGTH, MeetingRequest
 from deskline.messages.service import MessageContent, append_message, store_image
 from deskline.messages.tasks import send_message_pushes
-from deskline.messages.threads import lock_thread
+from deskline.messages.threads import list_member_ids, lock_thread
 from deskline.sms.outbound import check_sms_allowed
 from deskline.sms.tasks import submit_next_sms
 
@@ -30,6 +30,8 @@ def send_message(
     if client_id and (message := _find_sent_message(thread, sender, client_id)):
         return message
     _check_content(thread, text, meeting)
+    if thread.kind is ThreadKind.CHAT:
+        _check_has_recipient(thread, sender)
     try:
         image = store_image(image_content) if image_content else None
     except UndecodableImageError as error:
@@ -62,3 +64,10 @@ def _check_content(thread: Thread, text: str | None, meeting: MeetingRequest | N
         if meeting:
             raise InvalidFieldError("meeting", "Meeting invites can be sent only in a chat.")
         check_sms_allowed(thread)
+
+
+def _check_has_recipient(thread: Thread, sender: User) -> None:
+    recipient_ids = set(list_member_ids(thread)) - {sender.id}
+    statement = select(User.id).where(User.id.in_(recipient_ids), User.is_active).limit(1)
+    if db.session.scalar(statement) is None:
+        raise ConflictError("no_recipient", "No one else in this chat uses Deskline any more.")

@@ -16,6 +16,14 @@ def test_message_reaches_members_only(client, user, coworker, thread, socket_eve
     assert socket_events.list_payloads("message", outsider) == []
 
 
+def test_chat_refuses_a_message_when_every_recipient_is_deactivated(client, coworker, thread):
+    coworker.is_active = False
+
+    response = send_text(client, thread, "Hello")
+
+    assert (response.status_code, response.json["code"]) == (409, "no_recipient")
+
+
 def test_repeated_key_returns_the_first_message(client, coworker_client, thread, gateways):
     first, second = (send_text(client, thread, "Hello", key="key").json for _ in range(2))
 
