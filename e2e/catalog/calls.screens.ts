@@ -16,7 +16,7 @@ test('calls: history and dialer', async ({ page, company, signIn, capture, press
   await press('Back');
 
   await press('Dialer');
-  await capture('calls/dialer-empty', 'Calling from');
+  await capture('calls/dialer-empty', 'Paste');
   await page.getByRole('textbox').fill('4155550142');
   await capture('calls/dialer', 'Work');
   await press('Calling from');

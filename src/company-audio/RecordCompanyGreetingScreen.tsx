@@ -10,7 +10,7 @@ export function RecordCompanyGreetingScreen(): ReactElement {
     <AdminGuard>
       <RecorderPage
         title="Company greeting"
-        prompt="Welcome callers, and say they can dial an extension."
+        prompt="Invite callers to dial an extension."
         defaultName="Welcome message"
         nameHint="Saving replaces the greeting that answers your main number."
         save={saveRecordedGreeting}

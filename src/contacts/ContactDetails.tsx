@@ -4,6 +4,7 @@ import { HashIcon } from 'phosphor-react-native/src/icons/Hash';
 import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
 import type { ReactElement } from 'react';
 
+import { formatEmail } from '@/format/email';
 import { IconButton } from '@/ui/IconButton';
 import { MenuGroup } from '@/ui/MenuGroup';
 import { MenuRow } from '@/ui/MenuRow';
@@ -12,11 +13,6 @@ import { type Contact, formatContactNumber, isE164 } from './contact';
 import type { ContactActions } from './useContactActions';
 
 const ROW_PROPS = { iconWeight: 'regular', chevron: false } as const;
-
-/** Inserts zero-width spaces, so that a long address wraps at "@" or a dot instead of mid-word. */
-function addBreakPoints(email: string): string {
-  return email.replace(/[@.]/g, '\u200B$&');
-}
 
 interface ContactDetailsProps {
   contact: Contact;
@@ -67,7 +63,7 @@ export function ContactDetails({
           {...ROW_PROPS}
           icon={EnvelopeSimpleIcon}
           overline="Email"
-          label={addBreakPoints(email)}
+          label={formatEmail(email)}
           aria-label={`Email ${email}`}
           onPress={() => actions.openEmail(email)}
         />

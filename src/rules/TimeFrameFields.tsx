@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useController, useFormState } from 'react-hook-form';
 
 import { useCurrentUser } from '@/auth/currentUser';
+import { getCityName } from '@/settings/timeZones';
 import { getAdapters } from '@/device/adapters';
 import { Choice } from '@/ui/Choice';
 import { FieldError } from '@/ui/FieldError';
@@ -29,7 +30,7 @@ export function TimeFrameFields({ form }: { form: RuleForm }): ReactElement {
   const timeError = (errors.end ?? errors.start)?.message;
   const { timeZone } = useCurrentUser();
   const isScheduled = field.value === 'scheduled';
-  const zoneNote = `In your time zone, ${timeZone.replaceAll('_', ' ')}.`;
+  const zoneNote = `In your time zone, ${getCityName(timeZone)}.`;
 
   return (
     <Section title="Time frame" footer={isScheduled && !timeError ? zoneNote : undefined}>

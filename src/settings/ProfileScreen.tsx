@@ -3,6 +3,7 @@ import { GlobeIcon } from 'phosphor-react-native/src/icons/Globe';
 import type { ReactElement } from 'react';
 
 import { useCurrentUser } from '@/auth/currentUser';
+import { formatEmail } from '@/format/email';
 import { formatPhoneNumber } from '@/format/phoneNumber';
 import { Chip } from '@/ui/Chip';
 import { MenuGroup } from '@/ui/MenuGroup';
@@ -34,7 +35,7 @@ export function ProfileScreen(): ReactElement {
       >
         <MenuRow overline="Company" label={company.name} />
         <MenuRow overline="User ID" label={userId} />
-        <MenuRow overline="Email" label={email} />
+        <MenuRow overline="Email" label={formatEmail(email)} />
         <MenuRow overline="Sign-in code by email" label={mfaEnabled ? 'On' : 'Off'} />
       </MenuGroup>
       {callerIds.length > 0 && (

@@ -58,7 +58,7 @@ export function Button({
           variant={isLarge ? 'bodyStrong' : 'control'}
           color={color}
           align="center"
-          maxFontSizeMultiplier={isLarge ? 2 : 1.4}
+          maxFontSizeMultiplier={isLarge && !flex ? 2 : 1.4}
         >
           {label}
         </Text>

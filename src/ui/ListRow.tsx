@@ -42,13 +42,14 @@ export function ListRow({
   style,
   ...props
 }: ListRowProps): ReactElement {
-  const extraLineCount = useWindowDimensions().fontScale >= LARGE_FONT_SCALE ? 1 : 0;
+  const hasLargeText = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+  const extraLineCount = hasLargeText ? 1 : 0;
   return (
     <RowTarget style={[styles.row, subtitleLines > 1 && styles.multiline, style]} {...props}>
       {leading}
       <Column flex gap="xxs">
         <Row gap="sm">
-          <Row flex style={styles.title}>
+          <Row flex wrap={hasLargeText} style={styles.title}>
             <Text
               variant="rowTitle"
               color={titleColor}
@@ -107,7 +108,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   multiline: { alignItems: 'flex-start' },
-  title: { gap: 6 },
+  title: { columnGap: 6, rowGap: spacing.xxs },
   accessory: { maxWidth: '55%' },
   unread: { fontFamily: fonts.bold },
 });

@@ -52,7 +52,11 @@ export function Page({
         <KeyboardStickyView offset={{ opened: bottom }}>
           <View
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-            style={[styles.footer, { paddingBottom: bottom + spacing.md }]}
+            style={[
+              styles.footer,
+              !scroll && styles.listFooter,
+              { paddingBottom: bottom + spacing.md },
+            ]}
           >
             {footer}
           </View>
@@ -75,4 +79,5 @@ const useStyles = createStyles((theme) => ({
     paddingTop: spacing.md,
     backgroundColor: theme.colors.background,
   },
+  listFooter: { borderTopWidth: 1, borderTopColor: theme.colors.border },
 }));

@@ -24,6 +24,7 @@ export function SelectRow({ selected, icon, multiple, ...props }: SelectRowProps
       role={multiple ? 'checkbox' : 'radio'}
       aria-checked={selected}
       haptic
+      subtitleLines={2}
       leading={
         icon && (
           <IconCircle icon={icon} tone={selected ? 'accent' : 'neutral'} emphasized={selected} />
@@ -37,7 +38,12 @@ export function SelectRow({ selected, icon, multiple, ...props }: SelectRowProps
 }
 
 const useStyles = createStyles((theme) => ({
-  row: { marginHorizontal: spacing.sm, paddingHorizontal: spacing.md, borderRadius: radii.card },
+  row: {
+    alignItems: 'center',
+    marginHorizontal: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.card,
+  },
   selected: { backgroundColor: theme.tones.accent.soft },
   disabled: { opacity: 0.4 },
 }));

@@ -17,6 +17,7 @@ import { Page } from '@/ui/Page';
 import { QueryState } from '@/ui/QueryState';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
+import { useIsCompact } from '@/ui/useIsCompact';
 
 import { findListedVoicemail, getVoicemailQuery, type Voicemail } from './queries';
 import { VoicemailActions } from './VoicemailActions';
@@ -63,6 +64,7 @@ export function VoicemailDetailScreen(): ReactElement {
 function Caller({ voicemail }: { voicemail: Voicemail }): ReactElement {
   const { title, name, formattedNumber } = useRemoteParty(voicemail.from, voicemail.fromName);
   const details = [name && formattedNumber, formatDayAndTime(voicemail.receivedAt)];
+  const separator = useIsCompact() ? '\n' : ' · ';
   return (
     <Row gap="lg">
       <Avatar name={name} size={64} />
@@ -71,7 +73,7 @@ function Caller({ voicemail }: { voicemail: Voicemail }): ReactElement {
           {title}
         </Text>
         <Text variant="secondary" color="muted" selectable>
-          {details.filter(Boolean).join(' · ')}
+          {details.filter(Boolean).join(separator)}
         </Text>
       </Column>
     </Row>

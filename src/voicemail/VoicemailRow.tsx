@@ -38,7 +38,7 @@ export function VoicemailRow({ voicemail }: { voicemail: Voicemail }): ReactElem
           aria-label={spokenParts.filter(Boolean).join(', ')}
           title={title}
           titleAccessory={
-            <Text variant="secondary" color="muted" tabular>
+            <Text variant="secondary" color="muted" maxFontSizeMultiplier={1.4} tabular>
               · {formatTimer(durationSec)}
             </Text>
           }

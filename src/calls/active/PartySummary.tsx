@@ -32,7 +32,7 @@ export function PartySummary({ call, status, small }: PartySummaryProps): ReactE
       {!(isShortWindow && small) && (
         <Avatar name={name} group={isGroup} size={avatarSize} ringTone={status.tone} />
       )}
-      <Column align="center" gap="xs">
+      <Column gap="xs" style={styles.labels}>
         <Text role="heading" variant={small ? 'title' : 'largeTitle'} align="center">
           {title}
         </Text>
@@ -47,4 +47,4 @@ export function PartySummary({ call, status, small }: PartySummaryProps): ReactE
   );
 }
 
-const styles = StyleSheet.create({ summary: { flexGrow: 1 } });
+const styles = StyleSheet.create({ summary: { flexGrow: 1 }, labels: { alignSelf: 'stretch' } });
