@@ -5,7 +5,7 @@ import { VoicemailIcon } from 'phosphor-react-native/src/icons/Voicemail';
 import type { ReactElement } from 'react';
 
 import { isNotFound } from '@/api/ApiError';
-import { OfflineNotice } from '@/api/OfflineNotice';
+import { useIsOnline } from '@/api/connectivity';
 import { useRemoteParty } from '@/contacts/names';
 import { formatDay, formatDayAndTime } from '@/format/time';
 import { Avatar } from '@/ui/Avatar';
@@ -13,6 +13,7 @@ import { Banner } from '@/ui/Banner';
 import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
 import { Column, Row } from '@/ui/Flex';
+import { OfflineBanner } from '@/ui/OfflineBanner';
 import { Page } from '@/ui/Page';
 import { QueryState } from '@/ui/QueryState';
 import { Section } from '@/ui/Section';
@@ -27,6 +28,7 @@ export function VoicemailDetailScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useQuery(getVoicemailQuery(id));
   const voicemail = query.data ?? findListedVoicemail(id);
+  const isOnline = useIsOnline();
   const isPurged = isNotFound(query.error);
 
   if (isPurged || !voicemail) {
@@ -46,7 +48,7 @@ export function VoicemailDetailScreen(): ReactElement {
   }
   return (
     <Page key={id} title="Voicemail" footer={<VoicemailActions voicemail={voicemail} />}>
-      <OfflineNotice subject="voicemail" updatedAt={query.dataUpdatedAt} />
+      {!isOnline && <OfflineBanner message="Reconnect to listen or call back." />}
       <Caller voicemail={voicemail} />
       {voicemail.purgeAt && (
         <Banner
