@@ -18,7 +18,9 @@ test('contacts: office', async ({ page, company, signIn, capture, press, closeSh
   await capture('contacts/editor-invalid', page.locator('[aria-invalid=true]'));
   await page.getByRole('textbox', { name: 'Name' }).fill(LONG_NAME);
   await page.getByRole('textbox', { name: 'Phone number' }).fill('+44 20 7946 0018');
-  await page.getByRole('textbox', { name: 'Email' }).fill('alexandria.bergerdorff@bergerdorff-international.example');
+  await page
+    .getByRole('textbox', { name: 'Email' })
+    .fill('alexandria.bergerdorff@bergerdorff-international.example');
   await press('Back');
   await capture('contacts/editor-discard', 'Discard changes?');
   await press('Keep editing');

@@ -21,7 +21,7 @@ export function AuthStep({ icon, title, description, children }: AuthStepProps) 
       <Column gap="xl" style={styles.content}>
         <Column align="center" gap="lg">
           <IconCircle icon={icon} tone="accent" size={72} />
-          <Column gap="sm">
+          <Column gap="sm" style={styles.labels}>
             <Text role="heading" variant="title" align="center">
               {title}
             </Text>
@@ -36,4 +36,7 @@ export function AuthStep({ icon, title, description, children }: AuthStepProps) 
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingHorizontal: spacing.sm } });
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.sm },
+  labels: { alignSelf: 'stretch' },
+});

@@ -2,6 +2,7 @@ import { type Href, router } from 'expo-router';
 import { ChatCircleIcon } from 'phosphor-react-native/src/icons/ChatCircle';
 import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useCurrentUser } from '@/auth/currentUser';
 import { useStartCall } from '@/calls/useStartCall';
@@ -30,7 +31,7 @@ export function CallDetailHeader({ record }: { record: CallRecord }): ReactEleme
     <>
       <Column align="center" gap="md">
         <Avatar name={name} size={88} />
-        <Column gap="xs">
+        <Column gap="xs" style={styles.labels}>
           <Text role="heading" variant="title" align="center" selectable>
             {title}
           </Text>
@@ -66,3 +67,5 @@ export function CallDetailHeader({ record }: { record: CallRecord }): ReactEleme
     </>
   );
 }
+
+const styles = StyleSheet.create({ labels: { alignSelf: 'stretch' } });
