@@ -1,6 +1,7 @@
 """The application factory, shared by the API, the call worker and the job workers."""
 
 from flask_openapi3 import Info
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException
 
 from deskline.auth.middleware import init_auth
@@ -37,6 +38,7 @@ def create_api() -> Application:
     init_request_log(app)
     app.register_error_handler(errors.ApiError, errors.render_api_error)
     app.register_error_handler(HTTPException, errors.render_http_error)
+    app.register_error_handler(PoolTimeoutError, errors.render_pool_timeout)
     for module in import_feature_modules("routes"):
         app.register_api(module.blueprint)
     return app

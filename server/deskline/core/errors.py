@@ -3,7 +3,8 @@
 from flask import Response
 from pydantic import Field, ValidationError
 from pydantic_core import ErrorDetails
-from werkzeug.exceptions import HTTPException
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from werkzeug.exceptions import HTTPException, ServiceUnavailable
 
 from deskline.core.schemas import Schema
 
@@ -14,6 +15,7 @@ HTTP_ERROR_MESSAGES = {
     404: NOT_FOUND_MESSAGE,
     413: "That is too large to send.",
     429: "Too many attempts. Wait a moment and try again.",
+    503: "The server is busy. Try again in a moment.",
 }
 
 
@@ -81,6 +83,11 @@ def render_http_error(error: HTTPException) -> Response:
     response = body.to_response(error.code or 500)
     response.headers.extend(item for item in error.get_headers() if item[0] != "Content-Type")
     return response
+
+
+def render_pool_timeout(_error: PoolTimeoutError) -> Response:
+    """Every database connection stayed in use, which is overload and not a defect."""
+    return render_http_error(ServiceUnavailable())
 
 
 def get_field_message(detail: ErrorDetails) -> str:

@@ -7,6 +7,7 @@ from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 from flask import Flask, request, session
 from flask_socketio import ConnectionRefusedError, join_room  # type: ignore[attr-defined]
 from sqlalchemy import delete
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from deskline.auth.tokens import InvalidTokenError, authenticate_device
 from deskline.core.database import db
@@ -63,6 +64,9 @@ def _authenticate_socket(token: str) -> Device:
         return authenticate_device(token, lock=True)
     except InvalidTokenError as error:
         raise ConnectionRefusedError(error.body.code) from error
+    except PoolTimeoutError as error:
+        # Any other exception leaves the client without a reply, so it would never retry.
+        raise ConnectionRefusedError("service_unavailable") from error
 
 
 def _get_sid() -> str:

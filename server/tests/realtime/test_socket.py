@@ -1,5 +1,8 @@
+from unittest.mock import Mock
+
 import pytest
 from sqlalchemy import select
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from deskline.core.database import db
 from deskline.core.events import emit_event, get_company_room, publish_to_users, socketio
@@ -44,6 +47,13 @@ def has_test_event(socket):
 @pytest.mark.parametrize("auth", [None, {}, {"token": "invalid"}, {"token": 5}, "token"])
 def test_socket_needs_an_access_token(connect, auth):
     assert not connect(auth).is_connected()
+
+
+def test_socket_is_refused_on_a_pool_timeout(connect, sign_in, user, monkeypatch):
+    authenticate_device = Mock(side_effect=PoolTimeoutError)
+    monkeypatch.setattr("deskline.realtime.server.authenticate_device", authenticate_device)
+
+    assert not connect(get_auth(sign_in(user))).is_connected()
 
 
 def test_user_event_reaches_only_that_users_sockets(connect, sign_in, user):
