@@ -19,7 +19,7 @@ function checkServerPackages(): void {
   const result = spawnSync('poetry', ['-C', 'server', 'run', 'python', '-c', 'import flask']);
   if (result.error) throw new Error('Poetry is not installed. See https://python-poetry.org/docs.');
   if (result.status !== 0) {
-    throw new Error("The server's packages are not installed. Run: poetry -C server install");
+    throw new Error("The server's packages are not installed. Run poetry install in server/.");
   }
 }
 
