@@ -96,6 +96,8 @@ test('calls: incoming, long text', async ({ company, phones, signIn, capture, pr
   const { api } = await signIn(maya);
   const numbers = [{ label: 'Work', e164: CUSTOMER.number }];
   await api.post('/contacts', { name: LONG_NAME, numbers });
+  // Chromium lets a page vibrate only after a tap, which signIn skips.
+  await page.getByRole('tab', { name: 'Calls' }).click();
   await phones.callDirectLine(maya);
   await capture('calls/incoming-long', LONG_NAME);
   await press('Answer');
