@@ -1,11 +1,11 @@
 import { expect, test } from '../support/fixtures';
-import { restartWithoutResponses, waitForCachedText } from '../support/phone';
+import { restartWithoutResponses, waitForCachedHistory } from '../support/phone';
 
 test.use({ withActivity: true });
 
 test('a cold start shows the cached calls before any response', async ({ company, signIn }) => {
   const { page } = await signIn(company.users.maya);
-  await waitForCachedText(page, 'Elena Marsh');
+  await waitForCachedHistory(page);
 
   await restartWithoutResponses(page);
 

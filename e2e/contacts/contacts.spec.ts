@@ -1,7 +1,7 @@
 import { getDirectLine } from '../calls/support';
 import { listSubmissions, sendText } from '../messages/support';
 import { expect, test } from '../support/fixtures';
-import { getButton, openTab, restartOffline, waitForCachedText } from '../support/phone';
+import { getButton, openTab, restartOffline, waitForCachedHistory } from '../support/phone';
 import { getContactRow } from './contactsPage';
 
 test('a personal contact is created, edited and deleted', async ({ company, signIn }) => {
@@ -76,7 +76,7 @@ test.describe('with sample activity', () => {
 
   test('history and contacts open after a cold start offline', async ({ company, signIn }) => {
     const { page } = await signIn(company.users.maya);
-    await waitForCachedText(page, 'Elena Marsh');
+    await waitForCachedHistory(page);
     await expect
       .poll(() => page.evaluate(() => localStorage.getItem('deskline.contacts')))
       .not.toBeNull();

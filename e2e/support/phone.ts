@@ -56,6 +56,11 @@ export async function waitForCachedText(page: Page, text: string): Promise<void>
     .toContain(text);
 }
 
+/** Waits for a field that only call records have: a caller's name is also in other lists. */
+export function waitForCachedHistory(page: Page): Promise<void> {
+  return waitForCachedText(page, '"hasVoicemail"');
+}
+
 async function getApiPattern(page: Page): Promise<string> {
   return `${await page.evaluate((key) => localStorage.getItem(key), storageKeys.apiUrl)}/**`;
 }
