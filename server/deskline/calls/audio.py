@@ -31,9 +31,10 @@ def update_channel(channel: Channel) -> None:
 
 def _get_audio_state(channel: Channel) -> AudioState:
     parties = [leg.party for leg in channel.live_legs if leg.state is LegState.CONNECTED]
-    is_answered = channel.kind is ChannelKind.MOBILE or any(party.answered_at for party in parties)
     is_up = channel.status is ChannelStatus.UP
     moving_parties = [leg.party for leg in channel.live_legs if is_up and leg.is_move_target]
+    has_answer = any(party.answered_at for party in parties + moving_parties)
+    is_answered = channel.kind is ChannelKind.MOBILE or has_answer
     idle_state = AudioState(is_answered=is_answered, is_watched=bool(moving_parties))
     if listener := next((party for party in parties if not party.is_held), None):
         return _get_listener_state(listener, idle_state)

@@ -7,7 +7,7 @@ from deskline.calls.endings import decline_call, leave_call
 from deskline.calls.holding import find_current_party, hold_call, resume_call
 from deskline.calls.legs import end_leg, get_deadline
 from deskline.calls.models import Channel, ChannelKind, ChannelStatus, Leg, LegState
-from deskline.calls.moves import complete_move
+from deskline.calls.moves import MOVE_AUDIO_TIMEOUT_SEC, complete_move
 from deskline.calls.ringing import continue_ringing
 from deskline.calls.routing import connect_destination
 from deskline.calls.states import CallState
@@ -16,7 +16,6 @@ from deskline.gateways.telephony import HangupCause
 from deskline.history.values import EndReason
 
 REJOIN_TIMEOUT_SEC = 30
-MOVE_AUDIO_TIMEOUT_SEC = 10
 UNANSWERED_REASONS = {
     HangupCause.BUSY: EndReason.BUSY,
     HangupCause.DECLINED: EndReason.BUSY,

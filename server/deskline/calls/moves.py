@@ -12,7 +12,7 @@ from deskline.calls.legs import (
     get_deadline,
     get_or_create_mobile_channel,
 )
-from deskline.calls.models import Channel, ChannelStatus, Leg, LegState, Party
+from deskline.calls.models import Channel, ChannelKind, ChannelStatus, Leg, LegState, Party
 from deskline.calls.parties import apply_action, check_not_consulting
 from deskline.calls.queries import list_live_parties
 from deskline.calls.ringing import get_desk_caller_id, list_devices
@@ -23,6 +23,7 @@ from deskline.gateways.telephony import HangupCause
 from deskline.history.values import TimelineKind
 
 MOVE_TIMEOUT_SEC = 30
+MOVE_AUDIO_TIMEOUT_SEC = 10
 
 
 def move_to_desk(party: Party) -> None:
@@ -46,7 +47,10 @@ def move_to_mobile(party: Party, device: Device) -> None:
 def move_to_channel(party: Party, channel: Channel) -> None:
     _start_move(party)
     leg = add_leg(party, LegState.RINGING, channel.device, channel)
-    if channel.status is ChannelStatus.UP:
+    if channel.kind is ChannelKind.INBOUND:
+        # A desk phone that dialed the star code sends audio only after it is answered.
+        party.deadline_at = get_deadline(MOVE_AUDIO_TIMEOUT_SEC)
+    elif channel.status is ChannelStatus.UP:
         complete_move(leg)
 
 

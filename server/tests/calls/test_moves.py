@@ -1,6 +1,6 @@
 import pytest
 
-from deskline.gateways.telephony import HangupCause
+from deskline.gateways.telephony import ChannelState, HangupCause
 
 
 @pytest.fixture
@@ -92,3 +92,32 @@ def test_star_code_moves_call_to_desk_and_back(calls, maya, desk, active):
 
     assert maya.dial("*11")["id"] == active.call["id"]
     assert calls.get_audible_ids(active.far_end) == {maya.channel_id}
+
+
+def test_star_code_from_desk_keeps_mobile_until_desk_has_audio(calls, maya, desk, active):
+    desk_channel = calls.remote.call_from_endpoint(desk.sip_username, "*11")
+    calls.remote.get_channel(desk_channel).has_audio = False
+
+    calls.run_worker()
+
+    assert calls.remote.get_channel(desk_channel).state is ChannelState.ANSWERED
+    assert calls.get_audible_ids(active.far_end) == {maya.channel_id, desk_channel}
+
+
+def test_star_code_from_desk_without_audio_leaves_call_on_mobile(calls, maya, desk, active):
+    desk_channel = calls.remote.call_from_endpoint(desk.sip_username, "*11")
+    calls.remote.get_channel(desk_channel).has_audio = False
+    calls.run_worker()
+
+    calls.advance_time(11)
+
+    assert calls.get_audible_ids(active.far_end) == {maya.channel_id}
+    assert calls.find_channel_id(desk) is None
+
+
+def test_star_code_from_desk_resumes_held_call(calls, maya, desk, active):
+    maya.act(active.call, "hold")
+
+    desk_channel = calls.call_from_desk(desk, "*11")
+
+    assert calls.get_audible_ids(active.far_end) == {desk_channel}
