@@ -11,14 +11,17 @@ from deskline.calls.legs import end_ringing_legs
 from deskline.calls.lines import select_party_line
 from deskline.calls.models import Party
 from deskline.calls.parties import apply_action, check_not_consulting, end_party, set_remote
-from deskline.calls.queries import find_linked_party
+from deskline.calls.queries import count_outside_transfers, find_linked_party
 from deskline.calls.routing import connect_destination, is_in_call
 from deskline.calls.states import Action, CallState, InvalidCallStateError, check_action_allowed
-from deskline.calls.values import Destination
+from deskline.calls.values import Destination, ExternalDestination
 from deskline.companies.models import User
 from deskline.core.errors import ConflictError, InvalidInputError
 from deskline.dialing.targets import VOICEMAIL_STAR_CODE, StarCode, parse_dial_target
 from deskline.history.values import EndReason, TimelineKind
+
+# No user remains in such a call, so MAX_CALLS_PER_USER does not bound its toll charges.
+MAX_OUTSIDE_TRANSFERS_PER_USER = 5
 
 
 def transfer_blind(party: Party, user: User, text: str) -> None:
@@ -26,6 +29,8 @@ def transfer_blind(party: Party, user: User, text: str) -> None:
     check_not_consulting(party)
     transferee = _get_transferee(party)
     destination = resolve_new_party(party, user, text)
+    if isinstance(destination, ExternalDestination):
+        _check_outside_transfer_limit(party, transferee)
     _add_transfer_entries(party, transferee, destination)
     end_party(party, EndReason.TRANSFERRED, Action.BLIND_TRANSFER)
     connect_destination(transferee, destination)
@@ -60,6 +65,8 @@ def complete_transfer(party: Party) -> None:
         target.number == transferee.number for target in targets
     ):
         raise InvalidCallStateError
+    if any(target.user_id is None for target in targets):
+        _check_outside_transfer_limit(party, transferee)
     if target := consult_call.automation or next(iter(targets), None):
         _add_transfer_entries(party, transferee, target)
     title = f"Transferred {timeline.describe_party(transferee, party)}"
@@ -97,6 +104,17 @@ def _get_transferee(party: Party) -> Party:
     if not others or others[0].state is CallState.RINGING:
         raise InvalidCallStateError("There is nobody on this call to transfer.")
     return others[0]
+
+
+def _check_outside_transfer_limit(party: Party, transferee: Party) -> None:
+    if transferee.user_id or party.user_id is None:
+        return
+    if count_outside_transfers(party.user_id) >= MAX_OUTSIDE_TRANSFERS_PER_USER:
+        raise ConflictError(
+            "too_many_transfers",
+            f"{MAX_OUTSIDE_TRANSFERS_PER_USER} calls that you transferred to outside numbers are "
+            "still going. Try again when one ends.",
+        )
 
 
 def _get_consult_party(party: Party, action: Action) -> Party:

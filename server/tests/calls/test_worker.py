@@ -1,19 +1,10 @@
-import time
 from threading import Thread
 
 import pytest
 
 from deskline.calls.worker import CallWorker
 from deskline.gateways.telephony import TelephonyUnavailableError
-
-WAIT_TIMEOUT_SEC = 20
-
-
-def wait_until(condition):
-    deadline = time.monotonic() + WAIT_TIMEOUT_SEC
-    while not condition():
-        assert time.monotonic() < deadline, f"condition was false for {WAIT_TIMEOUT_SEC} s"
-        time.sleep(0.01)
+from tests.waiting import wait_until
 
 
 def fail_command(*arguments, **options):
@@ -33,10 +24,10 @@ def running_worker(app, calls, active):
 
 def test_running_worker_applies_actions_and_events(calls, maya, active, running_worker):
     maya.client.post(f"/calls/{active.call['id']}/hold")
-    wait_until(lambda: calls.get_sound(active.far_end))
+    wait_until(lambda: calls.get_sound(active.far_end), "the hold music")
 
     calls.remote.hang_up(active.far_end)
-    wait_until(calls.is_engine_idle)
+    wait_until(calls.is_engine_idle, "the hang-up")
     assert len(maya.list_records()) == 1
 
 
