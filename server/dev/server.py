@@ -79,7 +79,7 @@ def create_dev_app(settings: DevSettings) -> Flask:
     preview_origins = [
         f"http://{host}:{settings.preview_port}" for host in ("localhost", "127.0.0.1")
     ]
-    CORS(app, origins=preview_origins, max_age=600)
+    CORS(app, origins=preview_origins, max_age=600, expose_headers=["Date"])
     register_console(app)
     return app
 

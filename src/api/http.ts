@@ -4,6 +4,7 @@ import { getAdapters } from '@/device/adapters';
 
 import { ApiError, toApiError } from './ApiError';
 import { isOnline } from './connectivity';
+import { syncServerClock } from './serverClock';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -15,7 +16,9 @@ export type SendRequest = <Body>(config: AxiosRequestConfig) => Promise<Body>;
 export async function sendRequest<Body>(config: AxiosRequestConfig): Promise<Body> {
   if (!isOnline()) throw new ApiError('offline');
   try {
+    const requestTimeMs = Date.now();
     const response = await http.request<Body>({ baseURL: getAdapters().apiUrl, ...config });
+    syncServerClock(response.headers.date, requestTimeMs);
     return response.data;
   } catch (error) {
     if (!isAxiosError(error) || isCancel(error)) throw error;

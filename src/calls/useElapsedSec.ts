@@ -1,20 +1,22 @@
 import { useEffect, useState } from 'react';
 
+import { getServerTimeMs } from '@/api/serverClock';
+
 const TICK_INTERVAL_MS = 500;
 
-/** Whole seconds since `startTime`, kept current. Returns 0 while `startTime` is null. */
+/** Whole seconds since the server's `startTime`, kept current; 0 while `startTime` is null. */
 export function useElapsedSec(startTime: string | null): number {
   const [elapsedSec, setElapsedSec] = useState(() => getElapsedSec(startTime));
   useEffect(() => {
-    const update = () => setElapsedSec(getElapsedSec(startTime));
-    update();
+    const updateElapsedSec = () => setElapsedSec(getElapsedSec(startTime));
+    updateElapsedSec();
     if (!startTime) return;
-    const intervalId = setInterval(update, TICK_INTERVAL_MS);
+    const intervalId = setInterval(updateElapsedSec, TICK_INTERVAL_MS);
     return () => clearInterval(intervalId);
   }, [startTime]);
   return elapsedSec;
 }
 
 function getElapsedSec(startTime: string | null): number {
-  return startTime ? Math.floor((Date.now() - Date.parse(startTime)) / 1000) : 0;
+  return startTime ? Math.floor((getServerTimeMs() - Date.parse(startTime)) / 1000) : 0;
 }
