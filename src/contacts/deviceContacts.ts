@@ -4,7 +4,7 @@ import { queryClient } from '@/api/queryClient';
 import { getCurrentUser } from '@/auth/currentUser';
 import { getAdapters } from '@/device/adapters';
 import type { ContactsAdapter, ContactsPermission, DeviceContact } from '@/device/contacts';
-import { formatPhoneNumber, parsePhoneNumber } from '@/format/phoneNumber';
+import { formatPhoneNumber, parseNumberAndExtension } from '@/format/phoneNumber';
 import { showToast } from '@/ui/toast';
 
 import type { Contact } from './contact';
@@ -34,8 +34,7 @@ function convertDeviceContact(record: DeviceContact, region: string): Contact {
   const numbers = record.phones.map(({ label, number }) => ({
     label,
     // A short code has no E.164 form, and is dialed as it was typed.
-    e164: parsePhoneNumber(number, region) ?? number,
-    extension: null,
+    ...(parseNumberAndExtension(number, region) ?? { e164: number, extension: null }),
   }));
   return {
     id: record.id,
@@ -52,7 +51,10 @@ function convertDeviceContact(record: DeviceContact, region: string): Contact {
 // Accounts can merge the same number into a contact twice; only the first is kept.
 function removeDuplicateNumbers(contact: Contact): Contact {
   const numbers = contact.numbers.filter(
-    (number, index) => contact.numbers.findIndex(({ e164 }) => e164 === number.e164) === index,
+    (number, index) =>
+      contact.numbers.findIndex(
+        ({ e164, extension }) => e164 === number.e164 && extension === number.extension,
+      ) === index,
   );
   return { ...contact, numbers };
 }

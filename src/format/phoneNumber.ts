@@ -1,4 +1,5 @@
 import {
+  type CountryCode,
   getCountryCallingCode,
   isSupportedCountry,
   parsePhoneNumberFromString,
@@ -16,9 +17,22 @@ export function formatPhoneNumber(value: string, region: string): string {
   return isNational ? phoneNumber.formatNational() : phoneNumber.formatInternational();
 }
 
-/** The E.164 form of a number typed in any usual way, or null if it cannot be a full number. */
+/** `region` as libphonenumber's default country, if it knows it. */
+export function toDefaultCountry(region: string): CountryCode | undefined {
+  return isSupportedCountry(region) ? region : undefined;
+}
+
+/** Splits a number typed in any usual way, such as "555-0142 ext. 12". Null if it is not full. */
+export function parseNumberAndExtension(
+  text: string,
+  region: string,
+): { e164: string; extension: string | null } | null {
+  const phoneNumber = parsePhoneNumberFromString(text, toDefaultCountry(region));
+  if (!phoneNumber?.isPossible()) return null;
+  return { e164: phoneNumber.number, extension: phoneNumber.ext ?? null };
+}
+
+/** The E.164 form of `text`, or null if it cannot be a full number. */
 export function parsePhoneNumber(text: string, region: string): string | null {
-  const defaultCountry = isSupportedCountry(region) ? region : undefined;
-  const phoneNumber = parsePhoneNumberFromString(text, defaultCountry);
-  return phoneNumber?.isPossible() ? phoneNumber.number : null;
+  return parseNumberAndExtension(text, region)?.e164 ?? null;
 }
