@@ -2,9 +2,11 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { mockApi, setOnline } from '@/testing/api';
 import { createContact, mockContacts } from '@/testing/contacts';
+import { pressButton } from '@/testing/interactions';
 import { getCurrentUrl, renderRoutes, renderScreen } from '@/testing/render';
 import { signInTestUser } from '@/testing/session';
 
+import { AddNumberScreen } from './AddNumberScreen';
 import { AddToContactsRow } from './AddToContactsRow';
 import { EditContactScreen } from './EditContactScreen';
 import { NewContactScreen } from './NewContactScreen';
@@ -37,6 +39,26 @@ test('Add to contacts fills in the number, and is gone once the contact is saved
   await waitFor(() => expect(getCurrentUrl()).toBe('/'));
   expect(JSON.parse(mockApi.history.post[0]?.data)).toMatchObject({ name: 'Bayside' });
   expect(screen.queryByText('Add to contacts')).toBeNull();
+});
+
+test('Add to an existing contact saves the number beside its other numbers', async () => {
+  mockApi.onPut('/contacts/1').reply(200, elena);
+  renderRoutes(
+    {
+      index: () => <AddToContactsRow number="+16285550173" />,
+      'contacts/add-number': AddNumberScreen,
+      'contacts/[id]': EditContactScreen,
+    },
+    '/',
+  );
+
+  for (const name of ['Add to an existing contact', /Elena Marsh/, 'Save']) await pressButton(name);
+
+  await waitFor(() => expect(getCurrentUrl()).toBe('/'));
+  expect(JSON.parse(mockApi.history.put[0]?.data).numbers).toEqual([
+    { label: 'Work', e164: '(415) 555-0142' },
+    { label: 'Mobile', e164: '(628) 555-0173' },
+  ]);
 });
 
 test('an invalid number shows the error and keeps the input', async () => {

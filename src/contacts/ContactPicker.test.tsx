@@ -21,6 +21,8 @@ test.each([
   ['dialable', '(628) 555-0173', ['+16285550173']],
   ['textable', 'dan', ['+14155550124']],
   ['textable', '999', []],
+  ['personal', '', ['+14155550142']],
+  ['personal', '6285550173', []],
 ] as const)('scope %s with query "%s" offers %j', (scope, query, expectedNumbers) => {
   const targets = findPickerTargets(contacts, { query, scope, region: 'US' });
 

@@ -38,6 +38,7 @@ const SCOPE_TEXT: Record<PickerScope, { placeholder: string; hint: string }> = {
     hint: 'Type an extension or a full number.',
   },
   textable: { placeholder: 'Search name or number', hint: 'Type a full number to text anyone.' },
+  personal: { placeholder: 'Search name or number', hint: 'Try another name or number.' },
 };
 
 /** Fills a `Page` that has `scroll={false}`. */

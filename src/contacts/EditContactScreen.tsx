@@ -8,11 +8,12 @@ import { Page } from '@/ui/Page';
 import { QueryState } from '@/ui/QueryState';
 
 import { ContactEditor } from './ContactEditor';
-import { getFormValues } from './contactForm';
+import { appendNumber, getFormValues } from './contactForm';
 import { useContacts } from './queries';
 
+/** With a `number` parameter, the editor opens with that number added. */
 export function EditContactScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id, number } = useLocalSearchParams<{ id: string; number?: string }>();
   const { region } = useCurrentUser().company;
   const query = useContacts();
   const listedContact = query.data?.find((item) => item.id === id && item.source === 'personal');
@@ -20,8 +21,15 @@ export function EditContactScreen(): ReactElement {
   const [contact, setContact] = useState(listedContact);
   if (!contact && listedContact) setContact(listedContact);
 
-  if (contact)
-    return <ContactEditor contactId={id} defaultValues={getFormValues(contact, region)} />;
+  if (contact) {
+    const numbers = number ? appendNumber(contact.numbers, number) : contact.numbers;
+    return (
+      <ContactEditor
+        contactId={id}
+        defaultValues={getFormValues({ ...contact, numbers }, region)}
+      />
+    );
+  }
   return (
     <Page title="Edit contact" scroll={false}>
       <QueryState query={query}>

@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { useCurrentUser } from '@/auth/currentUser';
 
 import { ContactEditor } from './ContactEditor';
-import { getFormValues, getNextLabel } from './contactForm';
+import { appendNumber, getFormValues } from './contactForm';
 
 export function NewContactScreen(): ReactElement {
   const { name = '', number = '' } = useLocalSearchParams<{ name?: string; number?: string }>();
   const { region } = useCurrentUser().company;
-  const numbers = [{ label: getNextLabel([]), e164: number, extension: null }];
+  const numbers = appendNumber([], number);
   return <ContactEditor defaultValues={getFormValues({ name, numbers, email: null }, region)} />;
 }

@@ -26,3 +26,11 @@ export function getFormValues(
     email: email ?? '',
   };
 }
+
+export function canAddNumber({ source, numbers }: Contact): boolean {
+  return source === 'personal' && numbers.length < MAX_NUMBER_COUNT;
+}
+
+export function appendNumber(numbers: Contact['numbers'], e164: string): Contact['numbers'] {
+  return [...numbers, { label: getNextLabel(numbers), e164, extension: null }];
+}

@@ -2,13 +2,17 @@ import { parsePhoneNumber } from '@/format/phoneNumber';
 import type { IconComponent } from '@/ui/Icon';
 
 import { type Contact, isE164, isExtension } from './contact';
+import { canAddNumber } from './contactForm';
 import { normalizeText, searchContacts } from './search';
 
-/** `dialable` is any extension or number, and `textable` is full numbers only. */
-export type PickerScope = 'coworkers' | 'dialable' | 'textable';
+/**
+ * `dialable` is any extension or number, and `textable` is full numbers only.
+ * `personal` is one row for each personal contact that can take another number.
+ */
+export type PickerScope = 'coworkers' | 'dialable' | 'textable' | 'personal';
 
 export interface PickerTarget {
-  /** The user ID for a co-worker's extension. */
+  /** The user ID for a co-worker's extension; the contact ID in the `personal` scope. */
   key: string;
   number: string;
   name: string | null;
@@ -27,6 +31,10 @@ interface PickerSearch {
 
 function getContactTargets(contact: Contact, scope: PickerScope): PickerTarget[] {
   const { id, name, extension, presenceUserId: userId } = contact;
+  if (scope === 'personal') {
+    const { e164 = '', label = null } = contact.numbers[0] ?? {};
+    return canAddNumber(contact) ? [{ key: id, number: e164, name, label, userId }] : [];
+  }
   if (extension && scope !== 'textable') {
     return [{ key: id, number: extension, name, label: null, userId }];
   }
@@ -37,7 +45,7 @@ function getContactTargets(contact: Contact, scope: PickerScope): PickerTarget[]
 }
 
 function parseTypedNumber(query: string, scope: PickerScope, region: string): string | null {
-  if (scope === 'coworkers') return null;
+  if (scope === 'coworkers' || scope === 'personal') return null;
   if (isExtension(query.trim())) return scope === 'dialable' ? query.trim() : null;
   return parsePhoneNumber(query, region);
 }

@@ -1,0 +1,1 @@
+export { AddNumberScreen as default } from '@/contacts/AddNumberScreen';
