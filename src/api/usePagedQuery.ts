@@ -1,13 +1,14 @@
 import {
   type InfiniteData,
   infiniteQueryOptions,
+  type QueryFilters,
   type QueryKey,
   useInfiniteQuery,
 } from '@tanstack/react-query';
 
 import { queryClient } from './queryClient';
 
-export interface Page<Item> {
+interface Page<Item> {
   items: Item[];
   nextCursor: string | null;
 }
@@ -44,13 +45,21 @@ export function usePagedQuery<Item>(options: PagedQueryOptions<Page<Item>>) {
   });
 
   async function loadMore() {
-    if (!query.hasNextPage || query.isFetchingNextPage) return;
+    // A list reports its end again when its footer changes, which would repeat a failure forever.
+    if (!query.hasNextPage || query.isFetchingNextPage || query.isFetchNextPageError) return;
     // Cancelling a refetch would leave the loaded pages stale, yet marked as fresh.
     if (query.isRefetching) await query.refetch({ cancelRefetch: false });
     await query.fetchNextPage({ cancelRefetch: false });
   }
 
   return { ...query, loadMore };
+}
+
+/** The cached items of all lists that match `filters`. */
+export function getPagedItems<Item>(filters: QueryFilters): Item[] {
+  return queryClient
+    .getQueriesData<InfiniteData<Page<Item>>>(filters)
+    .flatMap(([, data]) => (data ? flattenPages(data) : []));
 }
 
 /** Applies `update` to each cached page of the lists whose key starts with `queryKey`. */

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '@/ui/Button';
+import { NextPageStatus } from '@/api/NextPageStatus';
 import { List } from '@/ui/List';
 import { ListHeader } from '@/ui/ListHeader';
-import { ListSkeleton } from '@/ui/ListSkeleton';
 
 import { CallRecordRow } from './CallRecordRow';
 import type { CallRecord, useHistory } from './queries';
@@ -16,12 +15,6 @@ function renderItem({ item }: { item: Item }): ReactElement {
 }
 
 export function HistoryList({ history }: { history: ReturnType<typeof useHistory> }): ReactElement {
-  function renderFooter(): ReactElement | null {
-    if (history.isFetchingNextPage) return <ListSkeleton rowCount={2} />;
-    if (!history.isFetchNextPageError) return null;
-    return <Button label="Retry loading older calls" variant="text" onPress={history.loadMore} />;
-  }
-
   return (
     <List
       data={insertDayTitles(history.data ?? [])}
@@ -29,7 +22,7 @@ export function HistoryList({ history }: { history: ReturnType<typeof useHistory
       keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
       getItemType={(item) => typeof item}
       onEndReached={history.loadMore}
-      ListFooterComponent={renderFooter()}
+      ListFooterComponent={<NextPageStatus query={history} subject="calls" />}
     />
   );
 }

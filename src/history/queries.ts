@@ -1,9 +1,8 @@
-import { type InfiniteData, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import { api } from '@/api/client';
-import { queryClient } from '@/api/queryClient';
 import type { Schemas } from '@/api/types';
-import { type Page, usePagedQuery } from '@/api/usePagedQuery';
+import { getPagedItems, usePagedQuery } from '@/api/usePagedQuery';
 
 export type CallRecord = Schemas['CallRecordSchema'];
 export type CallRecordDetail = Schemas['CallRecordDetailSchema'];
@@ -27,8 +26,7 @@ export function useCallRecordDetail(id: string) {
 
 /** The record from the cached lists, which lets its detail screen open at once and offline. */
 export function findListedRecord(id: string): CallRecord | undefined {
-  return queryClient
-    .getQueriesData<InfiniteData<Page<CallRecord>>>({ queryKey: [...HISTORY_KEY, 'list'] })
-    .flatMap(([, data]) => data?.pages.flatMap((page) => page.items) ?? [])
-    .find((record) => record.id === id);
+  return getPagedItems<CallRecord>({ queryKey: [...HISTORY_KEY, 'list'] }).find(
+    (record) => record.id === id,
+  );
 }

@@ -1,8 +1,8 @@
-import type { InfiniteData, QueryKey } from '@tanstack/react-query';
+import type { QueryKey } from '@tanstack/react-query';
 
 import { api } from '@/api/client';
 import { queryClient } from '@/api/queryClient';
-import { type Page, updatePagedItems } from '@/api/usePagedQuery';
+import { getPagedItems, updatePagedItems } from '@/api/usePagedQuery';
 
 import type { Message } from './types';
 
@@ -61,6 +61,5 @@ export function cacheMessage(message: Message): void {
 
 export function findCachedMessage(threadId: string, messageId: string): Message | undefined {
   const { queryKey } = getMessageListOptions(threadId);
-  const data = queryClient.getQueryData<InfiniteData<Page<Message>>>(queryKey);
-  return data?.pages.flatMap(({ items }) => items).find(({ id }) => id === messageId);
+  return getPagedItems<Message>({ queryKey, exact: true }).find(({ id }) => id === messageId);
 }

@@ -1,8 +1,8 @@
-import { type InfiniteData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import { api } from '@/api/client';
 import { queryClient } from '@/api/queryClient';
-import { type Page, toInfiniteQueryOptions } from '@/api/usePagedQuery';
+import { getPagedItems, toInfiniteQueryOptions } from '@/api/usePagedQuery';
 
 import { MESSAGES_KEY } from './messageQueries';
 import { acknowledgeDeliveries } from './receipts';
@@ -29,8 +29,7 @@ export function useUnreadMessageCount(): number | undefined {
 }
 
 export function getListedThreads(): Thread[] {
-  const data = queryClient.getQueryData<InfiniteData<Page<Thread>>>(threadListOptions.queryKey);
-  return data?.pages.flatMap(({ items }) => items) ?? [];
+  return getPagedItems({ queryKey: threadListOptions.queryKey, exact: true });
 }
 
 export function getCachedThread(threadId: string): Thread | undefined {

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '@/ui/Button';
+import { NextPageStatus } from '@/api/NextPageStatus';
 import { List } from '@/ui/List';
-import { ListSkeleton } from '@/ui/ListSkeleton';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
 
@@ -21,12 +20,7 @@ function renderItem({ item }: { item: Voicemail }): ReactElement {
 
 export function VoicemailList({ query, note }: VoicemailListProps): ReactElement {
   function renderFooter(): ReactElement | null {
-    if (query.isFetchingNextPage) return <ListSkeleton rowCount={2} />;
-    if (query.isFetchNextPageError) {
-      return (
-        <Button label="Retry loading older voicemail" variant="text" onPress={query.loadMore} />
-      );
-    }
+    if (query.hasNextPage) return <NextPageStatus query={query} subject="voicemail" />;
     return note ? (
       <Text variant="secondary" color="muted" align="center" style={styles.note}>
         {note}

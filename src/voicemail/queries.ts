@@ -1,11 +1,11 @@
-import { type InfiniteData, queryOptions, useInfiniteQuery } from '@tanstack/react-query';
+import { queryOptions, useInfiniteQuery } from '@tanstack/react-query';
 
 import { api } from '@/api/client';
 import { queryClient } from '@/api/queryClient';
 import { restartQueries } from '@/api/queryUpdates';
 import type { Schemas } from '@/api/types';
 import {
-  type Page,
+  getPagedItems,
   toInfiniteQueryOptions,
   updatePagedItems,
   usePagedQuery,
@@ -53,10 +53,7 @@ export function getVoicemailQuery(id: string) {
 }
 
 export function findListedVoicemail(id: string): Voicemail | undefined {
-  return queryClient
-    .getQueriesData<InfiniteData<Page<Voicemail>>>({ queryKey: LIST_KEY })
-    .flatMap(([, data]) => data?.pages.flatMap((page) => page.items) ?? [])
-    .find((voicemail) => voicemail.id === id);
+  return getPagedItems<Voicemail>({ queryKey: LIST_KEY }).find((voicemail) => voicemail.id === id);
 }
 
 export function refetchVoicemail(): void {

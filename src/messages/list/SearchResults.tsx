@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { api } from '@/api/client';
+import { NextPageStatus } from '@/api/NextPageStatus';
 import type { Schemas } from '@/api/types';
 import { usePagedQuery } from '@/api/usePagedQuery';
 import { NoMatches } from '@/contacts/NoMatches';
@@ -57,6 +58,7 @@ export function SearchResults({ text }: { text: string }): ReactElement {
         </>
       )}
       onEndReached={query.loadMore}
+      ListFooterComponent={<NextPageStatus query={query} subject="results" />}
     />
   );
 }

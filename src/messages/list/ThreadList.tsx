@@ -2,6 +2,7 @@ import { ChatCircleIcon } from 'phosphor-react-native/src/icons/ChatCircle';
 import type { ReactElement } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
+import { NextPageStatus } from '@/api/NextPageStatus';
 import { usePagedQuery } from '@/api/usePagedQuery';
 import { EmptyState } from '@/ui/EmptyState';
 import { List } from '@/ui/List';
@@ -46,6 +47,7 @@ export function ThreadList({ onNew }: { onNew: () => void }): ReactElement {
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <ThreadRow thread={item} />}
         onEndReached={query.loadMore}
+        ListFooterComponent={<NextPageStatus query={query} subject="conversations" />}
       />
     </QueryState>
   );

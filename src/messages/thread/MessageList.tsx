@@ -2,10 +2,12 @@ import { ArrowDownIcon } from 'phosphor-react-native/src/icons/ArrowDown';
 import { type ReactElement, type Ref, useState } from 'react';
 import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 
+import { NextPageStatus } from '@/api/NextPageStatus';
+import type { usePagedQuery } from '@/api/usePagedQuery';
 import { IconButton } from '@/ui/IconButton';
 import { spacing, useTheme } from '@/ui/theme';
 
-import type { Thread } from '../types';
+import type { Message, Thread } from '../types';
 import type { Bubble } from './bubbles';
 import { MessageMenu } from './MessageMenu';
 import { MessageRow } from './MessageRow';
@@ -19,8 +21,7 @@ interface MessageListProps {
   matchSequence?: number;
   /** False while the list ends at a search match instead of the newest message. */
   isLatest: boolean;
-  isLoadingOlder: boolean;
-  onLoadOlder: () => void;
+  query: ReturnType<typeof usePagedQuery<Message>>;
   onShowLatest: () => void;
 }
 
@@ -54,9 +55,13 @@ export function MessageList({ ref, thread, bubbles, ...props }: MessageListProps
           />
         )}
         ListFooterComponent={
-          props.isLoadingOlder ? (
-            <ActivityIndicator aria-label="Loading" color={colors.muted} style={styles.spinner} />
-          ) : null
+          <NextPageStatus
+            query={props.query}
+            subject="messages"
+            loading={
+              <ActivityIndicator aria-label="Loading" color={colors.muted} style={styles.spinner} />
+            }
+          />
         }
         initialNumToRender={15}
         windowSize={7}
@@ -64,7 +69,7 @@ export function MessageList({ ref, thread, bubbles, ...props }: MessageListProps
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
-        onEndReached={props.onLoadOlder}
+        onEndReached={props.query.loadMore}
         onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > SCROLLED_OFFSET)}
       />
       {(isScrolled || !props.isLatest) && (

@@ -64,10 +64,8 @@ export function ThreadView({ thread, matchSequence }: ThreadViewProps): ReactEle
         {bubbles.length > 0 ? (
           <MessageList
             ref={listRef}
-            {...{ thread, bubbles, callAction, matchSequence }}
+            {...{ thread, bubbles, callAction, matchSequence, query }}
             isLatest={!endSequence}
-            isLoadingOlder={query.isFetchingNextPage}
-            onLoadOlder={query.loadMore}
             onShowLatest={showLatest}
           />
         ) : (
