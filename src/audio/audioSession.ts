@@ -11,11 +11,19 @@ export function isCallUsingAudio(): boolean {
   return selectIsCallUsingAudio(useCallStore.getState());
 }
 
-/** Lets other apps' audio resume, unless a call has taken the session over. */
+let isReleaseDeferred = false;
+
+/** Lets other apps' audio resume. While a call uses the session, the release is deferred. */
 export function releaseAudioSession(): void {
-  if (isCallUsingAudio()) return;
+  isReleaseDeferred = isCallUsingAudio();
+  if (isReleaseDeferred) return;
   // iOS refuses while audio is still draining; the session then stays active, which is harmless.
   getAdapters()
     .audioSession.release()
     .catch(() => undefined);
+}
+
+/** Without it, expo-audio on Android restores the earpiece mode at every return to the app. */
+export function runDeferredRelease(): void {
+  if (isReleaseDeferred) releaseAudioSession();
 }

@@ -83,6 +83,17 @@ test('a ringing call pauses playback and keeps the audio session', async () => {
   expect(getAdapters().audioSession.release).not.toHaveBeenCalled();
 });
 
+test('the audio session is released after the call that interrupted playback', async () => {
+  const stopService = playbackService.start();
+  await playTrack(TRACK, { rate: 1, output: 'earpiece' });
+  applyCall(createRingingCall());
+
+  applyCall(createRingingCall({ state: 'ended' }));
+  stopService();
+
+  expect(getAdapters().audioSession.release).toHaveBeenCalledTimes(1);
+});
+
 test('the proximity lock is held only while the earpiece plays', async () => {
   await playTrack(TRACK, { rate: 1, output: 'earpiece' });
   getLastPlayer().onEnd('finished');
