@@ -5,12 +5,20 @@ import type { CallAdapters } from './types';
 export function createPromptPlayer(): CallAdapters['promptPlayer'] {
   let player: AudioPlayer | null = null;
 
-  function play(source: AudioSource): void {
+  function playSource(source: AudioSource): void {
     // Without keepAudioSessionActive, the end of a prompt would stop a live call's microphone.
     player ??= createAudioPlayer(null, { keepAudioSessionActive: true });
     player.replace(source);
-    player.play();
+    try {
+      player.play();
+    } catch (error) {
+      // iOS throws when it cannot activate the audio session, as during a cellular call.
+      console.warn('The prompt could not be played', error);
+    }
   }
 
-  return { play, playWaitingTone: () => play(require('../../../assets/call-waiting.wav')) };
+  return {
+    play: playSource,
+    playWaitingTone: () => playSource(require('../../../assets/call-waiting.wav')),
+  };
 }
