@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ApiError } from '@/api/ApiError';
 import { applyCall, resetCallStore } from '@/calls/state/callStore';
 import { getAdapters } from '@/device/adapters';
+import { mockAndroidBack } from '@/testing/androidBack';
 import { RECORDED_FILE } from '@/testing/audio';
 import { createRingingCall } from '@/testing/calls/factories';
 import { pressButton } from '@/testing/interactions';
@@ -19,8 +20,8 @@ function renderRecorder(save = jest.fn()) {
 
 async function recordUntil(durationSec: number, expectedTimer: string) {
   const { useRecorder: getRecorder } = getAdapters();
-  jest.mocked(getRecorder().getStatus).mockReturnValue({ durationSec, levelDb: -20 });
   await pressButton('Record');
+  jest.mocked(getRecorder().getStatus).mockReturnValue({ durationSec, levelDb: -20 });
   await screen.findByText(expectedTimer);
 }
 
@@ -91,4 +92,16 @@ test('without microphone access it offers Settings', async () => {
 
   expect(getAdapters().openSettings).toHaveBeenCalled();
   expect(getButton('Record')).toBeDisabled();
+});
+
+test("Android's Back returns from the name to the recording", async () => {
+  const pressBack = mockAndroidBack();
+  renderRecorder();
+  await recordUntil(5, '0:05');
+  await pressButton('Stop');
+  await pressButton('Name and save');
+
+  pressBack();
+
+  expect(screen.getByText('Recorded')).toBeOnTheScreen();
 });

@@ -15,6 +15,7 @@ import { Column, Row } from '@/ui/Flex';
 import { Page } from '@/ui/Page';
 import { navigateBack } from '@/ui/PageHeader';
 import { Text } from '@/ui/Text';
+import { useAndroidBack } from '@/ui/useAndroidBack';
 import { useCloseScreen } from '@/ui/useCloseScreen';
 import { useDiscardGuard } from '@/ui/useDiscardGuard';
 import { Waveform } from '@/ui/Waveform';
@@ -73,7 +74,10 @@ export function RecorderPage(props: RecorderPageProps): ReactElement {
   });
   const submit = form.handleSubmit(({ name }) => file && saveMutation.mutate({ file, name, id }));
 
-  async function close(): Promise<void> {
+  const leaveNameStep = () => !saveMutation.isPending && setIsNaming(false);
+  useAndroidBack(leaveNameStep, isNaming);
+
+  async function closePage(): Promise<void> {
     if (recording.status === 'recording') await controls.stop();
     navigateBack();
   }
@@ -83,7 +87,7 @@ export function RecorderPage(props: RecorderPageProps): ReactElement {
       <Page
         title={props.title}
         backIcon="close"
-        onBack={close}
+        onBack={closePage}
         footer={
           <Button
             label="Name and save"
@@ -106,7 +110,7 @@ export function RecorderPage(props: RecorderPageProps): ReactElement {
   return (
     <Page
       title="Name your greeting"
-      onBack={() => !saveMutation.isPending && setIsNaming(false)}
+      onBack={leaveNameStep}
       footer={<Button label="Save" loading={saveMutation.isPending} onPress={submit} />}
     >
       <Card>

@@ -1,9 +1,9 @@
-import { type ReactElement, useEffect } from 'react';
-import { BackHandler } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { ContactPicker } from '@/contacts/ContactPicker';
 import { Page } from '@/ui/Page';
 import { Text } from '@/ui/Text';
+import { useAndroidBack } from '@/ui/useAndroidBack';
 
 interface SmsRecipientStepProps {
   lineLabel: string;
@@ -14,13 +14,7 @@ interface SmsRecipientStepProps {
 
 export function SmsRecipientStep(props: SmsRecipientStepProps): ReactElement {
   const { lineLabel, isOpening, onSelect, onBack } = props;
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onBack]);
+  useAndroidBack(onBack);
 
   return (
     <Page
