@@ -1,6 +1,6 @@
 import { getCalendars } from 'expo-localization';
 
-import { formatDay, formatTime, formatTimeOrDay } from './time';
+import { formatDay, formatTime, formatTimeOrDay, formatWeekdayAndTime } from './time';
 
 jest.mock('expo-localization', () => ({ getCalendars: jest.fn() }));
 
@@ -33,4 +33,10 @@ test('formatTimeOrDay shows the time only for today', () => {
   set24HourClock(true);
   expect(formatTimeOrDay(new Date(2027, 0, 12, 0, 1), NOW)).toBe('00:01');
   expect(formatTimeOrDay(new Date(2027, 0, 11, 23, 59), NOW)).toBe('Yesterday');
+});
+
+test("formatWeekdayAndTime uses the phone's time zone for a name that it does not know", () => {
+  set24HourClock(true);
+
+  expect(formatWeekdayAndTime(NOW, 'Europe/Unknown')).toBe('Tuesday, 00:05');
 });

@@ -36,6 +36,11 @@ export function formatWeekdayAndTime(date: DateInput, timeZone: string): string 
   const formatPart = (options: Intl.DateTimeFormatOptions) =>
     new Intl.DateTimeFormat('en-US', { ...options, timeZone }).format(new Date(date));
   const hourCycle = getCalendars()[0].uses24hourClock ? 'h23' : 'h12';
-  const time = formatPart({ hour: 'numeric', minute: '2-digit', hourCycle });
-  return `${formatPart({ weekday: 'long' })}, ${time}`;
+  try {
+    const time = formatPart({ hour: 'numeric', minute: '2-digit', hourCycle });
+    return `${formatPart({ weekday: 'long' })}, ${time}`;
+  } catch {
+    // Hermes knows only the system's zones, and an old phone lacks new names such as Europe/Kyiv.
+    return `${format(date, 'EEEE')}, ${formatTime(date)}`;
+  }
 }
