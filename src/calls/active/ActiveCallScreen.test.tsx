@@ -1,6 +1,7 @@
 import { act, screen, waitFor, within } from '@testing-library/react-native';
 
 import { getAdapters } from '@/device/adapters';
+import type { AudioRoute } from '@/device/calls/types';
 import { getRequestBodies, mockApi } from '@/testing/api';
 import { getAudioChannel } from '@/testing/calls/adapters';
 import {
@@ -45,6 +46,18 @@ test('a connected headset turns Speaker into a choice of outputs', async () => {
   await pressButton('Audio output, Bluetooth');
 
   expect(screen.getByRole('radio', { name: /Office Buds/, checked: true })).toBeOnTheScreen();
+});
+
+test('the choice of outputs does not reopen when the headset reconnects', async () => {
+  const setHeadset = (headset: AudioRoute['headset']) =>
+    act(() => useCallStore.setState({ audioRoute: { isSpeakerOn: false, headset } }));
+  setHeadset({ kind: 'wired', name: 'Headphones' });
+  await pressButton('Audio output, Headset');
+
+  setHeadset(null);
+  setHeadset({ kind: 'wired', name: 'Headphones' });
+
+  expect(screen.queryByRole('radio')).toBeNull();
 });
 
 test('the keypad sends each key as DTMF, in order', async () => {

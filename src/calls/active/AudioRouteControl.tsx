@@ -4,6 +4,7 @@ import { SpeakerHighIcon } from 'phosphor-react-native/src/icons/SpeakerHigh';
 import { type ReactElement, useState } from 'react';
 
 import { getAdapters } from '@/device/adapters';
+import type { AudioRoute } from '@/device/calls/types';
 import { Column } from '@/ui/Flex';
 import { SelectRow } from '@/ui/SelectRow';
 import { Sheet } from '@/ui/Sheet';
@@ -19,22 +20,28 @@ const HEADSETS = {
 /** A Speaker toggle, which becomes a choice of outputs while a headset is connected. */
 export function AudioRouteControl(): ReactElement {
   const { isSpeakerOn, headset } = useCallStore((state) => state.audioRoute);
+  if (headset) return <OutputPicker headset={headset} isSpeakerOn={isSpeakerOn} />;
+  return (
+    <CallControl
+      icon={SpeakerHighIcon}
+      label="Speaker"
+      selected={isSpeakerOn}
+      onPress={() => getAdapters().audioRoute.setSpeakerOn(!isSpeakerOn)}
+    />
+  );
+}
+
+interface OutputPickerProps {
+  headset: NonNullable<AudioRoute['headset']>;
+  isSpeakerOn: boolean;
+}
+
+function OutputPicker({ headset, isSpeakerOn }: OutputPickerProps): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function selectOutput(isSpeaker: boolean): void {
     getAdapters().audioRoute.setSpeakerOn(isSpeaker);
     setIsSheetOpen(false);
-  }
-
-  if (!headset) {
-    return (
-      <CallControl
-        icon={SpeakerHighIcon}
-        label="Speaker"
-        selected={isSpeakerOn}
-        onPress={() => selectOutput(!isSpeakerOn)}
-      />
-    );
   }
 
   const { icon, label } = HEADSETS[headset.kind];
