@@ -21,8 +21,14 @@ notifyManager.setNotifyFunction((notify) => void act(notify));
 // The default of 1 s is too short on a busy machine.
 configure({ asyncUtilTimeout: 10_000 });
 
-// FlashList sets state in an animation frame, which can run after a test's last assertion.
+// FlashList's animation frames and a timer's ticks set state between the steps of a test.
 beforeAll(() => {
+  const startInterval = setInterval;
+  jest
+    .spyOn(globalThis, 'setInterval')
+    .mockImplementation((callback, delayMs) =>
+      startInterval(() => void act(() => void callback()), delayMs),
+    );
   const requestFrame = requestAnimationFrame;
   globalThis.requestAnimationFrame = (callback) =>
     requestFrame((time) => void act(() => callback(time)));

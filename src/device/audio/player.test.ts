@@ -1,8 +1,13 @@
 import { type AudioStatus, createAudioPlayer } from 'expo-audio';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 import { startPlayer } from './player';
 
 jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn() }));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => undefined),
+  deactivateKeepAwake: jest.fn(async () => undefined),
+}));
 
 function startTestPlayer(startSec = 0) {
   const methodNames = ['play', 'pause', 'remove', 'release', 'seekTo', 'setPlaybackRate'];
@@ -47,4 +52,15 @@ test.each([
   await emitStatus(status);
 
   expect(onEnd.mock.calls.flat()).toEqual(expectedReasons);
+});
+
+test('the screen stays on until the player is released', () => {
+  const { player } = startTestPlayer();
+  const [tag] = jest.mocked(activateKeepAwakeAsync).mock.lastCall ?? [];
+  expect(deactivateKeepAwake).not.toHaveBeenCalled();
+
+  player.release();
+
+  expect(tag).toBeDefined();
+  expect(deactivateKeepAwake).toHaveBeenCalledWith(tag);
 });
