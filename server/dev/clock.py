@@ -1,4 +1,4 @@
-"""A clock that the dev console and the tests can set."""
+"""A clock that the dev console can set."""
 
 from datetime import UTC, datetime, timedelta
 
@@ -14,9 +14,6 @@ class FakeClock:
 
     def set_current_time(self, current_time: datetime) -> None:
         self._offset = current_time - datetime.now(UTC)
-
-    def advance_time(self, duration: timedelta) -> None:
-        self._offset += duration
 
     def reset_time(self) -> None:
         self._offset = timedelta()

@@ -13,12 +13,12 @@ from deskline.core.rate_limits import limiter
 from deskline.core.transactions import rollback_transaction
 from deskline.devices.service import create_mobile_device
 from deskline.settings import Settings
-from dev.clock import FakeClock
 from dev.databases import DEFAULT_DATABASE_URL, create_temporary_database
 from dev.gateways import create_fake_gateways
 from tests.factories import create_company, create_user
 from tests.support.api_client import ApiClient
 from tests.support.call_driver import CallDriver
+from tests.support.clock import SteppingClock
 from tests.support.socket_events import SocketEventRecorder
 
 hypothesis_settings.register_profile(
@@ -50,7 +50,7 @@ def shared_app(database_url, tmp_path_factory):
 
 @pytest.fixture
 def clock():
-    return FakeClock()
+    return SteppingClock()
 
 
 @pytest.fixture

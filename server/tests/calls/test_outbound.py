@@ -31,7 +31,7 @@ def test_ended_call_has_a_record_with_its_duration(calls, maya):
 
     [record] = maya.list_records()
     assert (record["direction"], record["remote"]) == ("out", NUMBER)
-    assert record["durationSec"] == pytest.approx(65, abs=5)
+    assert record["durationSec"] == 65
     assert calls.is_engine_idle()
 
 

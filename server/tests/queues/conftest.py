@@ -1,28 +1,7 @@
-from datetime import UTC, datetime, timedelta
-
 import pytest
 
 from tests.factories import create_company
-from tests.queues.factories import QueueDriver
-
-
-class SteppingClock:
-    """Advances by a microsecond per reading, so that a slow machine passes no deadline."""
-
-    def __init__(self):
-        self._current_time = datetime.now(UTC)
-
-    def get_current_time(self):
-        self.advance_time(timedelta(microseconds=1))
-        return self._current_time
-
-    def advance_time(self, duration):
-        self._current_time += duration
-
-
-@pytest.fixture
-def clock():
-    return SteppingClock()
+from tests.queues.factories import QueueDriver, set_status
 
 
 @pytest.fixture
@@ -38,3 +17,10 @@ def support(calls, company):
 @pytest.fixture
 def sales(calls, company):
     return QueueDriver(calls, company, "Sales", "510")
+
+
+@pytest.fixture
+def waiting_caller(support, maya):
+    support.sign_in(maya)
+    set_status(maya, "notReady", "Lunch")
+    return support.add_caller()

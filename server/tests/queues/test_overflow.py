@@ -1,17 +1,8 @@
-import pytest
-
 from deskline.audio.library import DEFAULT_HOLD_MUSIC, Sound
 from deskline.companies.models import Role
 from deskline.gateways.push import PushKind
 from tests.queues.factories import set_status
 from tests.voicemail.factories import leave_message, list_voicemails
-
-
-@pytest.fixture
-def waiting_caller(support, maya):
-    support.sign_in(maya)
-    set_status(maya, "notReady", "Lunch")
-    return support.add_caller()
 
 
 def test_caller_leaves_a_voicemail_after_the_maximum_wait(

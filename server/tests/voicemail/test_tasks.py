@@ -81,7 +81,7 @@ def test_lost_jobs_are_enqueued_again(client, voicemail, gateways):
 def purge_after(clock, days):
     clock.advance_time(timedelta(days=days))
     run_isolated(tasks.purge_trash.delay)
-    clock.reset_time()
+    clock.advance_time(-timedelta(days=days))
 
 
 def test_trash_is_purged_with_its_files_30_days_after_deletion(client, user, clock, monkeypatch):
