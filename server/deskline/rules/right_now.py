@@ -7,21 +7,31 @@ from deskline.devices.models import DeviceType
 from deskline.devices.queries import list_active_devices
 from deskline.dialing.numbers import format_number
 from deskline.greetings.queries import find_effective_greeting
-from deskline.rules.ring_plan import build_ring_plan, find_current_rule
+from deskline.rules.ring_plan import build_ring_plan, find_current_rule, is_forwarding_loop
 from deskline.rules.schemas import RightNowSchema
 
 
 def describe_right_now(user: User) -> RightNowSchema:
     rule = find_current_rule(user)
     plan = build_ring_plan(user, rule)
+    if rule and rule.forward_to and not plan.forward_to:
+        title = _describe_blocked_forward(user, rule.forward_to)
+    else:
+        title = _describe_action(user, plan)
     return RightNowSchema(
         at=get_current_time(),
         time_zone=user.time_zone,
         rule_id=rule.id if rule else None,
         action=plan.action,
-        title=_describe_action(user, plan),
+        title=title,
         detail=_describe_voicemail(user, plan),
     )
+
+
+def _describe_blocked_forward(user: User, forward_to: str) -> str:
+    number = format_number(forward_to, user.company.region)
+    cause = "makes a loop" if is_forwarding_loop(user, forward_to) else "is no longer allowed"
+    return f"Forwarding to {number} {cause}, so callers go straight to voicemail."
 
 
 def _describe_action(user: User, plan: RingPlan) -> str:

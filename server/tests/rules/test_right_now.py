@@ -1,7 +1,7 @@
 import pytest
 
 from deskline.devices.models import DeviceType
-from tests.factories import create_device
+from tests.factories import create_company, create_device, create_number, create_user
 from tests.rules.factories import FORWARD, OFFICE_HOURS, TUESDAY_MORNING, create_rule
 from tests.support.uploads import upload_default_greeting, upload_greeting
 
@@ -58,4 +58,36 @@ def test_forward_that_company_no_longer_allows_goes_to_voicemail(client, user):
 
     user.company.international_calls_enabled = False
 
-    assert get_right_now(client)["action"] == "voicemail"
+    right_now = get_right_now(client)
+    assert right_now["action"] == "voicemail"
+    assert "is no longer allowed" in right_now["title"]
+
+
+@pytest.mark.parametrize(
+    ("target_indexes", "expected_action"),
+    [([0], "voicemail"), ([1, 0], "voicemail"), ([1, 2, 1], "voicemail"), ([1, 2], "forward")],
+    ids=["own number", "back to the user", "between co-workers", "no loop"],
+)
+def test_forwarding_loop_goes_to_voicemail(company, sign_in, target_indexes, expected_action):
+    users = [create_user(company) for _ in range(3)]
+    numbers = [create_number(user).e164 for user in users]
+    for user, target_index in zip(users, target_indexes, strict=False):
+        create_rule(sign_in(user), action="forward", forwardTo=numbers[target_index])
+
+    assert get_right_now(sign_in(users[0]))["action"] == expected_action
+
+
+def test_title_explains_a_forwarding_loop(client, user):
+    create_rule(client, action="forward", forwardTo=create_number(user, e164="+14155550121").e164)
+
+    assert get_right_now(client)["title"] == (
+        "Forwarding to (415) 555-0121 makes a loop, so callers go straight to voicemail."
+    )
+
+
+def test_rules_of_another_company_are_not_followed(client, user, sign_in):
+    other_user = create_user(create_company())
+    create_rule(sign_in(other_user), action="forward", forwardTo=create_number(user).e164)
+    create_rule(client, action="forward", forwardTo=create_number(other_user).e164)
+
+    assert get_right_now(client)["action"] == "forward"
