@@ -1,5 +1,7 @@
 """The lists that have no query count test in their own feature."""
 
+from uuid import uuid4
+
 import pytest
 
 from deskline.presence.service import record_heartbeat
@@ -33,7 +35,8 @@ def add_rule_with_greeting(client, user):
 
 
 def add_hold_music(client, user):
-    assert upload_file(client, "/company-audio/hold-music", encode_tone(10)).status_code < 300
+    content = encode_tone(1) + uuid4().bytes
+    assert upload_file(client, "/company-audio/hold-music", content).status_code == 201
 
 
 @pytest.mark.parametrize(

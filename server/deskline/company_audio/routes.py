@@ -49,11 +49,11 @@ def remove_company_greeting() -> CompanyAudioSchema:
 @blueprint.post("/company-audio/hold-music", responses={201: CompanyAudioSchema})
 @accept_upload
 def upload_hold_music(form: HoldMusicForm) -> tuple[CompanyAudioSchema, int]:
-    """Add a track and select it."""
+    """Add a track and select it. The same file again adds no second track."""
     company_id = get_current_user().company_id
     content = read_upload(form.file)
     audio = decode_audio_upload(content, service.HOLD_MUSIC_CONSTRAINTS)
-    track = service.add_track(company_id, form.get_track_name(), audio, len(content))
+    track = service.add_track(company_id, form.get_track_name(), audio, content)
     service.select_track(company_id, str(track.id))
     return _build_response(), 201
 

@@ -1,5 +1,6 @@
 """Changes to a company's greeting and hold music, each under the company's lock."""
 
+from hashlib import sha256
 from uuid import UUID
 
 from deskline.audio.library import HOLD_MUSIC_TRACKS
@@ -11,6 +12,7 @@ from deskline.company_audio.queries import (
 )
 from deskline.core.database import db
 from deskline.core.errors import ConflictError, NotFoundError
+from deskline.core.idempotency import derive_entity_id
 from deskline.core.queries import get_or_404
 from deskline.core.transactions import acquire_advisory_lock
 from deskline.media.audio import Audio
@@ -41,14 +43,21 @@ def remove_greeting(company_id: UUID) -> None:
         db.session.flush()
 
 
-def add_track(company_id: UUID, name: str, audio: Audio, upload_size_bytes: int) -> UploadedTrack:
+def add_track(company_id: UUID, name: str, audio: Audio, content: bytes) -> UploadedTrack:
+    """The uploaded `content` is the idempotency key: the same file again renames its track."""
+    track_id = derive_entity_id(company_id, sha256(content).hexdigest())
+    acquire_advisory_lock(company_id)
+    if existing_track := db.session.get(UploadedTrack, track_id):
+        existing_track.name = name
+        return existing_track
     if len(list_uploaded_tracks(company_id)) >= MAX_TRACK_COUNT:
         message = f"You can keep up to {MAX_TRACK_COUNT} uploaded tracks. Delete one first."
         raise ConflictError("too_many_tracks", message)
     track = UploadedTrack(
+        id=track_id,
         company_id=company_id,
         name=name,
-        upload_size_bytes=upload_size_bytes,
+        upload_size_bytes=len(content),
         media_file=store_audio(audio),
     )
     db.session.add(track)

@@ -3,6 +3,7 @@ from uuid import uuid4
 import pytest
 
 from deskline.companies.models import Role
+from deskline.company_audio import service
 from deskline.media.uploads import MAX_UPLOAD_SIZE_BYTES
 from tests.factories import create_company, create_user
 from tests.support.audio_files import MP3, encode_tone
@@ -86,6 +87,29 @@ def test_uploaded_track_is_selected_under_its_file_name(admin):
     track = get_selected_track(admin)
     assert (track["name"], track["sizeBytes"]) == ("Frühling 春.MP3", len(content))
     assert fetch_tone_frequency(admin, track["audioUrl"]) == 500
+
+
+def test_repeated_upload_keeps_one_track_with_the_latest_name(admin):
+    upload_file(admin, MUSIC_PATH, encode_tone(2), name="First")
+    paths = list_media_paths()
+
+    tracks = upload_file(admin, MUSIC_PATH, encode_tone(2), name="Second").json["holdMusic"]
+
+    assert [track["name"] for track in tracks if track["source"] == "upload"] == ["Second"]
+    assert list_media_paths() == paths
+
+
+def test_same_file_gives_each_company_its_own_track(admin, sign_in):
+    other_admin = sign_in(create_user(create_company(), role=Role.ADMIN))
+
+    assert upload_track(admin)["id"] != upload_track(other_admin)["id"]
+
+
+def test_track_count_is_limited(admin, monkeypatch):
+    monkeypatch.setattr(service, "MAX_TRACK_COUNT", 1)
+    upload_track(admin)
+
+    assert upload_file(admin, MUSIC_PATH, encode_tone(3)).json["code"] == "too_many_tracks"
 
 
 @pytest.mark.parametrize(("excess_bytes", "expected_status"), [(0, 201), (1, 413)])
