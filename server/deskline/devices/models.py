@@ -47,7 +47,7 @@ class Device(Entity):
     refresh_generation: Mapped[int] = mapped_column(default=0)
     refreshed_at: Mapped[datetime] = mapped_column(default=get_current_time)
     created_at: Mapped[CreatedAt]
-    # A revoked device keeps its row, because call history refers to it.
+    # The row is purged later, because call rows and queued jobs still refer to it.
     revoked_at: Mapped[datetime | None]
 
     user: Mapped[User] = relationship()

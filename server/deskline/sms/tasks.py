@@ -1,4 +1,4 @@
-"""Submission of outbound SMS to the relay, in order within each thread."""
+"""SMS jobs: submission to the relay, in order within each thread, and clean-up."""
 
 import logging
 from base64 import b64encode
@@ -6,7 +6,7 @@ from datetime import timedelta
 from uuid import UUID, uuid4
 
 from celery import shared_task
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
 from deskline.core.clock import get_current_time
 from deskline.core.database import db
@@ -19,11 +19,13 @@ from deskline.media.storage import read_media
 from deskline.messages.models import Message, MessageStatus, Thread
 from deskline.messages.service import set_status
 from deskline.messages.threads import lock_thread
+from deskline.sms.models import SmsWebhookEvent
 
 logger = logging.getLogger(__name__)
 
 RETRY_INTERVAL = timedelta(seconds=30)
 SUBMISSION_TIMEOUT = timedelta(minutes=10)
+WEBHOOK_EVENT_RETENTION = timedelta(days=30)
 
 
 @shared_task
@@ -63,6 +65,12 @@ def resume_sms_submissions() -> None:
         enqueue_job(submit_next_sms, str(thread_id))
 
 
+@shared_task
+def purge_webhook_events() -> None:
+    expiry_threshold = get_current_time() - WEBHOOK_EVENT_RETENTION
+    db.session.execute(delete(SmsWebhookEvent).where(SmsWebhookEvent.created_at < expiry_threshold))
+
+
 def _submit_sms(thread: Thread, message: Message) -> None:
     gateway = get_gateways().sms
     if gateway is None or thread.is_opted_out:
@@ -90,3 +98,4 @@ def _finish_submission(thread: Thread, message: Message, status: MessageStatus) 
 
 
 schedule_job(resume_sms_submissions, RETRY_INTERVAL)
+schedule_job(purge_webhook_events, timedelta(hours=1))

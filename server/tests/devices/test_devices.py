@@ -1,10 +1,14 @@
 from datetime import timedelta
 
+from sqlalchemy import select
+
+from deskline.core.database import db
 from deskline.core.transactions import commit_transaction
+from deskline.devices.models import Device
 from deskline.devices.service import create_desk_phone
 from deskline.devices.signals import device_revoked
-from deskline.devices.tasks import revoke_expired_devices
-from tests.factories import create_user
+from deskline.devices.tasks import purge_revoked_devices, revoke_expired_devices
+from tests.factories import create_device, create_user
 from tests.support.api_client import run_isolated
 
 REGISTRATION = {"label": "iPhone", "platform": "ios", "pushToken": "alert", "voipToken": "voip"}
@@ -130,3 +134,14 @@ def test_only_mobiles_idle_for_thirty_days_are_revoked(client, user, sign_in, cl
 
     assert client.device.revoked_at is not None
     assert (desk_phone.revoked_at, recent_device.revoked_at) == (None, None)
+
+
+def test_only_devices_revoked_over_thirty_days_ago_are_purged(user, clock):
+    current_time = clock.get_current_time()
+    create_device(user, label="Active")
+    create_device(user, label="Recent", revoked_at=current_time - timedelta(days=29))
+    create_device(user, label="Old", revoked_at=current_time - timedelta(days=31))
+
+    run_isolated(purge_revoked_devices)
+
+    assert set(db.session.scalars(select(Device.label))) == {"Active", "Recent"}

@@ -1,10 +1,16 @@
 from base64 import b64encode
+from datetime import timedelta
 
 import pytest
+from sqlalchemy import select
 
+from deskline.core.database import db
 from deskline.gateways.push import Platform
 from deskline.provisioning.numbers import assign_number, unassign_number
+from deskline.sms.models import SmsWebhookEvent
+from deskline.sms.tasks import purge_webhook_events
 from tests.factories import create_device, create_number, create_user
+from tests.support.api_client import run_isolated
 from tests.support.messaging import (
     REMOTE_NUMBER,
     encode_image,
@@ -49,6 +55,16 @@ def test_replayed_webhook_changes_nothing(client, number, thread):
 
     assert len(list_messages(client, thread)) == 2
     assert not list_threads(client)[0]["isOptedOut"]
+
+
+@pytest.mark.parametrize(("age_days", "expected_count"), [(29, 1), (31, 0)])
+def test_event_id_is_kept_for_30_days(client, number, clock, age_days, expected_count):
+    post_inbound_sms(client, number, "Hello")
+    clock.advance_time(timedelta(days=age_days))
+
+    run_isolated(purge_webhook_events)
+
+    assert len(db.session.scalars(select(SmsWebhookEvent)).all()) == expected_count
 
 
 def test_each_image_becomes_a_message_and_an_unreadable_one_a_notice(client, number, thread):
