@@ -84,6 +84,19 @@ test('an extended wrap-up shows its new countdown', async () => {
   expect(await screen.findByText(/^1:\d\d$/)).toBeOnTheScreen();
 });
 
+test('Retry of an extension repeats the end time, so the server adds the time once', async () => {
+  const wrapUpEndsAt = getTimeFromNow(30);
+  mockApi.onPost('/queues/agent-status/extend-wrap-up').timeout();
+  renderQueues(createQueueList({ state: 'wrapUp', wrapUpEndsAt }));
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Add 30 s' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+
+  await waitFor(() => expect(mockApi.history.post).toHaveLength(2));
+  const bodies = mockApi.history.post.map(({ data }) => JSON.parse(data));
+  expect(bodies).toEqual([{ wrapUpEndsAt }, { wrapUpEndsAt }]);
+});
+
 test('a user who is no agent is told whom to ask', async () => {
   renderQueues({ items: [createQueue()], agentStatus: null });
 

@@ -34,7 +34,7 @@ export function WrapUpCard({ endsAt, onEnd }: { endsAt: string; onEnd: () => voi
           variant="neutral"
           flex={!isCompact}
           loading={extension.isPending}
-          onPress={() => extension.mutate()}
+          onPress={() => extension.mutate(endsAt)}
         />
         <Button label="End wrap-up" flex={!isCompact} onPress={onEnd} />
       </Actions>

@@ -24,7 +24,8 @@ export function useSetStatus() {
 
 export function useExtendWrapUp() {
   return useApiMutation({
-    mutationFn: () => api.post('/queues/agent-status/extend-wrap-up'),
+    mutationFn: (wrapUpEndsAt: string) =>
+      api.post('/queues/agent-status/extend-wrap-up', { body: { wrapUpEndsAt } }),
     ...sharedOptions,
   });
 }

@@ -1,6 +1,6 @@
 """An agent's states: Ready, Not ready and Wrap-up. The caller holds the company lock."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 from deskline.core.clock import get_current_time
 from deskline.core.errors import ConflictError
@@ -32,9 +32,12 @@ def set_state(agent: Agent, state: AgentState, reason: str | None = None) -> Non
     publish_agent(agent)
 
 
-def extend_wrap_up(agent: Agent) -> None:
+def extend_wrap_up(agent: Agent, expected_end: datetime) -> None:
+    """Does nothing if the end is already after `expected_end`, so a repeat adds no time."""
     if agent.wrap_up_ends_at is None:
         raise ConflictError("not_in_wrap_up", "Your wrap-up has already ended.")
+    if agent.wrap_up_ends_at > expected_end:
+        return
     latest_end = get_current_time() + MAX_REMAINING_WRAP_UP
     agent.wrap_up_ends_at = min(agent.wrap_up_ends_at + WRAP_UP_DURATION, latest_end)
     publish_agent(agent)

@@ -1,28 +1,22 @@
 """The automation that keeps a caller in a queue, with hold music."""
 
-from dataclasses import replace
 from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import exists, select
 
 from deskline.calls import automations
-from deskline.calls.destinations import (
-    create_user_destination,
-    find_default_destination,
-    find_fallback_user,
-)
 from deskline.calls.endings import end_call
 from deskline.calls.hooks import Automation, hooks
 from deskline.calls.models import Call, Party
-from deskline.calls.routing import connect_destination
-from deskline.calls.values import AutomatedDestination, UserDestination
+from deskline.calls.values import AutomatedDestination
 from deskline.companies.models import Company
 from deskline.core.clock import get_current_time
 from deskline.core.database import db
 from deskline.queues.agents import record_missed_offer
 from deskline.queues.models import Agent, Queue, QueueEntry, QueueMember
 from deskline.queues.publishing import publish_queue
+from deskline.queues.unanswered import record_abandoned_call, send_to_voicemail
 
 QUEUE = "queue"
 IS_QUEUE_OPEN = Queue.company.has(Company.contact_center_enabled) & exists().where(
@@ -66,22 +60,8 @@ class QueueAutomation(Automation):
 
     def on_stop(self, call: Call) -> None:
         if entry := db.session.get(QueueEntry, call.id):
-            queue = entry.queue
+            queue, entered_at = entry.queue, entry.entered_at
             db.session.delete(entry)
             publish_queue(queue)
-
-
-def send_to_voicemail(call: Call, queue: Queue) -> None:
-    destination = replace(_get_voicemail_owner(queue), is_voicemail_only=True)
-    connect_destination(automations.get_caller(call), destination)
-
-
-def _get_voicemail_owner(queue: Queue) -> UserDestination:
-    """Replace a deactivated voicemail user, whose messages nobody can play."""
-    user = queue.voicemail_user
-    if user.is_active:
-        return create_user_destination(user)
-    default_destination = find_default_destination(queue.company)
-    if isinstance(default_destination, UserDestination):
-        return default_destination
-    return create_user_destination(find_fallback_user(queue.company) or user)
+            if call.ended_at:
+                record_abandoned_call(call, queue, entered_at)

@@ -11,23 +11,28 @@ from sqlalchemy import Select, exists, select, union
 
 from deskline.calls.changes import change_calls
 from deskline.calls.models import Call, Party
-from deskline.calls.queries import select_busy_user_ids
+from deskline.calls.queries import IS_LIVE_PARTY, select_busy_user_ids
 from deskline.calls.routing import offer_call
 from deskline.calls.states import CallState
 from deskline.core.clock import get_current_time
 from deskline.core.database import db
 from deskline.queues.agents import set_state
-from deskline.queues.automation import IS_QUEUE_OPEN, send_to_voicemail
+from deskline.queues.automation import IS_QUEUE_OPEN
 from deskline.queues.models import Agent, AgentState, Queue, QueueEntry, QueueMember
+from deskline.queues.unanswered import send_to_voicemail
 
 OFFER_TIMEOUT_SEC = 20
 HAS_NO_OFFER = ~exists().where(
     Party.call_id == QueueEntry.call_id, Party.state == CallState.RINGING
 )
+# A forwarded call does not make its user busy, and a transfer can put it in that user's queue.
+IS_AGENT_IN_CALL = exists().where(
+    Party.call_id == QueueEntry.call_id, Party.user_id == Agent.user_id, IS_LIVE_PARTY
+)
 
 
 def list_due_distributions() -> list[Callable[[], None]]:
-    """Return one step for each company that has a wrap-up to end or a call to hand on."""
+    """Return one step for each company that has a wrap-up to end or a call to offer or overflow."""
     statement = union(
         _select_finished_wrap_ups().with_only_columns(Agent.company_id),
         _select_overflows().with_only_columns(Queue.company_id),
@@ -76,6 +81,7 @@ def _select_matches() -> Select[UUID, Agent]:
         .join(Agent)
         .where(
             HAS_NO_OFFER,
+            ~IS_AGENT_IN_CALL,
             QueueMember.is_signed_in,
             Agent.state == AgentState.READY,
             Agent.idle_since <= get_current_time(),

@@ -10,7 +10,12 @@ from deskline.core.transactions import acquire_advisory_lock
 from deskline.queues import agents, members
 from deskline.queues.models import Agent, QueueMember
 from deskline.queues.publishing import build_queue_list
-from deskline.queues.schemas import AgentStatusRequest, QueueList, SignInRequest
+from deskline.queues.schemas import (
+    AgentStatusRequest,
+    ExtendWrapUpRequest,
+    QueueList,
+    SignInRequest,
+)
 
 blueprint = create_blueprint("queues")
 
@@ -46,8 +51,8 @@ def set_agent_status(body: AgentStatusRequest) -> QueueList:
 
 
 @blueprint.post("/queues/agent-status/extend-wrap-up", responses={200: QueueList})
-def extend_wrap_up() -> QueueList:
-    agents.extend_wrap_up(_lock_current_agent())
+def extend_wrap_up(body: ExtendWrapUpRequest) -> QueueList:
+    agents.extend_wrap_up(_lock_current_agent(), body.wrap_up_ends_at)
     return build_queue_list(get_current_user())
 
 

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from pydantic import Field, ValidationInfo, field_validator
+from pydantic import AwareDatetime, Field, ValidationInfo, field_validator
 
 from deskline.core.events import Event
 from deskline.core.schemas import RequestSchema, Schema
@@ -49,6 +49,12 @@ class QueueEvent(Event):
 
 class SignInRequest(RequestSchema):
     is_signed_in: bool
+
+
+class ExtendWrapUpRequest(RequestSchema):
+    wrap_up_ends_at: AwareDatetime = Field(
+        description="The value in the agent's status. A repeat of the request adds no time."
+    )
 
 
 class AgentStatusRequest(RequestSchema):

@@ -28,10 +28,11 @@ def send_missed_call_push(record: CallRecord) -> None:
     if record.end_reason is EndReason.DECLINED or is_queue_offer:
         return
     region = db.session.get_one(User, record.user_id).company.region
+    source = record.queue_name or record.line_label
     message = PushMessage(
         kind=PushKind.MISSED_CALL,
         title=record.remote_name or format_number(record.remote, region),
-        body=f"Missed call on {record.line_label}" if record.line_label else "Missed call",
+        body=f"Missed call on {source}" if source else "Missed call",
         route=f"/history/{record.id}",
     )
     send_push_to_users([record.user_id], message)

@@ -5,7 +5,10 @@ import pytest
 from deskline.gateways.push import PushKind
 from tests.queues.factories import decline_offer, get_status, list_offers, set_status
 
-EXTEND_PATH = "/queues/agent-status/extend-wrap-up"
+
+def extend_wrap_up(mobile, end_time=None):
+    end_time = end_time or get_status(mobile)["wrapUpEndsAt"]
+    return mobile.request("/queues/agent-status/extend-wrap-up", wrapUpEndsAt=end_time)
 
 
 @pytest.fixture(autouse=True)
@@ -36,16 +39,22 @@ class TestWrapUp:
         assert len(list_offers(maya)) == 1
 
     def test_can_be_extended(self, calls, maya):
-        maya.request(EXTEND_PATH)
+        extend_wrap_up(maya)
 
         calls.advance_time(55)
         assert get_status(maya)["state"] == "wrapUp"
         calls.advance_time(5)
         assert get_status(maya)["state"] == "ready"
 
+    def test_repeated_extension_request_adds_no_time(self, maya):
+        end_time = get_status(maya)["wrapUpEndsAt"]
+        first_response = extend_wrap_up(maya, end_time)
+
+        assert extend_wrap_up(maya, end_time).json == first_response.json
+
     def test_extension_stops_at_ten_minutes(self, clock, maya):
         for _ in range(22):
-            maya.client.post(EXTEND_PATH)
+            extend_wrap_up(maya)
 
         end_time = datetime.fromisoformat(get_status(maya)["wrapUpEndsAt"])
         assert timedelta(minutes=9) < end_time - clock.get_current_time() <= timedelta(minutes=10)
@@ -59,7 +68,7 @@ class TestWrapUp:
 
 
 def test_extension_outside_wrap_up_is_refused(maya):
-    response = maya.request(EXTEND_PATH)
+    response = extend_wrap_up(maya, "2027-01-05T15:00:30Z")
 
     assert (response.status_code, response.json["code"]) == (409, "not_in_wrap_up")
 

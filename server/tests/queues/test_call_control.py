@@ -4,6 +4,7 @@ from deskline.audio.library import DEFAULT_HOLD_MUSIC, Sound
 from deskline.companies.models import DestinationType
 from tests.factories import create_number
 from tests.queues.factories import get_status, list_offers, set_status
+from tests.rules.factories import FORWARD, FORWARD_NUMBER, create_rule
 from tests.support.call_driver import CALLER_NUMBER
 
 
@@ -103,6 +104,17 @@ def test_coworker_dials_a_queue_and_gets_no_wrap_up(support, maya, daniel):
     daniel.act(call, "end")
 
     assert (get_status(maya)["state"], get_status(daniel)["state"]) == ("wrapUp", "ready")
+
+
+def test_agent_is_not_offered_their_own_forwarded_call(calls, support, maya, daniel):
+    support.sign_in(maya)
+    create_rule(maya.client, **FORWARD)
+    call = daniel.dial("201")
+    far_end = calls.answer(calls.find_channel_id(FORWARD_NUMBER))
+
+    daniel.act(call, "transfer", to="500", mode="blind")
+
+    assert (calls.get_sound(far_end), list_offers(maya)) == (DEFAULT_HOLD_MUSIC.id, [])
 
 
 def test_main_number_defaults_to_a_queue(calls, company, support, maya, main_number):

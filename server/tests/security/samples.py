@@ -57,6 +57,7 @@ BODIES = {
     "PATCH /notification-settings": {"chat": False},
     "PUT /presence/status": {"state": "away"},
     "PUT /queues/agent-status": {"state": "notReady", "reason": "Lunch"},
+    "POST /queues/agent-status/extend-wrap-up": {"wrapUpEndsAt": "2099-01-01T09:00:00Z"},
     "PUT /queues/{id}/sign-in": {"isSignedIn": True},
     "POST /rules": RULE,
     "PUT /rules/order": {"ruleIds": ["$rule"]},
