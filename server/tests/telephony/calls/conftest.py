@@ -44,7 +44,7 @@ def company(server, phones, gateway):
 def open_app(playwright, company, phones, tmp_path):
     with ExitStack() as cleanup:
         yield lambda employee: cleanup.enter_context(
-            closing(AppPhone(playwright, tmp_path, employee, phones.allocate_tone()))
+            closing(AppPhone(playwright, tmp_path, employee.session, phones.allocate_tone()))
         )
 
 

@@ -22,16 +22,16 @@ PROBE_PATH = Path(__file__).with_name("speaker_probe.js")
 
 
 class AppPhone(Listener):
-    def __init__(self, playwright, directory, employee, tone):
+    def __init__(self, playwright, directory, session, tone, browser_arguments=()):
         self.tone = tone
         tone_path = directory / f"tone-{tone}.wav"
         write_tone(tone_path, tone, duration_sec=10)
-        self._screenshot_path = directory / f"app-{employee.extension}.png"
+        self._screenshot_path = directory / f"app-{tone}.png"
         self._browser = playwright.chromium.launch(
             executable_path=shutil.which("chromium"),
-            args=[*CHROMIUM_ARGUMENTS, f"--use-file-for-fake-audio-capture={tone_path}"],
+            args=[*CHROMIUM_ARGUMENTS, *browser_arguments, f"--use-file-for-fake-audio-capture={tone_path}"],
         )
-        storage = {"dev.apiUrl": API_URL, "dev.session": json.dumps(employee.session)}
+        storage = {"dev.apiUrl": API_URL, "dev.session": json.dumps(session)}
         entries = [{"name": name, "value": value} for name, value in storage.items()]
         self.page = self._browser.new_page(
             base_url=PREVIEW_URL,
