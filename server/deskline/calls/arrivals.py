@@ -2,7 +2,8 @@
 
 import secrets
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
+from sqlalchemy.orm import joinedload
 
 from deskline.audio.library import Sound
 from deskline.calls.announcements import create_announcement
@@ -18,7 +19,7 @@ from deskline.calls.legs import add_leg, create_inbound_channel
 from deskline.calls.lines import select_line
 from deskline.calls.models import CallDirection, Channel, Leg, LegState, Party
 from deskline.calls.parties import add_party, create_call
-from deskline.calls.queries import IS_LIVE_PARTY, find_mobile_channel
+from deskline.calls.queries import IS_LIVE_PARTY, find_mobile_channel, list_channel_parties
 from deskline.calls.routing import connect_destination
 from deskline.calls.values import Destination, Line, UserDestination
 from deskline.core.database import db
@@ -31,16 +32,28 @@ from deskline.gateways.telephony import ChannelArrived, HangupCause
 
 MAX_TEXT_LENGTH = 64
 
+_KNOWN_CHANNEL_ID = select(Channel.id).where(Channel.engine_id == bindparam("engine_id"))
+_CALLING_DEVICE = (
+    select(Device)
+    .where(Device.sip_username == bindparam("sip_username"), Device.revoked_at.is_(None))
+    .options(joinedload(Device.user, innerjoin=True))
+)
+_FORWARDED_CALLER_IDS = (
+    select(Channel.caller_id)
+    .join(Leg)
+    .join(Party)
+    .where(Party.user_id == bindparam("user_id"), IS_LIVE_PARTY, Party.is_forwarded)
+    .where(Leg.state == LegState.RINGING)
+)
+
 
 def handle_arrival(event: ChannelArrived) -> None:
-    if db.session.scalar(select(Channel.id).where(Channel.engine_id == event.channel_id)):
+    if db.session.scalar(_KNOWN_CHANNEL_ID, {"engine_id": event.channel_id}):
         return
     if event.endpoint_id is None:
         _accept_trunk_call(event)
         return
-    device = db.session.scalar(
-        select(Device).where(Device.sip_username == event.endpoint_id, Device.revoked_at.is_(None))
-    )
+    device = db.session.scalar(_CALLING_DEVICE, {"sip_username": event.endpoint_id})
     if device is None:
         _hang_up_after_commit(event.channel_id, HangupCause.DECLINED)
         return
@@ -50,16 +63,18 @@ def handle_arrival(event: ChannelArrived) -> None:
 
 def _join_mobile(device: Device, event: ChannelArrived) -> None:
     channel = find_mobile_channel(device.id)
-    expected_token = (channel.join_token or "") if channel else ""
-    if not channel or not secrets.compare_digest(
-        expected_token.encode(), event.dialed_number.encode()
-    ):
+    parties = list_channel_parties(channel.id) if channel else []
+    if not channel or not parties or not _is_join_token(channel, event.dialed_number):
         _hang_up_after_commit(event.channel_id, HangupCause.DECLINED)
         return
     if channel.engine_id:
         _hang_up_after_commit(channel.engine_id, HangupCause.NORMAL)
     set_engine_id(channel, event.channel_id)
     handle_channel_up(channel)
+
+
+def _is_join_token(channel: Channel, text: str) -> bool:
+    return secrets.compare_digest((channel.join_token or "").encode(), text.encode())
 
 
 def _dial_from_desk(device: Device, event: ChannelArrived) -> None:
@@ -105,13 +120,7 @@ def _is_forwarding_loop(caller_number: str, destination: Destination) -> bool:
     """Return whether this is the callee's own forwarded call, which an outside phone sent back."""
     if not isinstance(destination, UserDestination):
         return False
-    caller_ids = db.session.scalars(
-        select(Channel.caller_id)
-        .join(Leg)
-        .join(Party)
-        .where(Party.user_id == destination.user_id, IS_LIVE_PARTY, Party.is_forwarded)
-        .where(Leg.state == LegState.RINGING)
-    )
+    caller_ids = db.session.scalars(_FORWARDED_CALLER_IDS, {"user_id": destination.user_id})
     return any(caller_id and caller_id.number == caller_number for caller_id in caller_ids)
 
 

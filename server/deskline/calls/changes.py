@@ -20,6 +20,8 @@ from deskline.core.transactions import acquire_advisory_lock
 NOTIFICATION_CHANNEL = "call_changes"
 CHANGE_SET_KEY = "call_change_set"
 
+_NOTIFY_WORKER = select(func.pg_notify(NOTIFICATION_CHANNEL, ""))
+
 
 @dataclass
 class ChangeSet:
@@ -68,11 +70,14 @@ def _apply_changes(changes: ChangeSet) -> None:
     parties = [party for call in changes.calls for party in call.live_parties]
     parties += changes.ended_parties
     with db.session.no_autoflush:
-        for channel in {leg.channel for party in parties for leg in party.legs if leg.channel}:
+        channels = {leg.channel for party in parties for leg in party.legs if leg.channel}
+        for channel in channels:
             update_channel(channel)
         for party in parties:
             # Only the end of a forwarded call is published, so that the app refetches its history.
             if party.user_id and (not party.is_forwarded or party.ended_at):
                 party.version += 1
                 publish_to_users(build_call_view(party), [party.user_id])
-    db.session.execute(select(func.pg_notify(NOTIFICATION_CHANNEL, "")))
+    db.session.flush()
+    if any(item.engine_id and item.version > item.applied_version for item in channels):
+        db.session.execute(_NOTIFY_WORKER)

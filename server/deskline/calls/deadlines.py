@@ -5,7 +5,7 @@ from functools import partial
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from deskline.calls.automations import find_automation
 from deskline.calls.changes import change_calls
@@ -21,18 +21,29 @@ from deskline.history.values import EndReason
 
 Row = TypeVar("Row", Call, Party, Channel)
 
+_CURRENT_TIME = bindparam("current_time", type_=Call.deadline_at.type)
+_DUE_CHANNELS = select(Channel.id, Channel.company_id).where(Channel.deadline_at <= _CURRENT_TIME)
+_DUE_PARTIES = (
+    select(Party.id, Call.company_id)
+    .join(Call)
+    .where(Party.deadline_at <= _CURRENT_TIME)
+    .order_by(Party.deadline_at)
+)
+_DUE_CALLS = (
+    select(Call.id, Call.company_id)
+    .where(Call.deadline_at <= _CURRENT_TIME)
+    .order_by(Call.deadline_at)
+)
+
 
 def list_due_timeouts() -> Iterator[Callable[[], None]]:
     """Yield one function per passed deadline, each to run in its own transaction."""
-    current_time = get_current_time()
-    channels = select(Channel.id, Channel.company_id).where(Channel.deadline_at <= current_time)
-    for row in db.session.execute(channels):
+    parameters = {"current_time": get_current_time()}
+    for row in db.session.execute(_DUE_CHANNELS, parameters):
         yield partial(_expire_row, Channel, *row, _expire_channel)
-    parties = select(Party.id, Call.company_id).join(Call).where(Party.deadline_at <= current_time)
-    for row in db.session.execute(parties.order_by(Party.deadline_at)):
+    for row in db.session.execute(_DUE_PARTIES, parameters):
         yield partial(_expire_row, Party, *row, _expire_party)
-    calls = select(Call.id, Call.company_id).where(Call.deadline_at <= current_time)
-    for row in db.session.execute(calls.order_by(Call.deadline_at)):
+    for row in db.session.execute(_DUE_CALLS, parameters):
         yield partial(_expire_row, Call, *row, _expire_automation)
 
 

@@ -2,7 +2,8 @@
 
 from typing import assert_never
 
-from sqlalchemy import Integer, cast, select
+from sqlalchemy import Integer, bindparam, cast, select
+from sqlalchemy.orm import joinedload
 
 from deskline.audio.library import Sound
 from deskline.calls.hooks import hooks
@@ -19,6 +20,17 @@ from deskline.dialing.targets import (
     StarCode,
 )
 from deskline.media.urls import build_sound_url
+
+_USER_BY_EXTENSION = select(User).where(
+    User.company_id == bindparam("company_id"),
+    User.extension == bindparam("digits"),
+    User.is_active,
+)
+_BUSINESS_NUMBER = (
+    select(BusinessNumber)
+    .where(BusinessNumber.e164 == bindparam("e164"))
+    .options(joinedload(BusinessNumber.company, innerjoin=True))
+)
 
 
 class DialRefusedError(InvalidInputError):
@@ -61,9 +73,7 @@ def resolve_dial_target(user: User, target: DialTarget, line: Line | None) -> De
 
 
 def resolve_extension(company: Company, digits: str) -> Destination:
-    user = db.session.scalar(
-        select(User).where(User.company_id == company.id, User.extension == digits, User.is_active)
-    )
+    user = db.session.scalar(_USER_BY_EXTENSION, {"company_id": company.id, "digits": digits})
     destination = create_user_destination(user) if user else hooks.find_extension(company, digits)
     if destination is None:
         message = "Extension not found"
@@ -86,7 +96,7 @@ def resolve_number(company: Company, e164: str, line: Line | None) -> Destinatio
 
 
 def find_business_number(e164: str) -> BusinessNumber | None:
-    return db.session.scalar(select(BusinessNumber).where(BusinessNumber.e164 == e164))
+    return db.session.scalar(_BUSINESS_NUMBER, {"e164": e164})
 
 
 def find_number_destination(number: BusinessNumber) -> Destination | None:

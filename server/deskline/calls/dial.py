@@ -8,7 +8,7 @@ from deskline.calls.lines import select_line
 from deskline.calls.models import CallDirection, Channel, ChannelStatus, LegState, Party
 from deskline.calls.moves import get_movable_party, move_to_channel
 from deskline.calls.parties import MAX_CALLS_PER_USER, add_party, create_call
-from deskline.calls.queries import count_live_parties, find_party
+from deskline.calls.queries import count_live_parties, find_dialed_party
 from deskline.calls.routing import connect_destination
 from deskline.calls.values import Destination, ExternalDestination, Line
 from deskline.companies.models import User
@@ -23,11 +23,7 @@ MOVE_STAR_CODE = StarCode("*11", "")
 def dial_from_mobile(
     device: Device, text: str, caller_id: str | None, idempotency_key: str | None
 ) -> Party:
-    if idempotency_key and (
-        party := find_party(
-            Party.user_id == device.user_id, Party.idempotency_key == idempotency_key
-        )
-    ):
+    if idempotency_key and (party := find_dialed_party(device.user_id, idempotency_key)):
         return party
     line = select_line(device.user, caller_id)
     party = dial(device, get_or_create_mobile_channel(device), text, line)

@@ -3,19 +3,23 @@
 from collections.abc import Callable
 from typing import TypeVarTuple
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from deskline.calls import channel_events
 from deskline.calls.arrivals import handle_arrival
 from deskline.calls.automations import find_automation
 from deskline.calls.changes import change_calls, mark_changed
-from deskline.calls.models import Call, Channel, ChannelStatus, Leg, LegState, Party
-from deskline.calls.queries import IS_LIVE_CHANNEL, list_parties
+from deskline.calls.models import Call, Channel, ChannelStatus
+from deskline.calls.queries import IS_LIVE_CHANNEL, list_channel_parties
 from deskline.calls.signals import recording_finished
 from deskline.core.database import db
 from deskline.gateways import telephony
 
 Arguments = TypeVarTuple("Arguments")
+
+_LIVE_CHANNEL_IDS = select(Channel.id, Channel.company_id).where(
+    Channel.engine_id == bindparam("engine_id"), IS_LIVE_CHANNEL
+)
 
 
 def handle_event(event: telephony.TelephonyEvent) -> None:
@@ -44,18 +48,11 @@ def handle_event(event: telephony.TelephonyEvent) -> None:
 def _change_channel(
     engine_id: str, handler: Callable[[Channel, *Arguments], None], *arguments: *Arguments
 ) -> None:
-    row = db.session.execute(
-        select(Channel.id, Channel.company_id).where(
-            Channel.engine_id == engine_id, IS_LIVE_CHANNEL
-        )
-    ).first()
+    row = db.session.execute(_LIVE_CHANNEL_IDS, {"engine_id": engine_id}).first()
     if row is None:
         return
     with change_calls(row.company_id):
-        # One query loads the channel together with its calls.
-        parties = list_parties(
-            Party.legs.any((Leg.channel_id == row.id) & (Leg.state != LegState.ENDED))
-        )
+        parties = list_channel_parties(row.id)
         channel = db.session.get_one(Channel, row.id)
         if parties and channel.status is not ChannelStatus.ENDED:
             handler(channel, *arguments)

@@ -2,7 +2,7 @@
 
 import logging
 
-from sqlalchemy import func, select, update
+from sqlalchemy import Integer, bindparam, func, select, update
 from sqlalchemy.orm import joinedload
 
 from deskline.calls.models import Call, Channel, ChannelKind, ChannelStatus
@@ -20,50 +20,78 @@ from deskline.gateways.telephony import (
 
 logger = logging.getLogger(__name__)
 
+_CHANGED_CHANNELS = (
+    select(Channel)
+    .where(Channel.version > Channel.applied_version)
+    .options(joinedload(Channel.device))
+    .execution_options(populate_existing=True)
+)
+_UPDATE_CHANNEL = (
+    update(Channel)
+    .where(Channel.id == bindparam("channel_id"))
+    .execution_options(synchronize_session=False, dml_strategy="core_only")
+)
+_MARK_APPLIED = _UPDATE_CHANNEL.values(
+    applied_version=bindparam("new_version"),
+    applied_audio=bindparam("new_audio"),
+    needs_bridge_check=False,
+    pending_dtmf=func.substr(
+        Channel.pending_dtmf, bindparam("sent_digit_count", type_=Integer) + 1
+    ),
+)
+_MARK_FAILED = _UPDATE_CHANNEL.values(needs_bridge_check=True)
+_UNRELEASED_CALL_IDS = select(Call.id).where(Call.ended_at.is_not(None), ~Call.is_bridge_released)
+
 
 def reconcile_channels() -> None:
-    channels = db.session.scalars(
-        select(Channel)
-        .where(Channel.version > Channel.applied_version)
-        .options(joinedload(Channel.device))
-        .execution_options(populate_existing=True)
-    ).all()
+    channels = db.session.scalars(_CHANGED_CHANNELS).all()
     gateway = get_gateways().telephony
     needs_bridges = any(channel.needs_bridge_check for channel in channels)
     bridges = gateway.list_bridges() if needs_bridges else []
-    # Additions to a bridge come first, so the far end of a move is never alone in it.
-    channels = sorted(channels, key=lambda channel: channel.audio.bridge_id is None)
+    channels = sorted(channels, key=_get_command_order)
     results = [_reconcile_channel(gateway, channel, bridges) for channel in channels]
-    for channel, values in zip(channels, results, strict=True):
-        statement = update(Channel).where(Channel.id == channel.id).values(values)
-        db.session.execute(statement.execution_options(synchronize_session=False))
+    for channel, is_applied in zip(channels, results, strict=True):
+        _store_result(channel, is_applied=is_applied)
         # One row per commit: holding several row locks could deadlock with a request.
         db.session.commit()
 
 
 def release_bridges() -> None:
-    statement = select(Call.id).where(Call.ended_at.is_not(None), ~Call.is_bridge_released)
-    for call_id in db.session.scalars(statement).all():
+    for call_id in db.session.scalars(_UNRELEASED_CALL_IDS).all():
         get_gateways().telephony.destroy_bridge(str(call_id))
         db.session.execute(update(Call).where(Call.id == call_id).values(is_bridge_released=True))
         db.session.commit()
 
 
-def _reconcile_channel(
-    gateway: TelephonyGateway, channel: Channel, bridges: list[Bridge]
-) -> dict[str, object]:
-    """Return the column values that record the outcome."""
+def _get_command_order(channel: Channel) -> tuple[bool, bool]:
+    """Additions to a bridge come first, so the far end of a move is never alone in it.
+
+    Dialing comes next, because the caller's ringback can start while the far end is reached.
+    """
+    return channel.audio.bridge_id is None, channel.status is not ChannelStatus.DIALING
+
+
+def _reconcile_channel(gateway: TelephonyGateway, channel: Channel, bridges: list[Bridge]) -> bool:
+    """Return whether the engine took every command."""
     try:
         _apply_channel(gateway, channel, _find_bridge_id(channel, bridges))
     except TelephonyUnavailableError as error:
         logger.warning("Reconciling channel %s failed and will be retried: %s", channel.id, error)
-        return {"needs_bridge_check": True}
-    return {
-        "applied_version": channel.version,
-        "applied_audio": channel.audio,
-        "needs_bridge_check": False,
-        "pending_dtmf": func.substr(Channel.pending_dtmf, len(channel.pending_dtmf) + 1),
+        return False
+    return True
+
+
+def _store_result(channel: Channel, *, is_applied: bool) -> None:
+    if not is_applied:
+        db.session.execute(_MARK_FAILED, {"channel_id": channel.id})
+        return
+    parameters = {
+        "channel_id": channel.id,
+        "new_version": channel.version,
+        "new_audio": channel.audio,
+        "sent_digit_count": len(channel.pending_dtmf),
     }
+    db.session.execute(_MARK_APPLIED, parameters)
 
 
 def _find_bridge_id(channel: Channel, bridges: list[Bridge]) -> str | None:

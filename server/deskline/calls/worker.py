@@ -32,6 +32,8 @@ logger = logging.getLogger(__name__)
 Result = TypeVar("Result")
 
 POLL_INTERVAL_SEC = 0.25
+# Events take priority over deadlines for this long.
+MAX_POLL_DELAY_SEC = 1
 AUDIT_INTERVAL_SEC = 5
 ENGINE_TIMEOUT_SEC = 30
 
@@ -109,7 +111,8 @@ class CallWorker:
         while all(thread.is_alive() for thread in threads):
             with suppress(Empty):
                 self._inbox.get(timeout=POLL_INTERVAL_SEC)()
-            if time.monotonic() >= poll_time:
+            poll_delay_sec = 0 if self._inbox.empty() else MAX_POLL_DELAY_SEC
+            if time.monotonic() >= poll_time + poll_delay_sec:
                 self.process_deadlines()
                 poll_time = time.monotonic() + POLL_INTERVAL_SEC
             if time.monotonic() >= audit_time and self._inbox.empty():

@@ -23,6 +23,9 @@ _QUERIES_BY_FILTER = {
     "all": KeysetQuery(_OWN_RECORDS, CallRecord.started_at),
     "missed": KeysetQuery(_OWN_RECORDS.where(_IS_MISSED), CallRecord.started_at),
 }
+_CALL_RECORD = select(CallRecord).filter_by(
+    call_id=bindparam("call_id"), user_id=bindparam("user_id")
+)
 
 
 def list_records(user_id: UUID, query: HistoryQuery) -> CallRecordPage:
@@ -70,4 +73,4 @@ def mark_voicemail_left(call_id: UUID, user_id: UUID) -> None:
 
 
 def _find_record(call_id: UUID, user_id: UUID) -> CallRecord | None:
-    return db.session.scalar(select(CallRecord).filter_by(call_id=call_id, user_id=user_id))
+    return db.session.scalar(_CALL_RECORD, {"call_id": call_id, "user_id": user_id})

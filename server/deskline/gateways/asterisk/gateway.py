@@ -21,10 +21,12 @@ from deskline.gateways.telephony import (
     Bridge,
     CallerId,
     Channel,
+    ChannelArrived,
     ChannelAudioStarted,
     ChannelEnded,
     ChannelState,
     Destination,
+    EngineConnected,
     HangupCause,
     PlaybackFinished,
     TelephonyEvent,
@@ -43,6 +45,7 @@ class AsteriskGateway(AsteriskEndpoints, AsteriskPlaybacks, AsteriskRecordings):
         self._client = AriClient(url, username, password)
         self._event_stream = AriEventStream(self._client, url, username, password)
         self._watched_channel_ids: set[str] = set()
+        self._unplayed_channel_ids = set()
 
     def receive_event(self, timeout_sec: float) -> TelephonyEvent | None:
         deadline = time.monotonic() + timeout_sec
@@ -87,6 +90,7 @@ class AsteriskGateway(AsteriskEndpoints, AsteriskPlaybacks, AsteriskRecordings):
             self._event_stream.add_event(ChannelEnded(channel_id, HangupCause.UNAVAILABLE))
             return
         if is_created:
+            self._unplayed_channel_ids.add(channel_id)
             self._dial_channel(channel_id)
 
     def ring_channel(self, channel_id: str) -> None:
@@ -153,9 +157,16 @@ class AsteriskGateway(AsteriskEndpoints, AsteriskPlaybacks, AsteriskRecordings):
                 self._event_stream.add_event(ChannelAudioStarted(channel_id))
 
     def _resolve_event(self, event: TelephonyEvent) -> TelephonyEvent | None:
-        if isinstance(event, ChannelEnded):
-            self._set_latest_ari_id(event.channel_id, None)
-        return self._resolve_playback_event(event) if isinstance(event, PlaybackFinished) else event
+        match event:
+            case EngineConnected():
+                self._unplayed_channel_ids.clear()
+            case ChannelArrived(channel_id):
+                self._unplayed_channel_ids.add(channel_id)
+            case ChannelEnded(channel_id):
+                self._forget_channel(channel_id)
+            case PlaybackFinished():
+                return self._resolve_playback_event(event)
+        return event
 
     def _dial_channel(self, channel_id: str) -> None:
         # A new channel enters the application on its own thread, and ARI returns 409 until then.

@@ -17,6 +17,8 @@ class AsteriskPlaybacks:
 
     _client: AriClient
     _event_stream: AriEventStream
+    # New channels that have played nothing, and so have no variable to read or to delete.
+    _unplayed_channel_ids: set[str]
 
     def play_audio(
         self, channel_id: str, playback_id: str, url: str, *, loop: bool = False
@@ -32,6 +34,7 @@ class AsteriskPlaybacks:
             self._client.send_command("DELETE", f"/playbacks/{latest_ari_id}")
         ari_id = f"{playback_id}{_NONCE_SEPARATOR}{uuid.uuid4().hex[:8]}"
         media = [f"sound:{url}"] * (_LOOP_REPEAT_COUNT if loop else 1)
+        self._unplayed_channel_ids.discard(channel_id)
         self._set_latest_ari_id(channel_id, ari_id)
         path = f"/channels/{channel_id}/play/{ari_id}"
         if self._client.send_command("POST", path, body={"media": media}) is None:
@@ -52,11 +55,18 @@ class AsteriskPlaybacks:
             return None
         return PlaybackFinished(event.channel_id, _strip_nonce(event.playback_id))
 
+    def _forget_channel(self, channel_id: str) -> None:
+        if channel_id not in self._unplayed_channel_ids:
+            self._set_latest_ari_id(channel_id, None)
+        self._unplayed_channel_ids.discard(channel_id)
+
     def _is_playing(self, ari_id: str) -> bool:
         playback = self._client.find_object(f"/playbacks/{ari_id}")
         return playback is not None and playback["state"] not in ("done", "failed")
 
     def _get_latest_ari_id(self, channel_id: str) -> str:
+        if channel_id in self._unplayed_channel_ids:
+            return ""
         params = {"variable": _get_variable_name(channel_id)}
         return str(self._client.send_request("GET", "/asterisk/variable", params).json()["value"])
 

@@ -29,7 +29,11 @@ class AppPhone(Listener):
         self._screenshot_path = directory / f"app-{tone}.png"
         self._browser = playwright.chromium.launch(
             executable_path=shutil.which("chromium"),
-            args=[*CHROMIUM_ARGUMENTS, *browser_arguments, f"--use-file-for-fake-audio-capture={tone_path}"],
+            args=[
+                *CHROMIUM_ARGUMENTS,
+                *browser_arguments,
+                f"--use-file-for-fake-audio-capture={tone_path}",
+            ],
         )
         storage = {"dev.apiUrl": API_URL, "dev.session": json.dumps(session)}
         entries = [{"name": name, "value": value} for name, value in storage.items()]
