@@ -16,12 +16,12 @@ function useCallScreenRequest(): void {
 
   useEffect(() => {
     if (!isRequested) return;
-    useCallStore.setState({ isCallScreenRequested: false });
     Keyboard.dismiss();
     resolveDialog(false);
-    if (pathname === '/dialer') router.replace('/call');
+    if (pathname === '/call') useCallStore.setState({ isCallScreenRequested: false });
+    else if (pathname === '/dialer') router.replace('/call');
     else if (pathname.startsWith('/call/')) router.dismissTo('/call');
-    else if (pathname !== '/call') router.push('/call');
+    else router.push('/call');
   }, [isRequested, pathname]);
 }
 

@@ -3,7 +3,8 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { Text } from 'react-native';
 
-import { useCallStore } from '@/calls/state/callStore';
+import { applyCall, useCallStore } from '@/calls/state/callStore';
+import { createCall } from '@/testing/calls/factories';
 import { establishCall, startCallService } from '@/testing/calls/service';
 import { pressButton } from '@/testing/interactions';
 import { renderRoutes } from '@/testing/render';
@@ -44,6 +45,26 @@ test('the banner leads from a screen outside the tabs to the call, which has non
 
   expect(screen.getByText('Active Call')).toBeOnTheScreen();
   expect(screen.queryByRole('button', BANNER)).toBeNull();
+});
+
+test('a dialed call has no banner before Active Call opens', async () => {
+  renderApp('/settings/profile');
+
+  await act(async () => {
+    useCallStore.setState({ pendingJoinCount: 1 });
+    applyCall(createCall({ state: 'dialing' }));
+  });
+
+  expect(screen.queryByRole('button', BANNER)).toBeNull();
+});
+
+test('the banner appears when the user leaves Active Call', async () => {
+  renderApp('/settings/profile');
+  await establishCall();
+
+  await act(async () => router.back());
+
+  expect(screen.getByRole('button', BANNER)).toBeOnTheScreen();
 });
 
 test('an open sheet does not cover the next screen', async () => {

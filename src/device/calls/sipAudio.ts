@@ -46,11 +46,18 @@ class SipAudioSession implements CallAudioSession {
   }
 
   private async start(): Promise<void> {
+    const [userAgent] = await Promise.all([this.connectUserAgent(), this.openMicrophone()]);
+    if (this.microphone) this.sendInvite(userAgent, this.microphone);
+  }
+
+  private async openMicrophone(): Promise<void> {
     const microphone = await this.platform.openMicrophone();
     if (this.isClosed) return this.platform.closeMicrophone(microphone);
     this.microphone = microphone;
     this.setMuted(this.isMuted);
+  }
 
+  private connectUserAgent(): Promise<UA> {
     const userAgent = new UA({
       sockets: [new WebSocketInterface(this.join.websocketUrl)],
       uri: this.join.sipUri,
@@ -60,13 +67,14 @@ class SipAudioSession implements CallAudioSession {
       session_timers: false,
     });
     this.userAgent = userAgent;
-    userAgent.once('connected', () => this.sendInvite(userAgent, microphone));
     userAgent.on('disconnected', this.reportLost);
-    userAgent.start();
+    return new Promise((resolve) => {
+      userAgent.once('connected', () => resolve(userAgent));
+      userAgent.start();
+    });
   }
 
   private sendInvite(userAgent: UA, microphone: MediaStream): void {
-    if (this.isClosed) return;
     userAgent.call(this.join.uri, {
       mediaStream: microphone,
       pcConfig: { iceServers: this.join.iceServers.map(toIceServer) },
