@@ -78,7 +78,7 @@ export function RecorderPage(props: RecorderPageProps): ReactElement {
   useAndroidBack(leaveNameStep, isNaming);
 
   async function closePage(): Promise<void> {
-    if (recording.status === 'recording') await controls.stop();
+    if (recording.status === 'recording') await controls.stopRecording();
     navigateBack();
   }
 

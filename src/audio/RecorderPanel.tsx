@@ -4,7 +4,7 @@ import { MicrophoneIcon } from 'phosphor-react-native/src/icons/Microphone';
 import { RecordIcon } from 'phosphor-react-native/src/icons/Record';
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { formatTimer } from '@/format/duration';
 import { Card } from '@/ui/Card';
@@ -12,6 +12,7 @@ import { Chip } from '@/ui/Chip';
 import { Column, Row } from '@/ui/Flex';
 import { IconButton } from '@/ui/IconButton';
 import { Text } from '@/ui/Text';
+import { useIsShortWindow } from '@/ui/useIsShortWindow';
 import { Waveform } from '@/ui/Waveform';
 
 import { PlayButton } from './PlayButton';
@@ -28,8 +29,6 @@ interface RecorderPanelProps {
   disabled: boolean;
 }
 
-const SHORT_WINDOW_HEIGHT = 700;
-
 function getStatusChip(recording: Recording): ComponentProps<typeof Chip> {
   if (recording.status === 'idle' || recording.status === 'starting') {
     return { label: 'Ready to record', tone: 'neutral', icon: MicrophoneIcon };
@@ -44,7 +43,7 @@ export function RecorderPanel(props: RecorderPanelProps): ReactElement {
   const { controls, playback, prompt, disabled } = props;
   const { recording } = controls;
   const { status, durationSec, amplitudes, file } = recording;
-  const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isShort = useIsShortWindow();
   const isRecording = status === 'recording' || status === 'stopping';
   const totalSec = file ? Math.round(durationSec) : MAX_RECORDING_SEC;
   const hint = getSavableFile(recording)
@@ -87,12 +86,12 @@ export function RecorderPanel(props: RecorderPanelProps): ReactElement {
           weight="regular"
           disabled={!file}
           style={styles.sideButton}
-          onPress={controls.discard}
+          onPress={controls.discardRecording}
         />
         <RecordButton
           isRecording={isRecording}
           disabled={status !== 'recording' && (disabled || status !== 'idle')}
-          onPress={isRecording ? controls.stop : controls.start}
+          onPress={isRecording ? controls.stopRecording : controls.startRecording}
         />
         <PlayButton
           playback={playback}

@@ -8,7 +8,7 @@ export const MAX_RECORDING_SEC = 120;
 const NOISE_FLOOR_DB = -55;
 
 export interface Recording {
-  /** Unique to each take; the idempotency key of its upload. */
+  /** Unique to each recording; the idempotency key of its upload. */
   id: string;
   status: 'idle' | 'starting' | 'recording' | 'stopping' | 'recorded';
   durationSec: number;

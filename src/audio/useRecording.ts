@@ -23,9 +23,9 @@ const AUTO_STOP_SEC = MAX_RECORDING_SEC - 0.4;
 export interface RecordingControls {
   recording: Recording;
   isBlockedByCall: boolean;
-  start: () => Promise<void>;
-  stop: () => Promise<void>;
-  discard: () => void;
+  startRecording: () => Promise<void>;
+  stopRecording: () => Promise<void>;
+  discardRecording: () => void;
 }
 
 export function useRecording(): RecordingControls {
@@ -35,45 +35,48 @@ export function useRecording(): RecordingControls {
   const isBlockedByCall = useCallStore(selectIsCallUsingAudio);
   const isFocused = useIsFocused();
   const { status, file } = recording;
-  const update = (changes: Partial<Recording>) => setRecording((old) => ({ ...old, ...changes }));
+  const updateRecording = (changes: Partial<Recording>) =>
+    setRecording((old) => ({ ...old, ...changes }));
 
-  function discard(): void {
+  function discardRecording(): void {
     stopPlayback();
     setRecording(EMPTY_RECORDING);
   }
 
   function reportFailure(): void {
-    discard();
+    discardRecording();
     showToast({ message: "Couldn't record. Try again.", tone: 'danger' });
   }
 
-  async function start(): Promise<void> {
+  async function startRecording(): Promise<void> {
     const permission = await requestPermission('microphone', microphone);
     if (permission !== 'granted' || isCallUsingAudio()) return;
     stopPlayback();
     setRecording({ ...EMPTY_RECORDING, id: randomUUID(), status: 'starting' });
     try {
       await audioSession.configure('recording');
-      if (isCallUsingAudio()) return discard();
+      if (isCallUsingAudio()) return discardRecording();
       await recorder.start();
-      update({ status: 'recording' });
+      updateRecording({ status: 'recording' });
     } catch {
       reportFailure();
     }
   }
 
-  async function stop(): Promise<void> {
-    update({ status: 'stopping' });
-    await recorder.stop().then((file) => update({ status: 'recorded', file }), reportFailure);
+  async function stopRecording(): Promise<void> {
+    updateRecording({ status: 'stopping' });
+    await recorder
+      .stop()
+      .then((file) => updateRecording({ status: 'recorded', file }), reportFailure);
     releaseAudioSession();
   }
 
   const sampleRecorder = useEffectEvent(() => {
     const { durationSec, levelDb } = recorder.getStatus();
     const amplitudes = [...recording.amplitudes, convertLevelToAmplitude(levelDb)];
-    // The duration stands still while the system has paused the recorder.
-    if (durationSec > recording.durationSec) update({ durationSec, amplitudes });
-    if (durationSec >= AUTO_STOP_SEC || isBlockedByCall || !isFocused) void stop();
+    // The duration does not increase while the system has paused the recorder.
+    if (durationSec > recording.durationSec) updateRecording({ durationSec, amplitudes });
+    if (durationSec >= AUTO_STOP_SEC || isBlockedByCall || !isFocused) void stopRecording();
   });
 
   useEffect(() => {
@@ -85,5 +88,5 @@ export function useRecording(): RecordingControls {
   useEffect(() => (file ? () => deleteAudioFile(file) : undefined), [file, deleteAudioFile]);
   useEffect(() => releaseAudioSession, []);
 
-  return { recording, isBlockedByCall, start, stop, discard };
+  return { recording, isBlockedByCall, startRecording, stopRecording, discardRecording };
 }

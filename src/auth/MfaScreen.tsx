@@ -3,12 +3,11 @@ import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 
 import { formatTimer } from '@/format/duration';
 import { Button } from '@/ui/Button';
-import { CodeField } from '@/ui/CodeField';
+import { CODE_LENGTH, CodeField } from '@/ui/CodeField';
 import { Column } from '@/ui/Flex';
 import { Text } from '@/ui/Text';
 
 import { AuthStep } from './AuthStep';
-import { CODE_LENGTH } from './forms';
 import { useMfaChallenge } from './useMfaChallenge';
 
 type MfaParams = Record<'challengeId' | 'maskedEmail' | 'resendAfterSec', string>;

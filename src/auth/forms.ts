@@ -1,10 +1,10 @@
+import { CODE_LENGTH } from '@/ui/CodeField';
 import { requireText } from '@/ui/requireText';
 
 export type Account = { domain: string; userId: string };
 export type SignInValues = Account & { password: string };
 export type SetPasswordValues = Account & { code: string; newPassword: string };
 
-export const CODE_LENGTH = 6;
 export const MIN_PASSWORD_LENGTH = 10;
 const MAX_PASSWORD_LENGTH = 128;
 

@@ -15,10 +15,10 @@ export function useCountdown(initialSec: number) {
     return () => clearInterval(timer);
   }, [deadline]);
 
-  function restart(durationSec: number) {
+  function restartCountdown(durationSec: number) {
     setDeadline(getDeadline(durationSec));
     setRemainingSec(durationSec);
   }
 
-  return { remainingSec, restart };
+  return { remainingSec, restartCountdown };
 }

@@ -32,7 +32,7 @@ export function useMfaChallenge(challengeId: string, resendAfterSec: number) {
     successMessage: 'We sent you a new code.',
     onSuccess(challenge) {
       changeCode('');
-      resendDelay.restart(challenge.resendAfterSec);
+      resendDelay.restartCountdown(challenge.resendAfterSec);
     },
     onError(error) {
       if (hasErrorCode(error, 'challenge_expired')) router.dismissTo('/sign-in');

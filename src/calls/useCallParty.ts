@@ -1,4 +1,5 @@
 import { useRemoteParty } from '@/contacts/names';
+import { getFirstName } from '@/format/name';
 
 import type { Call } from './state/callStore';
 import { isConference } from './state/selectors';
@@ -19,6 +20,6 @@ export function useCallParty(call: Call): CallParty {
     const partyCount = `${call.participants.length} parties`;
     return { title: 'Conference', shortTitle: 'everyone', name, detail: partyCount, isGroup: true };
   }
-  const shortTitle = name?.split(' ')[0] ?? title;
+  const shortTitle = name ? getFirstName(name) : title;
   return { title, shortTitle, name, detail: name ? detail : null, isGroup: false };
 }

@@ -7,6 +7,7 @@ import { PlayButton } from '@/audio/PlayButton';
 import { TrackDetails } from '@/audio/TrackDetails';
 import { usePlayback } from '@/audio/usePlayback';
 import { formatTimer } from '@/format/duration';
+import { formatFileSize } from '@/format/fileSize';
 import { confirmAction } from '@/ui/dialog';
 import { IconButton } from '@/ui/IconButton';
 import { MenuRow } from '@/ui/MenuRow';
@@ -14,7 +15,6 @@ import { SelectionMark } from '@/ui/SelectionMark';
 import { MIN_TOUCH_SIZE } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 
-import { formatFileSize } from './fileSize';
 import { deleteHoldMusic, getHoldMusicTrack, type HoldMusic, selectHoldMusic } from './queries';
 
 export function HoldMusicRow({ music }: { music: HoldMusic }): ReactElement {
@@ -34,7 +34,7 @@ export function HoldMusicRow({ music }: { music: HoldMusic }): ReactElement {
     sizeBytes ? formatFileSize(sizeBytes) : null,
   ];
 
-  function select(): void {
+  function selectTrack(): void {
     if (!selected) selection.mutate(id);
   }
 
@@ -69,12 +69,12 @@ export function HoldMusicRow({ music }: { music: HoldMusic }): ReactElement {
               onPress={confirmDeletion}
             />
           )}
-          <Touchable aria-hidden tabIndex={-1} haptic style={styles.mark} onPress={select}>
+          <Touchable aria-hidden tabIndex={-1} haptic style={styles.mark} onPress={selectTrack}>
             <SelectionMark selected={selected} />
           </Touchable>
         </>
       }
-      onPress={select}
+      onPress={selectTrack}
     />
   );
 }

@@ -5,10 +5,9 @@ import { refetchAfterLostResponse } from '@/api/queryUpdates';
 import { getAdapters } from '@/device/adapters';
 import type { PickedFile } from '@/device/audio/types';
 import type { LocalFile } from '@/device/uploads';
+import { MAX_UPLOAD_SIZE_BYTES } from '@/format/fileSize';
 import { getErrorMessage } from '@/ui/errorMessage';
 import { showToast } from '@/ui/toast';
-
-import { MAX_UPLOAD_SIZE_BYTES } from './fileSize';
 
 interface AudioUploadOptions {
   upload: (file: LocalFile, onProgress: (fraction: number) => void) => Promise<void>;

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { useCurrentUser } from '@/auth/currentUser';
 import { useStartCall } from '@/calls/useStartCall';
+import { isE164 } from '@/contacts/contact';
 import { getChatRoute, getTextRoute } from '@/contacts/messagingRoutes';
 import { useRemoteParty } from '@/contacts/names';
 import { Avatar } from '@/ui/Avatar';
@@ -17,7 +18,7 @@ import type { CallRecord } from './queries';
 
 function getMessageRoute(remote: string, userId: string | null): Href | null {
   if (userId) return getChatRoute(userId);
-  return remote.startsWith('+') ? getTextRoute(remote) : null;
+  return isE164(remote) ? getTextRoute(remote) : null;
 }
 
 export function CallDetailHeader({ record }: { record: CallRecord }): ReactElement {

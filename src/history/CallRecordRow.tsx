@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 
+import { isExtension } from '@/contacts/contact';
 import { useRemoteParty } from '@/contacts/names';
 import { formatTime } from '@/format/time';
 import { Avatar } from '@/ui/Avatar';
@@ -15,7 +16,7 @@ export const CallRecordRow = memo(function CallRecordRow({
   record: CallRecord;
 }): ReactElement {
   const { title, name, formattedNumber } = useRemoteParty(record.remote, record.remoteName);
-  const isNamedExtension = name !== null && /^\d+$/.test(record.remote);
+  const isNamedExtension = name !== null && isExtension(record.remote);
   return (
     <ListRow
       leading={<Avatar name={name} />}

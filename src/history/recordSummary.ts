@@ -2,6 +2,7 @@ import { ArrowDownLeftIcon } from 'phosphor-react-native/src/icons/ArrowDownLeft
 import { ArrowUpRightIcon } from 'phosphor-react-native/src/icons/ArrowUpRight';
 import { PhoneXIcon } from 'phosphor-react-native/src/icons/PhoneX';
 
+import { describeLine } from '@/calls/describeLine';
 import { formatDuration } from '@/format/duration';
 import { formatDay } from '@/format/time';
 
@@ -20,8 +21,7 @@ const UNANSWERED_LABELS: Partial<Record<CallRecord['endReason'], string>> = {
 
 function describeOutcome(record: CallRecord): string | null | undefined {
   if (record.direction === 'missed') {
-    if (record.hasVoicemail) return 'Left a voicemail';
-    return record.queueName ? `${record.queueName} queue` : record.lineLabel;
+    return record.hasVoicemail ? 'Left a voicemail' : describeLine(record);
   }
   if (record.durationSec > 0) return formatDuration(record.durationSec);
   return record.direction === 'out' ? UNANSWERED_LABELS[record.endReason] : null;

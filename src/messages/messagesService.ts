@@ -25,7 +25,7 @@ async function applyMessage(message: Message): Promise<void> {
   }
 }
 
-function start(): () => void {
+function startMessaging(): () => void {
   void useDraftStore.persist.rehydrate();
   const scheduleRefresh = debounce(refreshThreads, REFRESH_DELAY_MS, {
     maxWait: MAX_REFRESH_DELAY_MS,
@@ -44,10 +44,10 @@ function start(): () => void {
   );
 }
 
-async function clear(): Promise<void> {
+async function clearMessages(): Promise<void> {
   useOutboxStore.setState({ entries: [] });
   useDraftStore.setState({ drafts: {} });
   await getAdapters().imageStore.clear();
 }
 
-export const messagesService: SessionService = { start, clear };
+export const messagesService: SessionService = { start: startMessaging, clear: clearMessages };

@@ -1,6 +1,7 @@
 import { useCurrentUser } from '@/auth/currentUser';
 import { isE164 } from '@/contacts/contact';
 import { useRemotePartyResolver } from '@/contacts/names';
+import { getFirstName } from '@/format/name';
 
 import type { Thread } from './types';
 
@@ -11,10 +12,6 @@ export interface ThreadIdentity {
   /** The other member of a chat of two. */
   coworkerId: string | null;
   isGroup: boolean;
-}
-
-export function getFirstName(name: string): string {
-  return name.split(' ')[0] ?? name;
 }
 
 /** Returns a function that names a thread from the signed-in user's side. */

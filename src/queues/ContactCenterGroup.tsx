@@ -7,7 +7,7 @@ import { MenuGroup } from '@/ui/MenuGroup';
 import { MenuRow } from '@/ui/MenuRow';
 
 import { useQueues } from './queries';
-import { summarizeShift } from './queueList';
+import { summarizeAgentStatus } from './queueList';
 
 export function ContactCenterGroup(): ReactElement | null {
   const { contactCenterEnabled } = useCurrentUser();
@@ -18,7 +18,7 @@ export function ContactCenterGroup(): ReactElement | null {
       <MenuRow
         icon={HeadsetIcon}
         label="Queues"
-        value={list && summarizeShift(list)}
+        value={list && summarizeAgentStatus(list)}
         onPress={() => router.push('/queues')}
       />
     </MenuGroup>

@@ -12,7 +12,7 @@ import { spacing } from '@/ui/theme';
 import { useIsCompact } from '@/ui/useIsCompact';
 
 import { useSetSignedIn } from './mutations';
-import { QueueFigures } from './QueueFigures';
+import { QueueMetrics } from './QueueMetrics';
 import type { Queue } from './queueList';
 
 interface QueueCardProps {
@@ -47,7 +47,7 @@ export function QueueCard({ queue, isSignedIn }: QueueCardProps): ReactElement {
         />
       </Row>
       <Divider />
-      <QueueFigures queue={queue} isMuted={!isOn} />
+      <QueueMetrics queue={queue} isMuted={!isOn} />
     </Card>
   );
 }

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { createQueue, createQueueList } from '@/testing/queues';
 
-import { mergeNewer, summarizeShift } from './queueList';
+import { mergeNewer, summarizeAgentStatus } from './queueList';
 
 test('the highest version wins in any order of arrival', () => {
   const createList = (version: number) => createQueueList({ version }, [createQueue({ version })]);
@@ -30,5 +30,5 @@ test.each([
     createQueue({ id: 'billing' }),
   ];
 
-  expect(summarizeShift(createQueueList(status, queues))).toBe(expectedSummary);
+  expect(summarizeAgentStatus(createQueueList(status, queues))).toBe(expectedSummary);
 });

@@ -38,7 +38,7 @@ export function isLongWait(queue: Queue, waitSec: number): boolean {
 }
 
 /** "Ready · 4 waiting", counting the queues that the agent is signed in to. */
-export function summarizeShift({ items, agentStatus }: QueueList): string | undefined {
+export function summarizeAgentStatus({ items, agentStatus }: QueueList): string | undefined {
   if (!agentStatus?.assignedQueueIds.length) return undefined;
   if (agentStatus.signedInQueueIds.length === 0) return 'Signed out';
   const waitingCallCount = items

@@ -4,9 +4,7 @@ import type { TokenStorageAdapter } from '@/device/tokenStorage';
 import { createUploads } from '@/device/uploads';
 
 import { createTestAudioAdapters } from './audio';
-import { createTestCallAdapters } from './calls/adapters';
-
-const mockSubscription = () => jest.fn(() => jest.fn());
+import { createTestCallAdapters, mockSubscription } from './calls/adapters';
 
 const mockAsyncAction = () => jest.fn(async () => undefined);
 

@@ -15,7 +15,7 @@ interface CodeFieldProps {
   autoFocus?: boolean;
 }
 
-const CODE_LENGTH = 6;
+export const CODE_LENGTH = 6;
 
 /** Six boxes drawn under one transparent input, so that paste and autofill work. */
 export function CodeField({

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { IconButton, type IconButtonProps } from '@/ui/IconButton';
-
-import { useIsShortWindow } from './useIsShortWindow';
+import { useIsShortWindow } from '@/ui/useIsShortWindow';
 
 /** A round, captioned button that shares its Row equally. */
 export function CallControl(props: IconButtonProps): ReactElement {

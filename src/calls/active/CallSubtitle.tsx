@@ -10,12 +10,13 @@ import { Text } from '@/ui/Text';
 
 import type { CallStatus } from '../callStatus';
 import { CallStatusText } from '../CallStatusText';
+import { describeLine } from '../describeLine';
 import type { Call } from '../state/callStore';
 
 /** The business line or queue of `call`, followed by its number or by `status`. */
 export function CallSubtitle({ call, status }: { call: Call; status?: CallStatus }): ReactElement {
   const { region } = useCurrentUser().company;
-  const line = call.queueName ? `${call.queueName} queue` : call.lineLabel;
+  const line = describeLine(call);
   const number = line && formatPhoneNumber(call.callerIdUsed, region);
   return (
     <Row gap="xs" justify="center">

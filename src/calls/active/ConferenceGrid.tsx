@@ -25,7 +25,10 @@ export function ConferenceGrid({ call }: { call: Call }): ReactElement {
         <Text variant="control">{`${participants.length} of ${MAX_PARTY_COUNT} parties`}</Text>
         <Row gap="xs" aria-hidden>
           {Array.from({ length: MAX_PARTY_COUNT }, (_, index) => (
-            <View key={index} style={[styles.seat, index < participants.length && styles.taken]} />
+            <View
+              key={index}
+              style={[styles.slot, index < participants.length && styles.filledSlot]}
+            />
           ))}
         </Row>
       </Row>
@@ -48,6 +51,6 @@ export function ConferenceGrid({ call }: { call: Call }): ReactElement {
 
 const useStyles = createStyles((theme) => ({
   fill: { flexGrow: 1 },
-  seat: { width: 16, height: 6, borderRadius: radii.full, backgroundColor: theme.colors.border },
-  taken: { backgroundColor: theme.tones.accent.solid },
+  slot: { width: 16, height: 6, borderRadius: radii.full, backgroundColor: theme.colors.border },
+  filledSlot: { backgroundColor: theme.tones.accent.solid },
 }));

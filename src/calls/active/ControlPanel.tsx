@@ -4,8 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '@/ui/Flex';
 import { SurfaceContext } from '@/ui/surface';
 import { createStyles, radii, spacing } from '@/ui/theme';
-
-import { useIsShortWindow } from './useIsShortWindow';
+import { useIsShortWindow } from '@/ui/useIsShortWindow';
 
 export function ControlPanel({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();

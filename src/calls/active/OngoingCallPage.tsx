@@ -11,7 +11,7 @@ import { isConference, selectBackgroundCall } from '../state/selectors';
 import { useHasLiveCall } from '../useHasLiveCall';
 import { canSendDtmf } from './callAbilities';
 import { CallControls } from './CallControls';
-import { CallStage } from './CallStage';
+import { CallOverview } from './CallOverview';
 import { CallSubtitle } from './CallSubtitle';
 import { InCallKeypad } from './InCallKeypad';
 import { OtherDeviceControls } from './OtherDeviceControls';
@@ -61,7 +61,7 @@ export function OngoingCallPage({ call }: { call: Call }): ReactElement {
         {isKeypadOpen ? (
           <InCallKeypad call={call} status={status} />
         ) : (
-          <CallStage call={call} heldCall={heldCall} status={status} />
+          <CallOverview call={call} heldCall={heldCall} status={status} />
         )}
       </ScrollView>
       {renderControls()}

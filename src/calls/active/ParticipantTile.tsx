@@ -10,10 +10,10 @@ import { Column } from '@/ui/Flex';
 import { IconButton } from '@/ui/IconButton';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
+import { useIsShortWindow } from '@/ui/useIsShortWindow';
 
 import { removeParticipant } from '../actions/controlCall';
 import type { Call } from '../state/callStore';
-import { useIsShortWindow } from './useIsShortWindow';
 
 interface ParticipantTileProps {
   callId: string;

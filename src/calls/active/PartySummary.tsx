@@ -4,12 +4,12 @@ import { StyleSheet } from 'react-native';
 import { Avatar } from '@/ui/Avatar';
 import { Column } from '@/ui/Flex';
 import { Text } from '@/ui/Text';
+import { useIsShortWindow } from '@/ui/useIsShortWindow';
 
 import type { CallStatus } from '../callStatus';
 import { CallStatusText } from '../CallStatusText';
 import type { Call } from '../state/callStore';
 import { useCallParty } from '../useCallParty';
-import { useIsShortWindow } from './useIsShortWindow';
 
 interface PartySummaryProps {
   call: Call;

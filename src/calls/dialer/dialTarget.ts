@@ -1,6 +1,7 @@
-import { AsYouType, isSupportedCountry, parseDigits } from 'libphonenumber-js/min';
+import { AsYouType, parseDigits } from 'libphonenumber-js/min';
 
-import { parsePhoneNumber } from '@/format/phoneNumber';
+import { isExtension } from '@/contacts/contact';
+import { parsePhoneNumber, toDefaultCountry } from '@/format/phoneNumber';
 
 export interface DialTarget {
   kind: 'emergency' | 'starCode' | 'extension' | 'number';
@@ -13,7 +14,6 @@ export interface DialPlan {
 }
 
 const MAX_INPUT_LENGTH = 32;
-const EXTENSION_PATTERN = /^\d{2,6}$/;
 // Applies until the signed-in user is loaded.
 const DEFAULT_DIAL_PLAN: DialPlan = { region: '', emergencyNumbers: ['911', '112'] };
 
@@ -32,7 +32,7 @@ export function parseDialTarget(text: string, dialPlan = DEFAULT_DIAL_PLAN): Dia
   const input = toDialInput(text, dialPlan.region);
   if (dialPlan.emergencyNumbers.includes(input)) return { kind: 'emergency', value: input };
   if (input.startsWith('*')) return { kind: 'starCode', value: input };
-  if (EXTENSION_PATTERN.test(input)) return { kind: 'extension', value: input };
+  if (isExtension(input)) return { kind: 'extension', value: input };
   const number = /^\+?\d+$/.test(input) ? parsePhoneNumber(input, dialPlan.region) : null;
   return number ? { kind: 'number', value: number } : null;
 }
@@ -40,5 +40,5 @@ export function parseDialTarget(text: string, dialPlan = DEFAULT_DIAL_PLAN): Dia
 /** Groups the digits of a phone number as it is typed. Extensions and star codes stay as typed. */
 export function formatDialInput(input: string, region: string): string {
   if (!/^(\+\d+|\d{7,})$/.test(input)) return input;
-  return new AsYouType(isSupportedCountry(region) ? region : undefined).input(input);
+  return new AsYouType(toDefaultCountry(region)).input(input);
 }

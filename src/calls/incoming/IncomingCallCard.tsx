@@ -15,6 +15,7 @@ import { useAnnouncement } from '@/ui/useAnnouncement';
 
 import { answerCall } from '../actions/answerCall';
 import { declineCall } from '../actions/endCall';
+import { describeLine } from '../describeLine';
 import type { Call } from '../state/callStore';
 import { useCallParty } from '../useCallParty';
 import { useHasLiveCall } from '../useHasLiveCall';
@@ -28,11 +29,12 @@ export function IncomingCallCard({ call }: { call: Call }): ReactElement {
   const isWaiting = useHasLiveCall();
   const { isPending, runAction } = usePendingAction();
   const heading = isWaiting ? 'Call waiting' : 'Incoming call';
-  const line = call.queueName ? `${call.queueName} queue` : call.lineLabel;
+  const line = describeLine(call);
   useAnnouncement(`${heading} from ${title}`);
 
-  const decline = () => void declineCall(call.id);
-  const answer = (endCurrent: boolean) => runAction(() => answerCall(call.id, { endCurrent }));
+  const handleDecline = () => void declineCall(call.id);
+  const handleAnswer = (endCurrent: boolean) =>
+    runAction(() => answerCall(call.id, { endCurrent }));
 
   return (
     <Animated.View entering={FadeIn.duration(FADE_TIMING.duration)} style={[styles.host, { top }]}>
@@ -54,7 +56,11 @@ export function IncomingCallCard({ call }: { call: Call }): ReactElement {
           </Column>
         </Row>
         {isWaiting ? (
-          <CallWaitingActions disabled={isPending} onAnswer={answer} onDecline={decline} />
+          <CallWaitingActions
+            disabled={isPending}
+            onAnswer={handleAnswer}
+            onDecline={handleDecline}
+          />
         ) : (
           <Row gap="md">
             <Button
@@ -63,7 +69,7 @@ export function IncomingCallCard({ call }: { call: Call }): ReactElement {
               label="Decline"
               tone="danger"
               icon={PhoneDisconnectIcon}
-              onPress={decline}
+              onPress={handleDecline}
             />
             <Button
               flex
@@ -72,7 +78,7 @@ export function IncomingCallCard({ call }: { call: Call }): ReactElement {
               tone="success"
               icon={PhoneIcon}
               loading={isPending}
-              onPress={() => answer(false)}
+              onPress={() => handleAnswer(false)}
             />
           </Row>
         )}

@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getAdapters } from '@/device/adapters';
+import { pressButton } from '@/testing/interactions';
 import { createThread } from '@/testing/messages';
 import { renderScreen } from '@/testing/render';
 
@@ -9,11 +10,6 @@ import { useOutboxStore } from '../outbox/outboxStore';
 import { Composer } from './Composer';
 
 const typeText = (text: string) => fireEvent.changeText(screen.getByLabelText('Message'), text);
-
-async function pressButton(name: string): Promise<void> {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 async function chooseImage(sizeBytes: number): Promise<void> {
   const image = { uri: 'file:///photo.heic', width: 4, height: 3, sizeBytes };

@@ -3,12 +3,12 @@ import { randomUUID } from 'expo-crypto';
 import { getAdapters } from '@/device/adapters';
 import { ensurePermission } from '@/device/ensurePermission';
 import type { ImageSource } from '@/device/imagePicker';
+import { MAX_UPLOAD_SIZE_BYTES } from '@/format/fileSize';
 import { showToast } from '@/ui/toast';
 
 import { updateDraft, useDraftStore } from '../drafts';
 import type { StoredImage } from '../types';
 
-const MAX_IMAGE_SIZE_BYTES = 10 * 1024 * 1024;
 const CAMERA_REASON = 'Deskline needs the camera to take photos that you send in messages.';
 
 export function replaceDraftImage(threadId: string, image: StoredImage | undefined): void {
@@ -24,7 +24,7 @@ export async function attachImage(threadId: string, source: ImageSource): Promis
   try {
     const image = await imagePicker.pickImage(source);
     if (!image) return;
-    if ((image.sizeBytes ?? 0) > MAX_IMAGE_SIZE_BYTES) {
+    if ((image.sizeBytes ?? 0) > MAX_UPLOAD_SIZE_BYTES) {
       const message = 'This photo is larger than 10 MB. Choose a smaller one.';
       return showToast({ message, tone: 'danger' });
     }

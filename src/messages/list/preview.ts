@@ -1,6 +1,7 @@
+import { getFirstName } from '@/format/name';
+
 import type { Draft } from '../drafts';
 import type { OutboxEntry } from '../outbox/outboxStore';
-import { getFirstName } from '../threadIdentity';
 import type { Meeting, Message, Thread } from '../types';
 
 export interface Preview {

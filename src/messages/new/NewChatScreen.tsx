@@ -4,6 +4,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 
 import { useApiMutation } from '@/api/useApiMutation';
 import { ContactPicker, type PickerTarget } from '@/contacts/ContactPicker';
+import { getFirstName } from '@/format/name';
 import { Button } from '@/ui/Button';
 import { Page } from '@/ui/Page';
 import { QueryState } from '@/ui/QueryState';
@@ -12,7 +13,6 @@ import { TextField } from '@/ui/TextField';
 import { showToast } from '@/ui/toast';
 import { useDiscardGuard } from '@/ui/useDiscardGuard';
 
-import { getFirstName } from '../threadIdentity';
 import { MAX_TITLE_LENGTH, openChat, useShowThread } from './openThread';
 
 const MAX_MEMBER_COUNT = 50;

@@ -4,12 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { isE164 } from '@/contacts/contact';
+import { getFirstName } from '@/format/name';
 import { Banner } from '@/ui/Banner';
 import { spacing } from '@/ui/theme';
 import { useToastOffset } from '@/ui/toastPosition';
 
 import { Composer } from '../composer/Composer';
-import { getFirstName, type ThreadIdentity } from '../threadIdentity';
+import type { ThreadIdentity } from '../threadIdentity';
 import type { Thread } from '../types';
 
 const TOAST_CLEARANCE = 96;

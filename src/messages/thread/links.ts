@@ -1,5 +1,7 @@
-import { findPhoneNumbersInText, isSupportedCountry } from 'libphonenumber-js/min';
+import { findPhoneNumbersInText } from 'libphonenumber-js/min';
 import { find as findLinks } from 'linkifyjs';
+
+import { toDefaultCountry } from '@/format/phoneNumber';
 
 export interface TextSpan {
   text: string;
@@ -15,7 +17,7 @@ export function splitLinks(text: string, region: string): TextSpan[] {
     .filter(({ href }) => OPENABLE_URL_PATTERN.test(href))
     .map(({ start, end, href }) => ({ start, end, url: href }));
   const numbers = findPhoneNumbersInText(text, {
-    defaultCountry: isSupportedCountry(region) ? region : undefined,
+    defaultCountry: toDefaultCountry(region),
   }).map(({ startsAt, endsAt, number }) => ({
     start: startsAt,
     end: endsAt,

@@ -4,8 +4,9 @@ import { useCurrentUser } from '@/auth/currentUser';
 import { startCall } from '@/calls/actions/startCall';
 import { isE164 } from '@/contacts/contact';
 import { useCoworker } from '@/contacts/useCoworker';
+import { getFirstName } from '@/format/name';
 
-import { getFirstName, type ThreadIdentity } from '../threadIdentity';
+import type { ThreadIdentity } from '../threadIdentity';
 import type { Thread } from '../types';
 
 export interface CallAction {

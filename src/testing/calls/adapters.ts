@@ -6,7 +6,7 @@ import type {
   CallJoin,
 } from '@/device/calls/types';
 
-const mockSubscribe = () => jest.fn(() => jest.fn());
+export const mockSubscription = () => jest.fn(() => jest.fn());
 
 /** A phone with no system call screen and with microphone permission. */
 export function createTestCallAdapters(): CallAdapters {
@@ -21,10 +21,10 @@ export function createTestCallAdapters(): CallAdapters {
       reportEnded: jest.fn().mockResolvedValue(undefined),
       setMuted: jest.fn().mockResolvedValue(undefined),
       resume: jest.fn().mockResolvedValue(undefined),
-      subscribe: mockSubscribe(),
+      subscribe: mockSubscription(),
     },
-    voipToken: { get: jest.fn(() => null), subscribe: mockSubscribe() },
-    audioRoute: { setSpeakerOn: jest.fn(), subscribe: mockSubscribe() },
+    voipToken: { get: jest.fn(() => null), subscribe: mockSubscription() },
+    audioRoute: { setSpeakerOn: jest.fn(), subscribe: mockSubscription() },
     callAudio: { connect: jest.fn(() => ({ setMuted: jest.fn(), close: jest.fn() })) },
     microphone: {
       getPermission: jest.fn().mockResolvedValue('granted'),

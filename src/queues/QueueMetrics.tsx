@@ -11,20 +11,20 @@ import { type ColorName, createStyles, spacing } from '@/ui/theme';
 
 import { isLongWait, type Queue } from './queueList';
 
-// Three figures share one row, which must fit the narrowest phone.
+// Three metrics share one row, which must fit the narrowest phone.
 const MAX_FONT_SCALE = 1.3;
 
-export function QueueFigures({ queue, isMuted }: { queue: Queue; isMuted: boolean }): ReactElement {
+export function QueueMetrics({ queue, isMuted }: { queue: Queue; isMuted: boolean }): ReactElement {
   const styles = useStyles();
   const color = isMuted ? 'muted' : 'text';
   const agentCount = queue.agentIds.length;
   return (
     <Row align="stretch" gap="md" style={styles.row}>
-      <Figure label="Waiting" value={String(queue.waiting)} color={color} />
+      <Metric label="Waiting" value={String(queue.waiting)} color={color} />
       <Column style={styles.separator} />
       <LongestWait queue={queue} color={color} />
       <Column style={styles.separator} />
-      <Figure
+      <Metric
         label={agentCount === 1 ? 'Agent' : 'Agents'}
         value={String(agentCount)}
         color={color}
@@ -40,7 +40,7 @@ function LongestWait({ queue, color }: { queue: Queue; color: ColorName }): Reac
   const isLong = isLongWait(queue, waitSec);
   const spokenWait = formatDuration(waitSec) + (isLong ? ', long wait' : '');
   return (
-    <Figure
+    <Metric
       label="Longest wait"
       value={startTime ? formatTimer(waitSec) : '–'}
       spokenValue={startTime ? spokenWait : 'none'}
@@ -50,7 +50,7 @@ function LongestWait({ queue, color }: { queue: Queue; color: ColorName }): Reac
   );
 }
 
-interface FigureProps {
+interface MetricProps {
   label: string;
   value: string;
   spokenValue?: string;
@@ -58,7 +58,7 @@ interface FigureProps {
   isWide?: boolean;
 }
 
-function Figure({ label, value, spokenValue = value, color, isWide }: FigureProps): ReactElement {
+function Metric({ label, value, spokenValue = value, color, isWide }: MetricProps): ReactElement {
   const styles = useStyles();
   return (
     <Column
@@ -66,7 +66,7 @@ function Figure({ label, value, spokenValue = value, color, isWide }: FigureProp
       role="group"
       aria-label={`${label}: ${spokenValue}`}
       flex
-      style={isWide && styles.wideFigure}
+      style={isWide && styles.wideMetric}
     >
       <Row gap="xs">
         <Text variant="title" color={color} tabular maxFontSizeMultiplier={MAX_FONT_SCALE}>
@@ -84,5 +84,5 @@ function Figure({ label, value, spokenValue = value, color, isWide }: FigureProp
 const useStyles = createStyles((theme) => ({
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   separator: { width: 1, backgroundColor: theme.colors.border },
-  wideFigure: { minWidth: 104 },
+  wideMetric: { minWidth: 104 },
 }));

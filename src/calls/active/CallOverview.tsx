@@ -17,7 +17,7 @@ import { ConferenceGrid } from './ConferenceGrid';
 import { HeldCallCard } from './HeldCallCard';
 import { PartySummary } from './PartySummary';
 
-interface CallStageProps {
+interface CallOverviewProps {
   call: Call;
   heldCall: Call | undefined;
   status: CallStatus;
@@ -34,7 +34,7 @@ function getNotice(call: Call, audioStatus: AudioStatus): ComponentProps<typeof 
 }
 
 /** Everything between the header and the controls. */
-export function CallStage({ call, heldCall, status }: CallStageProps): ReactElement {
+export function CallOverview({ call, heldCall, status }: CallOverviewProps): ReactElement {
   const audioStatus = useCallStore((state) => state.audioStatus);
   const notice = getNotice(call, audioStatus);
 
