@@ -40,15 +40,19 @@ test('Retry after a lost response completes a deletion', async ({
 test('a slow save leaves a call that was answered meanwhile on screen', async ({
   signIn,
   company,
+  devConsole,
   phones,
 }) => {
   const { maya } = company.users;
   const { page } = await signIn(maya, { path: '/rules' });
+  await devConsole.pauseClock();
   await getButton(page, 'Create a rule').click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Lunch');
-  const releaseRequests = await delayRequests(page, 'POST', /\/rules$/);
-  await getButton(page, 'Save').click();
+  // The call rings first, so that the save stays well within the request timeout.
   const caller = await phones.callDirectLine(maya);
+  await expect(getButton(page, 'Answer')).toBeVisible();
+  const releaseRequests = await delayRequests(page, 'POST', /\/rules$/);
+  await getButton(page, 'Save').press('Enter');
   await getButton(page, 'Answer').click();
   await expectConnected(page);
 

@@ -1,23 +1,30 @@
+import type { Schemas } from '@/api/types';
+
 import { expect } from '../support/fixtures';
 import { getButton, signOut } from '../support/phone';
-import { callCustomer, CUSTOMER, expectConnected, test } from './support';
+import { CUSTOMER, expectConnected, getIncomingCard, test } from './support';
 
-test('an answered call connects, can be minimized, and leaves a timeline', async ({
+test('an answered call stays connected while it is minimized', async ({
+  incomingCall: { page, caller },
   company,
   phones,
-  signIn,
 }) => {
-  const { page } = await signIn(company.users.maya);
-  const caller = await phones.callDirectLine(company.users.maya);
-  await expect(page.getByRole('dialog', { name: 'Incoming call' })).toContainText(
-    CUSTOMER.formatted,
-  );
-
   await getButton(page, 'Answer').click();
-  await phones.expectToHear(caller, await phones.waitForMobile(company.users.maya));
+
   await getButton(page, 'Minimize').click();
+
+  await phones.expectToHear(caller, await phones.waitForMobile(company.users.maya));
   await page.getByRole('button', { name: 'Return to call' }).click();
   await expectConnected(page);
+});
+
+test("an answered call's timeline names this phone", async ({
+  incomingCall: { page, caller },
+  phones,
+}) => {
+  await getButton(page, 'Answer').click();
+  await expectConnected(page);
+
   await phones.hangUp(caller);
 
   await page.getByRole('button', { name: /\(202\) 555-0142.*Incoming/ }).click();
@@ -27,30 +34,23 @@ test('an answered call connects, can be minimized, and leaves a timeline', async
 });
 
 test('a call answered on the desk phone stops ringing and is not missed', async ({
-  company,
+  incomingCall: { page, caller },
   phones,
-  signIn,
 }) => {
-  const { page } = await signIn(company.users.maya);
-  const caller = await phones.callDirectLine(company.users.maya);
-  await expect(getButton(page, 'Answer')).toBeVisible();
-
   await phones.answer({ kind: 'desk' });
   await expect(page.getByRole('button', { name: 'On desk phone' })).toBeVisible();
-  await expect(getButton(page, 'Answer')).toBeHidden();
+  await expect(getIncomingCard(page)).toBeHidden();
+
   await phones.hangUp(caller);
 
   await expect(page.getByRole('button', { name: CUSTOMER.formatted })).toHaveText([/Incoming/]);
 });
 
 test('call waiting holds the first call, and Swap returns to it', async ({
+  activeCall: { page, customer, mobile },
   company,
   phones,
-  signIn,
 }) => {
-  const { page } = await signIn(company.users.maya);
-  const customer = await callCustomer(page, phones);
-  const mobile = await phones.waitForMobile(company.users.maya);
   const secondCaller = await phones.callDirectLine(company.users.maya, '+12025550177');
 
   await getButton(page, 'Hold and answer').click();
@@ -65,31 +65,28 @@ test('call waiting holds the first call, and Swap returns to it', async ({
 
 test('acceptance 12: a signed-out phone is not notified of calls', async ({
   company,
+  createApiClient,
   devConsole,
   phones,
   signIn,
 }) => {
   const { maya, aisha } = company.users;
   const { page, deviceId } = await signIn(maya);
-  const callExtension = () =>
-    devConsole.post('/dev/calls/desk', {
-      domain: company.domain,
-      extension: aisha.extension,
-      to: maya.extension,
-    });
-  const listRingPushes = async () =>
-    (await devConsole.listPushes({ deviceId })).filter(({ kind }) => kind === 'ring');
-  await callExtension();
-  await expect.poll(listRingPushes).toHaveLength(1);
-  await getButton(page, 'Decline').click();
-  await phones.waitForChannel({ kind: 'desk', number: maya.extension, state: 'ended' });
-
+  // The push to a phone that stays signed in shows that the call's pushes have been sent.
+  const otherPhone = await createApiClient(maya);
+  const { items: devices } = await otherPhone.get<Schemas['DeviceListSchema']>('/devices');
+  const otherDeviceId = devices.find(({ isCurrent }) => isCurrent)?.id ?? '';
+  const registration = { label: 'Other phone', platform: 'android', voipToken: otherDeviceId };
+  await otherPhone.put(`/devices/${otherDeviceId}`, registration);
   await signOut(page);
   await expect(getButton(page, 'Sign in')).toBeVisible();
-  const pushesBeforeCall = await devConsole.listPushes({ deviceId });
-  await callExtension();
 
-  await phones.waitForChannel({ kind: 'desk', number: maya.extension, state: 'ringing' });
-  expect(await devConsole.listPushes({ deviceId })).toEqual(pushesBeforeCall);
-  await expect(page.getByRole('dialog', { name: 'Incoming call' })).toBeHidden();
+  await devConsole.pauseClock();
+  await phones.callFromDesk(aisha, maya.extension);
+
+  await expect
+    .poll(() => devConsole.listPushes({ deviceId: otherDeviceId }))
+    .toMatchObject([{ kind: 'ring' }]);
+  expect(await devConsole.listPushes({ deviceId })).toEqual([]);
+  await expect(getIncomingCard(page)).toBeHidden();
 });

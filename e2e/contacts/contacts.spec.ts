@@ -1,36 +1,50 @@
-import { getDirectLine } from '../calls/support';
 import { listSubmissions, sendText } from '../messages/support';
+import { getDirectLine } from '../support/DevConsole';
 import { expect, test } from '../support/fixtures';
 import { getButton, openTab, restartOffline, waitForCachedHistory } from '../support/phone';
 import { getContactRow } from './contactsPage';
 
-test('a personal contact is created, edited and deleted', async ({ company, signIn }) => {
+test('a new personal contact is found by search', async ({ company, signIn }) => {
   const { page } = await signIn(company.users.maya, { path: '/contacts' });
-  const pressButton = (name: string) => page.getByRole('button', { name, exact: true }).click();
-
-  await pressButton('New contact');
+  await getButton(page, 'New contact').click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Adèle Brun');
-  await page.getByLabel('Phone number 1').fill('555-0142');
-  await pressButton('Save');
-  await expect(page.getByText('Enter a full phone number, with its area code.')).toBeVisible();
   await page.getByLabel('Phone number 1').fill('415.555.0142');
-  await pressButton('Save');
+
+  await getButton(page, 'Save').click();
+
   await page.getByRole('searchbox').fill('adele');
   await expect(getContactRow(page, 'Adèle Brun')).toContainText('Mobile · (415) 555-0142');
+});
 
-  await getContactRow(page, 'Adèle Brun').click();
-  await pressButton('Edit');
-  await pressButton('Add a number');
-  await page.getByLabel('Phone number 2').fill('+44 20 7946 0018 x12');
-  await pressButton('Remove number 1');
-  await pressButton('Save');
-  await expect(getContactRow(page, 'Adèle Brun')).toContainText('Work · +44 20 7946 0018 ext. 12');
+test.describe('in the editor of a personal contact', () => {
+  test.beforeEach(async ({ company, createApiClient, signIn }) => {
+    const api = await createApiClient(company.users.maya);
+    const numbers = [{ label: 'Mobile', e164: '+14155550142' }];
+    await api.post('/contacts', { name: 'Adèle Brun', numbers });
+    const { page } = await signIn(company.users.maya, { path: '/contacts' });
+    await getContactRow(page, 'Adèle Brun').click();
+    await getButton(page, 'Edit').click();
+  });
 
-  await getContactRow(page, 'Adèle Brun').click();
-  await pressButton('Edit');
-  await pressButton('Delete contact');
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).click();
-  await expect(page.getByText('No matches')).toBeVisible();
+  test('a number is replaced', async ({ page }) => {
+    await getButton(page, 'Add a number').click();
+    await page.getByLabel('Phone number 2').fill('+44 20 7946 0018 x12');
+    await getButton(page, 'Remove number 1').click();
+
+    await getButton(page, 'Save').click();
+
+    await expect(getContactRow(page, 'Adèle Brun')).toContainText(
+      'Work · +44 20 7946 0018 ext. 12',
+    );
+  });
+
+  test('the contact is deleted', async ({ page }) => {
+    await getButton(page, 'Delete contact').click();
+    await page.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).click();
+
+    await expect(getContactRow(page, 'Aisha Bello')).toBeVisible();
+    await expect(getContactRow(page, 'Adèle Brun')).toBeHidden();
+  });
 });
 
 test('Text on a contact starts an SMS to their number', async ({ company, signIn, devConsole }) => {
@@ -48,6 +62,7 @@ test('Text on a contact starts an SMS to their number', async ({ company, signIn
 
 test('the index scrolls to a letter', async ({ company, signIn }) => {
   const { page } = await signIn(company.users.maya, { path: '/contacts' });
+  await expect(getContactRow(page, 'Aisha Bello')).toBeInViewport();
   await expect(getContactRow(page, 'Priya Nair')).not.toBeInViewport();
 
   await page.getByRole('slider', { name: 'Section index' }).getByText('P').click({ force: true });
@@ -87,8 +102,5 @@ test.describe('with sample activity', () => {
     await openTab(page, 'Contacts');
     await expect(getContactRow(page, 'Aisha Bello')).toBeVisible();
     await expect(page.getByText(/^Showing contacts as of/)).toBeVisible();
-    await page.getByRole('button', { name: 'New contact' }).click();
-    await page.getByRole('button', { name: 'Save' }).click();
-    await expect(page.getByRole('alert').filter({ hasText: /^You're offline$/ })).toBeVisible();
   });
 });

@@ -1,26 +1,32 @@
-import { expect, test } from '../support/fixtures';
-import { openTab } from '../support/phone';
+import { CUSTOMER, test } from '../calls/support';
+import { expect } from '../support/fixtures';
+import { pauseTimers } from '../support/phone';
 import { getContactRow } from './contactsPage';
 
-const PRESENCE_DEADLINE_MS = 3000;
-
-test('acceptance 9: a co-worker who starts a call shows as on a call within 3 s', async ({
+// The server's tests bound the delay of the event. With its timers paused, the app adds none.
+test('acceptance 9: a co-worker who starts a call shows as on a call at once', async ({
   company,
+  devConsole,
+  phones,
   signIn,
-  openClient,
 }) => {
+  const { page } = await signIn(company.users.maya, { path: '/contacts' });
+  const row = getContactRow(page, 'Aisha Bello');
+  await expect(row).toContainText('Offline');
+  await devConsole.pauseClock();
+  await pauseTimers(page);
+
+  await phones.callFromDesk(company.users.aisha, CUSTOMER.number);
+
+  await expect(row).toContainText('On a call');
+});
+
+test('a chosen status reaches a co-worker', async ({ company, signIn, openClient }) => {
   const { page: watcher } = await signIn(company.users.maya, { path: '/contacts' });
-  const { page: caller } = await openClient(company.users.daniel);
-  const row = getContactRow(watcher, 'Daniel Reyes');
-  await caller.getByRole('button', { name: /^My status/ }).click();
-  await caller.getByRole('radio', { name: /^Away/ }).click();
-  await expect(row).toContainText('Away');
-  await openTab(caller, 'Contacts');
-  await getContactRow(caller, 'Aisha Bello').click();
+  const { page } = await openClient(company.users.daniel);
 
-  await caller.getByRole('button', { name: 'Call', exact: true }).click();
+  await page.getByRole('button', { name: /^My status/ }).click();
+  await page.getByRole('radio', { name: /^Away/ }).click();
 
-  await expect(row).toContainText('On a call', { timeout: PRESENCE_DEADLINE_MS });
-  await caller.getByRole('button', { name: /^End/ }).click();
-  await expect(row).toContainText('Away');
+  await expect(getContactRow(watcher, 'Daniel Reyes')).toContainText('Away');
 });

@@ -9,7 +9,6 @@ import { getButton } from '../support/phone';
 test('acceptance 8: callers hear a recorded, active greeting, which cannot be deleted', async ({
   signIn,
   company,
-  devConsole,
   phones,
 }) => {
   const { page, api } = await signIn(company.users.daniel, { path: '/voicemail' });
@@ -30,11 +29,7 @@ test('acceptance 8: callers hear a recorded, active greeting, which cannot be de
   const [greeting] = (await api.get<Schemas['GreetingList']>('/greetings')).items;
   expect(greeting?.durationSec).toBeGreaterThanOrEqual(5);
   const fileName = path.basename(new URL(greeting?.audioUrl ?? '').pathname);
-  const { id } = await devConsole.post<{ id: string }>('/dev/calls/desk', {
-    domain: company.domain,
-    extension: '202',
-    to: '*99204',
-  });
+  const { id } = await phones.callFromDesk(company.users.aisha, '*99204');
   await expect
     .poll(async () => (await phones.findChannel({ id }))?.playedUrls[0])
     .toContain(fileName);

@@ -5,24 +5,34 @@ import { expect, test } from '../support/fixtures';
 const getRow = (page: Page, name: string) =>
   page.getByRole('button', { name: new RegExp(`^${name}`) });
 
-test('status, notifications and time zone are saved', async ({ company, signIn }) => {
-  const { page, api } = await signIn(company.users.maya, { path: '/more' });
-
+test('a status and its note show in More', async ({ company, signIn }) => {
+  const { page } = await signIn(company.users.maya, { path: '/more' });
   await getRow(page, 'Available').click();
   await page.getByRole('radio', { name: /^Busy/ }).click();
   await page.getByRole('textbox', { name: 'Note' }).fill('Stock check');
-  await getRow(page, 'Save').click();
-  await expect(getRow(page, 'Busy')).toContainText('Stock check');
 
+  await getRow(page, 'Save').click();
+
+  await expect(getRow(page, 'Busy')).toContainText('Stock check');
+});
+
+test('a notification switch shows in More', async ({ company, signIn }) => {
+  const { page } = await signIn(company.users.maya, { path: '/more' });
   await getRow(page, 'Notifications').click();
+
   await page.getByRole('switch', { name: 'Chat messages' }).click();
+
   await getRow(page, 'Back').click();
   await expect(getRow(page, 'Notifications')).toContainText('Custom');
+});
 
-  await getRow(page, 'Profile').click();
+test('the time zone is saved', async ({ company, signIn }) => {
+  const { page, api } = await signIn(company.users.maya, { path: '/settings/profile' });
   await getRow(page, 'Time zone').click();
   await page.getByRole('searchbox').fill('new york');
+
   await page.getByRole('radio', { name: /^New York/ }).click();
+
   await expect(getRow(page, 'Time zone')).toContainText('New York');
   expect(await api.get('/me')).toMatchObject({ timeZone: 'America/New_York' });
 });

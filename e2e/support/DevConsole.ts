@@ -24,6 +24,12 @@ export interface Push {
   data: Record<string, unknown>;
 }
 
+export function getDirectLine(user: TestUser): string {
+  const line = user.numbers.find(({ label }) => label === 'Direct line');
+  if (!line) throw new Error(`User ${user.userId} has no number labelled "Direct line"`);
+  return line.e164;
+}
+
 /** The dev server's /dev routes, which simulate external systems. */
 export class DevConsole extends JsonClient {
   createCompany(withActivity: boolean): Promise<TestCompany> {
@@ -39,9 +45,20 @@ export class DevConsole extends JsonClient {
     await this.put('/dev/clock', { currentTime });
   }
 
+  /** Stops the server's clock, so that no ring, offer or wrap-up times out. Returns its time. */
+  async pauseClock(): Promise<Date> {
+    return new Date((await this.post<{ currentTime: string }>('/dev/clock/pause')).currentTime);
+  }
+
   /** The pushes delivered to a device, newest first. */
   async listPushes(filter: { deviceId: string } | { token: string }): Promise<Push[]> {
     return (await this.get<{ items: Push[] }>('/dev/pushes', filter)).items;
+  }
+
+  /** Waits for the first push to a device. */
+  async waitForPush(deviceId: string): Promise<Push> {
+    await expect.poll(() => this.listPushes({ deviceId })).not.toHaveLength(0);
+    return (await this.listPushes({ deviceId })).at(-1) as Push;
   }
 
   /** Waits for the user's mail number `mailCount`, and returns the code in it. */

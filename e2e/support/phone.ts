@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Page, test } from '@playwright/test';
 
 import { storageKeys } from '../../dev/storageKeys';
 
@@ -20,6 +20,12 @@ export async function signOut(page: Page): Promise<void> {
   await openTab(page, 'More');
   await page.getByRole('button', { name: 'Sign out' }).click();
   await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
+}
+
+/** Stops the app's timers, until `page.clock.resume()`. */
+export async function pauseTimers(page: Page): Promise<void> {
+  // `pauseAt` rejects a time that has passed, which this one cannot within the test's timeout.
+  await page.clock.pauseAt(Date.now() + test.info().timeout);
 }
 
 /** Stores a value for a fake, then returns the app to the foreground so that it is read. */

@@ -6,7 +6,7 @@ from zoneinfo import ZoneInfo
 from flask import current_app
 
 from deskline.core.clock import get_current_time
-from deskline.core.schemas import RequestSchema
+from deskline.core.schemas import RequestSchema, Schema
 from dev.clock import FakeClock
 from dev.console.framework import Panel, create_console_blueprint, require_fake
 from dev.seeds.directory import TIME_ZONE
@@ -19,13 +19,27 @@ class SetClockRequest(RequestSchema):
     current_time: datetime | None = None
 
 
+class ClockState(Schema):
+    current_time: datetime
+
+
 @blueprint.put("/clock")
 def set_clock(body: SetClockRequest) -> None:
-    clock = require_fake(current_app.extensions["clock"], FakeClock)
+    clock = _get_clock()
     if time := body.current_time:
         clock.set_current_time(time.replace(tzinfo=time.tzinfo or ZoneInfo(TIME_ZONE)))
     else:
         clock.reset_time()
+
+
+@blueprint.post("/clock/pause")
+def pause_clock() -> ClockState:
+    _get_clock().pause_time()
+    return ClockState(current_time=get_current_time())
+
+
+def _get_clock() -> FakeClock:
+    return require_fake(current_app.extensions["clock"], FakeClock)
 
 
 def get_panel_context() -> dict[str, object]:
