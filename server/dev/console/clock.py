@@ -3,7 +3,7 @@
 from datetime import datetime
 from zoneinfo import ZoneInfo
 
-from flask import current_app
+from flask import Response, current_app
 
 from deskline.core.clock import get_current_time
 from deskline.core.schemas import RequestSchema, Schema
@@ -36,6 +36,13 @@ def set_clock(body: SetClockRequest) -> None:
 def pause_clock() -> ClockState:
     _get_clock().pause_time()
     return ClockState(current_time=get_current_time())
+
+
+@blueprint.after_app_request
+def set_date_header(response: Response) -> Response:
+    """The app measures its timers against this header."""
+    response.date = get_current_time()
+    return response
 
 
 def _get_clock() -> FakeClock:

@@ -1,12 +1,14 @@
 import pytest
 
 from deskline.app import create_api
+from dev.clock import FakeClock
 from dev.console.page import register_console
 
 
 @pytest.fixture(scope="module")
 def console_client():
     app = create_api()
+    app.extensions["clock"] = FakeClock()
     register_console(app)
     return app.test_client()
 
