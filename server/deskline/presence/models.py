@@ -43,8 +43,14 @@ class Presence(Base):
 
     @property
     def state(self) -> PresenceState:
-        if self.is_on_call:
-            return PresenceState.ON_CALL
-        if self.online_until is None:
-            return PresenceState.OFFLINE
-        return PresenceState(self.manual_state)
+        return derive_state(self.manual_state, self.is_on_call, self.online_until)
+
+
+def derive_state(
+    manual_state: ManualState, is_on_call: bool, online_until: datetime | None
+) -> PresenceState:
+    if is_on_call:
+        return PresenceState.ON_CALL
+    if online_until is None:
+        return PresenceState.OFFLINE
+    return PresenceState(manual_state)

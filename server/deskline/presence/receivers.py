@@ -4,14 +4,8 @@ from uuid import UUID
 from deskline.calls.queries import is_user_on_call
 from deskline.calls.signals import user_calls_changed
 from deskline.companies.models import User
-from deskline.devices.models import Device
-from deskline.presence.service import record_heartbeat, record_heartbeats, set_on_call
-from deskline.realtime.signals import heartbeats_received, socket_connected
-
-
-@socket_connected.connect
-def handle_socket_connected(device: Device) -> None:
-    record_heartbeat(device.user)
+from deskline.presence.service import record_heartbeats, set_on_call
+from deskline.realtime.signals import heartbeats_received
 
 
 @heartbeats_received.connect

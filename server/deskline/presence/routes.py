@@ -1,6 +1,6 @@
 from deskline.auth.current import get_current_user
 from deskline.core.api import create_blueprint
-from deskline.presence import service
+from deskline.presence import queries, service
 from deskline.presence.schemas import (
     PresenceList,
     PresenceQuery,
@@ -15,7 +15,7 @@ blueprint = create_blueprint("presence")
 @blueprint.get("/presence", responses={200: PresenceList})
 def list_presences(query: PresenceQuery) -> PresenceList:
     """List the company's presence. A user who has never connected is omitted."""
-    return service.list_presences(get_current_user().company_id, query.since)
+    return queries.list_presences(get_current_user().company_id, query.since)
 
 
 @blueprint.get("/presence/status", responses={200: StatusSchema})

@@ -2,7 +2,7 @@
 
 from collections.abc import Collection, Iterator
 from contextlib import contextmanager
-from datetime import datetime, timedelta
+from datetime import timedelta
 from functools import partial
 from itertools import groupby
 from uuid import UUID
@@ -16,11 +16,9 @@ from deskline.core.database import db
 from deskline.core.transactions import run_after_commit, transaction
 from deskline.presence.models import ManualState, Presence
 from deskline.presence.publishing import publish_changes
-from deskline.presence.schemas import PresenceList, PresenceSchema, StatusSchema
+from deskline.presence.schemas import StatusSchema
 
 HEARTBEAT_TIMEOUT = timedelta(seconds=90)
-# A transaction that has set `updated_at` may commit after a later read has finished.
-SYNC_OVERLAP = timedelta(seconds=30)
 
 _LOCKED_PRESENCE = (
     select(Presence)
@@ -115,13 +113,3 @@ def expire_heartbeats() -> None:
     visible = [presence for presence in expired if not presence.is_on_call]
     for company_id, presences in groupby(visible, lambda presence: presence.company_id):
         publish_changes(company_id, list(presences))
-
-
-def list_presences(company_id: UUID, since: datetime | None) -> PresenceList:
-    """List the company's presences, or only those that changed after `since`."""
-    current_time = get_current_time()
-    statement = select(Presence).where(Presence.company_id == company_id)
-    if since is not None and since <= current_time:
-        statement = statement.where(Presence.updated_at >= since)
-    items = [PresenceSchema.model_validate(row) for row in db.session.scalars(statement)]
-    return PresenceList(items=items, next_since=current_time - SYNC_OVERLAP)

@@ -6,7 +6,7 @@ from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
 from flask import Flask, request, session
 from flask_socketio import ConnectionRefusedError, join_room  # type: ignore[attr-defined]
-from sqlalchemy import delete
+from sqlalchemy import insert
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from deskline.auth.tokens import InvalidTokenError, authenticate_device
@@ -14,19 +14,22 @@ from deskline.core.database import db
 from deskline.core.events import get_company_room, get_user_room, socketio
 from deskline.core.transactions import transaction
 from deskline.devices.models import Device
-from deskline.realtime.heartbeats import submit_heartbeat
+from deskline.realtime.batched_writes import closed_sockets, heartbeats
+from deskline.realtime.client_managers import create_client_manager
 from deskline.realtime.models import DeviceSocket
-from deskline.realtime.signals import socket_connected
 
 # Clients send only the access token and heartbeats.
 MAX_CLIENT_MESSAGE_BYTES = 4096
 
+_INSERT_SOCKET = insert(DeviceSocket).execution_options(dml_strategy="raw")
+
 
 def init_socket(app: Flask, redis_url: str | None) -> None:
+    app.extensions["client_manager"] = client_manager = create_client_manager(redis_url)
     socketio.init_app(
         app,
         path="/ws",
-        message_queue=redis_url,
+        client_manager=client_manager,
         # The token is explicit, never a cookie, so the origin grants nothing.
         cors_allowed_origins="*",
         max_http_buffer_size=MAX_CLIENT_MESSAGE_BYTES,
@@ -40,22 +43,21 @@ def accept_socket(auth: Any = None) -> None:
     token = auth.get("token") if isinstance(auth, dict) else None
     with transaction():
         device = _authenticate_socket(token if isinstance(token, str) else "")
-        db.session.add(DeviceSocket(sid=_get_sid(), device_id=device.id))
+        db.session.execute(_INSERT_SOCKET, {"sid": _get_sid(), "device_id": device.id})
         session["device_id"] = device.id
         join_room(get_user_room(device.user_id))
         join_room(get_company_room(device.user.company_id))
-        socket_connected.send(device)
+    heartbeats.submit(device.id)
 
 
 @socketio.on("heartbeat")
 def receive_heartbeat(*_arguments: object) -> None:
-    submit_heartbeat(session["device_id"])
+    heartbeats.submit(session["device_id"])
 
 
 @socketio.on("disconnect")
 def delete_socket_row(_reason: str) -> None:
-    with transaction():
-        db.session.execute(delete(DeviceSocket).where(DeviceSocket.sid == _get_sid()))
+    closed_sockets.submit(_get_sid())
 
 
 def _authenticate_socket(token: str) -> Device:

@@ -8,7 +8,7 @@ from deskline.core.database import db
 from deskline.core.events import emit_event, get_company_room, publish_to_users, socketio
 from deskline.core.transactions import commit_transaction
 from deskline.realtime.models import DeviceSocket
-from deskline.realtime.signals import heartbeats_received, socket_connected
+from deskline.realtime.signals import heartbeats_received
 from tests.factories import create_company, create_user
 from tests.support.api_client import run_isolated
 
@@ -75,16 +75,24 @@ def test_company_event_stays_in_the_company(connect, sign_in, user):
     assert [has_test_event(socket) for socket in sockets] == [True, True, False]
 
 
-def test_connection_and_heartbeat_are_signalled(connect, sign_in, user):
-    client, connected_ids, heartbeat_ids = sign_in(user), [], []
+def test_connection_makes_the_user_available(connect, client):
+    connect(get_auth(client))
 
-    with (
-        socket_connected.connected_to(lambda device: connected_ids.append(device.id)),
-        heartbeats_received.connected_to(lambda user_ids: heartbeat_ids.extend(user_ids)),
-    ):
-        run_isolated(connect(get_auth(client)).emit, "heartbeat")
+    assert [item["state"] for item in client.get("/presence").json["items"]] == ["available"]
 
-    assert (connected_ids, heartbeat_ids) == ([client.device.id], [user.id])
+
+def test_heartbeat_is_signalled(connect, client, user):
+    socket, heartbeat_ids = connect(get_auth(client)), []
+
+    with heartbeats_received.connected_to(lambda user_ids: heartbeat_ids.extend(user_ids)):
+        run_isolated(socket.emit, "heartbeat")
+
+    assert heartbeat_ids == [user.id]
+
+
+def test_socket_connects_although_its_first_heartbeat_fails(connect, client):
+    with heartbeats_received.connected_to(Mock(side_effect=PoolTimeoutError)):
+        assert connect(get_auth(client)).is_connected()
 
 
 def test_revocation_disconnects_only_that_device(connect, sign_in, user):
