@@ -3,7 +3,7 @@
 import time
 from datetime import timedelta
 from functools import lru_cache
-from typing import Any, Literal
+from typing import Literal, NamedTuple
 from uuid import UUID
 
 from flask_jwt_extended import create_access_token, create_refresh_token, decode_token
@@ -32,6 +32,13 @@ _DEVICE_WITH_USER = _ACTIVE_DEVICE.options(
     joinedload(Device.user, innerjoin=True).joinedload(User.company, innerjoin=True)
 )
 _LOCKED_DEVICE_WITH_USER = _DEVICE_WITH_USER.with_for_update(of=Device, read=True)
+
+
+class Claims(NamedTuple):
+    device_id: UUID
+    token_type: str
+    expiry_timestamp: int
+    generation: int | None
 
 
 class InvalidTokenError(UnauthorizedError):
@@ -65,10 +72,10 @@ def authenticate_device(access_token: str, *, lock: bool = False) -> Device:
 def rotate_tokens(refresh_token: str) -> TokensSchema:
     claims = _decode_claims(refresh_token, "refresh")
     device = _load_device(claims, _ACTIVE_DEVICE.with_for_update(key_share=True))
-    if claims["generation"] == device.refresh_generation:
+    if claims.generation == device.refresh_generation:
         device.refresh_generation += 1
         device.refreshed_at = get_current_time()
-    elif not _is_within_grace_period(device, claims["generation"]):
+    elif not _is_within_grace_period(device, claims.generation):
         # Releases the device's row lock, which must not be held while waiting for the company's.
         commit_transaction()
         # A replaced token in use means that a copy exists, so the auth session ends for both.
@@ -78,29 +85,30 @@ def rotate_tokens(refresh_token: str) -> TokensSchema:
     return create_tokens(device)
 
 
-def _is_within_grace_period(device: Device, generation: int) -> bool:
+def _is_within_grace_period(device: Device, generation: int | None) -> bool:
     is_previous_token = generation == device.refresh_generation - 1
     return is_previous_token and get_current_time() - device.refreshed_at <= REFRESH_GRACE_PERIOD
 
 
-def _decode_claims(token: str, token_type: Literal["access", "refresh"]) -> dict[str, Any]:
+def _decode_claims(token: str, token_type: Literal["access", "refresh"]) -> Claims:
     try:
         claims = _verify_token(token, get_settings().secret_key)
     except (PyJWTError, JWTExtendedException, UnicodeError) as error:
         raise InvalidTokenError from error
-    if claims["type"] != token_type or claims["exp"] <= time.time():
+    if claims.token_type != token_type or claims.expiry_timestamp <= time.time():
         raise InvalidTokenError
     return claims
 
 
 @lru_cache(maxsize=10_000)
-def _verify_token(token: str, _secret_key: str) -> dict[str, Any]:
+def _verify_token(token: str, _secret_key: str) -> Claims:
     """Cached per key, because it costs as much as a query. The caller must check the expiry."""
-    return decode_token(token)
+    payload = decode_token(token)
+    return Claims(UUID(payload["sub"]), payload["type"], payload["exp"], payload.get("generation"))
 
 
-def _load_device(claims: dict[str, Any], statement: Select[Device]) -> Device:
-    device = db.session.scalar(statement, {"device_id": UUID(claims["sub"])})
+def _load_device(claims: Claims, statement: Select[Device]) -> Device:
+    device = db.session.scalar(statement, {"device_id": claims.device_id})
     if device is None:
         raise InvalidTokenError
     return device

@@ -1,9 +1,10 @@
 """Look-ups of devices."""
 
 from collections.abc import Iterable, Sequence
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, DateTime, any_, bindparam, select
 
 from deskline.companies.models import User
 from deskline.core.clock import get_current_time
@@ -11,19 +12,28 @@ from deskline.core.database import db
 from deskline.devices.models import AUTH_SESSION_LIFETIME, Device, DeviceType
 
 
+def _get_expiry_threshold() -> datetime:
+    return get_current_time() - AUTH_SESSION_LIFETIME
+
+
 def is_auth_session_expired() -> ColumnElement[bool]:
-    expiry_threshold = get_current_time() - AUTH_SESSION_LIFETIME
+    expiry_threshold = bindparam(
+        None, type_=DateTime(timezone=True), callable_=_get_expiry_threshold
+    )
     return (Device.type == DeviceType.MOBILE) & (Device.refreshed_at <= expiry_threshold)
+
+
+_ACTIVE_DEVICES = (
+    select(Device)
+    .where(Device.user_id == any_(bindparam("user_ids")), Device.revoked_at.is_(None))
+    .where(~is_auth_session_expired())
+    .order_by(Device.created_at)
+)
 
 
 def list_active_devices(user_ids: Iterable[UUID]) -> Sequence[Device]:
     """Return the users' desk phones and signed-in mobiles, oldest first."""
-    return db.session.scalars(
-        select(Device)
-        .where(Device.user_id.in_(user_ids), Device.revoked_at.is_(None))
-        .where(~is_auth_session_expired())
-        .order_by(Device.created_at)
-    ).all()
+    return db.session.scalars(_ACTIVE_DEVICES, {"user_ids": list(user_ids)}).all()
 
 
 def list_desk_phones(user: User) -> list[Device]:

@@ -1,7 +1,9 @@
+from datetime import UTC, datetime, timedelta
+
 import pytest
 
 from deskline.companies.models import DestinationType, NumberAssignment
-from deskline.contacts.checksum import compute_contacts_checksum
+from deskline.contacts.checksum import DIRECTORY_CACHE_TTL_SEC, compute_contacts_checksum
 from deskline.contacts.models import PersonalContact
 from deskline.contacts.names import find_contact_name
 from tests.factories import add_row, create_company, create_number, create_user
@@ -69,15 +71,34 @@ def test_list_query_count_is_bounded(user, sign_in):
         lambda user: setattr(user, "display_name", "Renamed"),
         lambda user: setattr(user, "is_active", False),
         create_number,
-        create_contact,
     ],
 )
-def test_checksum_changes_with_the_list(user, change):
+def test_checksum_changes_with_the_directory(user, clock, change):
     checksum = compute_contacts_checksum(user)
 
     change(user)
+    clock.advance_time(timedelta(seconds=DIRECTORY_CACHE_TTL_SEC))
 
     assert compute_contacts_checksum(user) != checksum
+
+
+def test_checksum_changes_at_once_with_a_personal_contact(user):
+    checksum = compute_contacts_checksum(user)
+
+    create_contact(user)
+
+    assert compute_contacts_checksum(user) != checksum
+
+
+def test_coworkers_share_the_directory_checksum(user, clock):
+    coworker = create_user(user.company)
+    clock.set_current_time(datetime(2027, 1, 11, tzinfo=UTC))
+    compute_contacts_checksum(user)
+
+    with record_queries() as statements:
+        compute_contacts_checksum(coworker)
+
+    assert len(statements) == 1
 
 
 def test_checksum_ignores_a_coworkers_contacts(user, sign_in):
