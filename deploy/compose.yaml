@@ -59,19 +59,15 @@ services:
 
   jobs:
     <<: *server
-    command: celery --quiet -A deskline.production.jobs worker --queues default --concurrency 4
+    command: python -m deskline.production.jobs default --with-scheduler
 
   ring-jobs:
     <<: *server
-    command: celery --quiet -A deskline.production.jobs worker --queues ring --concurrency 4
+    command: python -m deskline.production.jobs ring
 
   slow-jobs:
     <<: *server
-    command: celery --quiet -A deskline.production.jobs worker --queues slow --concurrency 2
-
-  scheduler:
-    <<: *server
-    command: celery --quiet -A deskline.production.jobs beat --schedule /tmp/schedule
+    command: python -m deskline.production.jobs slow
 
   postgres:
     <<: *service

@@ -6,6 +6,8 @@ from gunicorn.workers.base import Worker
 
 wsgi_app = "wsgi:app"
 bind = "127.0.0.1:8000"
+# Each worker listens itself, so that the kernel spreads the sockets evenly among them.
+reuse_port = True
 # The application must load after gevent's patching, so preload_app stays off.
 worker_class = "gevent"
 worker_connections = 10_000
@@ -18,9 +20,13 @@ control_socket_disable = True
 
 def post_worker_init(worker: Worker) -> None:
     # Imported here, because the master process must not load the application before patching.
+    import gevent
+
     from deskline.production.shutdown import close_sockets_on_shutdown
 
     close_sockets_on_shutdown(lambda: worker.alive)
+    # It is only for debugging, and keeps a stack trace for each of a socket's four greenlets.
+    gevent.config.track_greenlet_tree = False
     # A full collection pauses every socket, so make it rare and skip the application's objects.
     gc.freeze()
     gc.set_threshold(20_000)

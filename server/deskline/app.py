@@ -1,5 +1,6 @@
-"""The application factory, shared by the API, the call worker and the job workers."""
+"""The application factories of the API and of the workers."""
 
+from flask import Flask
 from flask_openapi3 import Info
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException
@@ -46,13 +47,8 @@ def create_api() -> Application:
 
 def create_app(settings: Settings, gateways: Gateways, clock: Clock) -> Application:
     app = create_api()
-    app.config.update(SECRET_KEY=settings.secret_key, MAX_CONTENT_LENGTH=MAX_BODY_SIZE_BYTES)
-    app.extensions.update(settings=settings, gateways=gateways, clock=clock)
-    for module_name in ("models", "tasks", "receivers"):
-        import_feature_modules(module_name)
-    init_database(app, settings.database_url)
-    init_jobs(app, settings.redis_url or "memory://localhost/")
-    init_socket(app, settings.redis_url)
+    _init_services(app, settings, gateways, clock)
+    app.config.update(MAX_CONTENT_LENGTH=MAX_BODY_SIZE_BYTES)
     init_auth(app)
     init_rate_limits(app, settings.redis_url or "memory://")
     app.before_request(prepare_upload)
@@ -61,3 +57,20 @@ def create_app(settings: Settings, gateways: Gateways, clock: Clock) -> Applicat
         for group in module.groups:
             app.cli.add_command(group)
     return app
+
+
+def create_worker_app(settings: Settings, gateways: Gateways, clock: Clock) -> Flask:
+    """Create an application with no routes or commands, which saves memory and start-up time."""
+    app = Flask("deskline", static_folder=None)
+    _init_services(app, settings, gateways, clock)
+    return app
+
+
+def _init_services(app: Flask, settings: Settings, gateways: Gateways, clock: Clock) -> None:
+    app.config.update(SECRET_KEY=settings.secret_key)
+    app.extensions.update(settings=settings, gateways=gateways, clock=clock)
+    for module_name in ("models", "tasks", "receivers"):
+        import_feature_modules(module_name)
+    init_database(app, settings.database_url)
+    init_jobs(app, settings.redis_url or "memory://localhost/")
+    init_socket(app, settings.redis_url)

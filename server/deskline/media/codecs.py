@@ -1,13 +1,20 @@
-"""Conversion between audio files and `Audio`. These functions are CPU-bound."""
+"""Conversion between audio files and `Audio`. These functions are CPU-bound.
+
+They import PyAV on first use, because it takes 16 MB and most processes never need it.
+"""
+
+from __future__ import annotations
 
 from collections.abc import Iterator, Sequence
 from contextlib import suppress
 from io import BytesIO
-
-import av
-from av.container import InputContainer
+from typing import TYPE_CHECKING
 
 from deskline.media.audio import SAMPLE_RATE, SAMPLE_SIZE_BYTES, Audio
+
+if TYPE_CHECKING:
+    import av
+    from av.container import InputContainer
 
 # Resampling from the extreme rate in a corrupted header takes many seconds.
 INPUT_SAMPLE_RATES = range(4000, 384_001)
@@ -23,6 +30,8 @@ class UndecodableAudioError(Exception):
 
 def decode_audio(content: bytes, demuxers: Sequence[str], max_duration_sec: float) -> Audio:
     """Decode the first audio stream of `content`, stopping just after `max_duration_sec`."""
+    import av
+
     # The allowlists stop a playlist or a reference in the file from opening other files or URLs.
     options = {"format_whitelist": ",".join(demuxers), "protocol_whitelist": "none"}
     max_size_bytes = max_duration_sec * SAMPLE_RATE * SAMPLE_SIZE_BYTES
@@ -39,6 +48,8 @@ def decode_audio(content: bytes, demuxers: Sequence[str], max_duration_sec: floa
 
 
 def encode_mp3(audio: Audio) -> bytes:
+    import av
+
     frame = av.AudioFrame(format="s16", layout="mono", samples=len(audio.samples), align=1)
     frame.sample_rate = SAMPLE_RATE
     frame.planes[0].update(audio.pcm)
@@ -50,6 +61,8 @@ def encode_mp3(audio: Audio) -> bytes:
 
 
 def _decode_frames(container: InputContainer) -> Iterator[av.AudioFrame]:
+    import av
+
     if not container.streams.audio:
         raise ValueError("container has no audio stream")
     for packet in container.demux(container.streams.audio[0]):
@@ -59,6 +72,8 @@ def _decode_frames(container: InputContainer) -> Iterator[av.AudioFrame]:
 
 
 def _resample_frames(frames: Iterator[av.AudioFrame]) -> Iterator[av.AudioFrame]:
+    import av
+
     resampler = av.AudioResampler(format="s16", layout="mono", rate=SAMPLE_RATE)
     for frame in frames:
         if frame.sample_rate not in INPUT_SAMPLE_RATES:

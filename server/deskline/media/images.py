@@ -1,12 +1,16 @@
-"""Images: validation by decoding, and re-encoding as upright JPEG with no metadata."""
+"""Images: validation by decoding, and re-encoding as upright JPEG with no metadata.
+
+Pillow is imported on first use, because most processes never need its memory.
+"""
+
+from __future__ import annotations
 
 from dataclasses import dataclass
 from io import BytesIO
+from typing import TYPE_CHECKING
 
-from PIL import Image, ImageOps
-from pillow_heif import register_heif_opener
-
-register_heif_opener()
+if TYPE_CHECKING:
+    from PIL import Image
 
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP", "GIF", "HEIF")
 MAX_DECODED_PIXEL_COUNT = 52_000_000
@@ -28,6 +32,8 @@ class Jpeg:
 
 def convert_image(content: bytes, max_size_px: int) -> Jpeg:
     """Return `content` as a JPEG whose longer side is at most `max_size_px`."""
+    from PIL import Image
+
     try:
         source = _decode_image(content, max_size_px)
     except (OSError, ValueError, EOFError, SyntaxError, Image.DecompressionBombError) as error:
@@ -41,6 +47,10 @@ def convert_image(content: bytes, max_size_px: int) -> Jpeg:
 
 
 def _decode_image(content: bytes, max_size_px: int) -> Image.Image:
+    from PIL import Image, ImageOps
+    from pillow_heif import register_heif_opener
+
+    register_heif_opener()
     with Image.open(BytesIO(content), formats=ACCEPTED_FORMATS) as image:
         # A JPEG can be decoded at a fraction of its size.
         image.draft(None, (max_size_px, max_size_px))

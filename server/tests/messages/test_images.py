@@ -2,9 +2,12 @@ from io import BytesIO
 
 import pytest
 from PIL import ExifTags, Image
+from pillow_heif import register_heif_opener
 
 from tests.support.messaging import encode_image, list_messages, send_image
 from tests.support.uploads import list_media_paths
+
+register_heif_opener()
 
 
 def fetch_image(client, url):
