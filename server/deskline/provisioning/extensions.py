@@ -25,13 +25,14 @@ def list_extension_owners(
     company: Company, extension: str | None = None
 ) -> Iterator[ExtensionOwner]:
     """Yield the owner of `extension`, or of every extension."""
-    users = select(User).where(User.company_id == company.id)
-    for user in db.session.scalars(users.filter_by(extension=extension) if extension else users):
+    filters: dict[str, object] = {"company_id": company.id}
+    if extension is not None:
+        filters["extension"] = extension
+    for user in db.session.scalars(select(User).filter_by(**filters)):
         yield ExtensionOwner(
             DestinationType.USER, user.id, user.extension, user.display_name, user.is_active
         )
-    queues = select(Queue).where(Queue.company_id == company.id)
-    for queue in db.session.scalars(queues.filter_by(extension=extension) if extension else queues):
+    for queue in db.session.scalars(select(Queue).filter_by(**filters)):
         yield ExtensionOwner(DestinationType.QUEUE, queue.id, queue.extension, queue.name)
 
 

@@ -1,6 +1,6 @@
 """Business numbers: where they ring, and who may use them."""
 
-from sqlalchemy import select
+from sqlalchemy import exists, select
 
 from deskline.companies.models import (
     BusinessNumber,
@@ -14,8 +14,9 @@ from deskline.core.database import db
 from deskline.devices.endpoints import schedule_endpoint_sync
 from deskline.devices.queries import list_desk_phones
 from deskline.dialing.numbers import normalize_number
+from deskline.messages.models import Thread
 from deskline.provisioning.extensions import get_extension_owner
-from deskline.sms.threads import sync_sms_membership
+from deskline.sms.threads import delete_empty_threads, sync_sms_membership
 
 
 def get_number(company: Company, text: str) -> BusinessNumber:
@@ -37,6 +38,16 @@ def create_number(company: Company, text: str, label: str, extension: str | None
     db.session.add(number)
     db.session.flush()
     return number
+
+
+def remove_number(number: BusinessNumber) -> None:
+    """Call records keep their copy of the number. Texts do not, so they block the removal."""
+    delete_empty_threads(number)
+    if db.session.scalar(select(exists().where(Thread.business_number_id == number.id))):
+        raise CommandError(f"{number.e164} has texts, which would be lost. Use: number unassign")
+    for assignment in db.session.scalars(select(NumberAssignment).filter_by(number=number)).all():
+        unassign_number(assignment.user, number)
+    db.session.delete(number)
 
 
 def set_destination(number: BusinessNumber, extension: str | None) -> None:

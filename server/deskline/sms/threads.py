@@ -56,6 +56,15 @@ def sync_sms_membership(user: User, number: BusinessNumber) -> None:
     )
 
 
+def delete_empty_threads(number: BusinessNumber) -> None:
+    """Delete the threads of `number` that were opened and never used."""
+    acquire_advisory_lock(number.id)
+    statement = select(Thread.id).filter_by(business_number_id=number.id, last_sequence=0)
+    thread_ids = db.session.scalars(statement.with_for_update()).all()
+    db.session.execute(delete(ThreadMember).where(ThreadMember.thread_id.in_(thread_ids)))
+    db.session.execute(delete(Thread).where(Thread.id.in_(thread_ids)))
+
+
 def _add_members(*conditions: ColumnElement[bool]) -> None:
     columns = {
         "id": func.gen_random_uuid(),

@@ -14,7 +14,7 @@ from deskline.provisioning.extensions import list_extension_owners
 from deskline.provisioning.inputs import LabelInput
 from deskline.provisioning.users import get_active_user, get_user
 
-group = CommandGroup("number", help="Add, route and assign business numbers.")
+group = CommandGroup("number", help="Add, route, assign and remove business numbers.")
 
 MAIN_DESTINATION = "main"
 RINGS_HELP = f'An extension, or "{MAIN_DESTINATION}" for the company greeting.'
@@ -46,6 +46,16 @@ def update_number(domain: str, number: str, label: str | None, rings: str | None
     if rings is not None:
         numbers.set_destination(business_number, parse_destination(rings))
     click.echo(f"Updated {business_number.e164}.")
+
+
+@group.command("remove")
+@click.argument("domain")
+@click.argument("number")
+def remove_number(domain: str, number: str) -> None:
+    """Remove a number that has no texts, with its assignments. Call history stays."""
+    business_number = numbers.get_number(lock_company(domain), number)
+    numbers.remove_number(business_number)
+    click.echo(f"Removed {business_number.e164}.")
 
 
 @group.command("assign")

@@ -2,6 +2,7 @@ from collections.abc import Iterable
 
 import click
 from sqlalchemy import select
+from sqlalchemy.orm import selectinload
 
 from deskline.auth.credentials import end_auth_sessions, send_invitation
 from deskline.companies.models import BusinessNumber, Role, User
@@ -44,6 +45,7 @@ def add_user(domain: str, invite: bool, **values: object) -> None:
 def list_users(domain: str) -> None:
     """List a company's users."""
     statement = select(User).where(User.company_id == lock_company(domain).id)
+    statement = statement.options(selectinload(User.number_assignments))
     print_users(db.session.scalars(statement.order_by(User.extension)))
 
 
