@@ -8,7 +8,7 @@ MIN_SECRET_LENGTH = 32
 
 
 class ProductionSettings(Settings):
-    redis_url: str = Field(pattern=r"^(rediss?|unix)://", repr=False)
+    redis_url: str = Field(pattern=r"^rediss?://", repr=False)
     sip_websocket_url: str = Field(pattern=r"^wss?://")
     asterisk_url: str = Field(pattern=r"^https?://")
     asterisk_username: str = "deskline"

@@ -34,6 +34,13 @@ def test_short_secret_is_refused_without_being_printed(monkeypatch):
     assert "hunter2" not in str(raised.value)
 
 
+def test_redis_url_that_celery_cannot_open_is_refused(monkeypatch):
+    monkeypatch.setenv("REDIS_URL", "unix:///run/redis.sock")
+
+    with pytest.raises(SystemExit, match="REDIS_URL: String should match"):
+        load_settings(ProductionSettings)
+
+
 def test_every_setting_is_documented():
     documented_names = set(re.findall(r"`(\w+)`", CONFIGURATION_PAGE.read_text()))
 
