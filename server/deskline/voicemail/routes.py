@@ -7,26 +7,28 @@ from deskline.core.errors import NotFoundError
 from deskline.core.schemas import IdPath
 from deskline.media.urls import MediaUrlBuilder
 from deskline.voicemail.models import Voicemail, VoicemailFolder
+from deskline.voicemail.queries import FOLDER_LIST, count_unread_voicemails
 from deskline.voicemail.schemas import (
     UpdateVoicemailRequest,
     VoicemailPage,
     VoicemailQuery,
     VoicemailSchema,
 )
-from deskline.voicemail.serializers import fetch_voicemail_page, serialize_voicemail
-from deskline.voicemail.service import (
-    lock_voicemail,
-    move_voicemail,
-    publish_change,
-)
+from deskline.voicemail.serializers import serialize_voicemail
+from deskline.voicemail.service import lock_voicemail, move_voicemail, publish_change
 
 blueprint = create_blueprint("voicemail")
 
 
 @blueprint.get("/voicemail", responses={200: VoicemailPage})
 def list_voicemails(query: VoicemailQuery) -> VoicemailPage:
-    urls = MediaUrlBuilder(get_current_device().id)
-    return fetch_voicemail_page(get_current_user().id, query, urls)
+    user_id, urls = get_current_user().id, MediaUrlBuilder(get_current_device().id)
+    rows, next_cursor = FOLDER_LIST.fetch_page(query, user_id=user_id, folder=query.folder)
+    return VoicemailPage(
+        items=[serialize_voicemail(row, urls) for row in rows],
+        next_cursor=next_cursor,
+        unread_count=count_unread_voicemails(user_id),
+    )
 
 
 @blueprint.get("/voicemail/<uuid:id>", responses={200: VoicemailSchema})

@@ -2,24 +2,12 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
-
 from deskline.core.clock import get_current_time
 from deskline.core.database import db
 from deskline.core.events import publish_to_users
 from deskline.media.storage import delete_media
 from deskline.voicemail.models import TRASH_RETENTION, Voicemail, VoicemailFolder
 from deskline.voicemail.schemas import VoicemailChange, VoicemailEvent
-
-_UNREAD_COUNT = select(func.count()).where(
-    Voicemail.user_id == bindparam("user_id"),
-    Voicemail.folder == VoicemailFolder.INBOX,
-    ~Voicemail.is_read,
-)
-
-
-def count_unread_voicemails(user_id: UUID) -> int:
-    return db.session.execute(_UNREAD_COUNT, {"user_id": user_id}).scalar_one()
 
 
 def lock_voicemail(voicemail_id: UUID) -> Voicemail | None:
