@@ -1,8 +1,6 @@
-"""An in-memory `TelephonyGateway`. Its `remote` attribute plays the outside world."""
+"""An in-memory `TelephonyGateway`. Its `remote` attribute simulates phones and the carrier."""
 
-import io
 import threading
-import wave
 from collections.abc import Iterator
 from contextlib import contextmanager
 from queue import Empty
@@ -25,15 +23,9 @@ from deskline.gateways.telephony import (
     TelephonyUnavailableError,
     TrunkDestination,
 )
+from deskline.media.audio import Audio, encode_wav
 from dev.telephony_remote import FakeRemoteParties
 from dev.telephony_state import FakeChannel, FakeEngineState, FakePlayback
-
-
-def _create_empty_wav() -> bytes:
-    output = io.BytesIO()
-    with wave.open(output, "wb") as writer:
-        writer.setparams((1, 2, 8000, 0, "NONE", ""))
-    return output.getvalue()
 
 
 class FakeTelephonyGateway:
@@ -183,7 +175,7 @@ class FakeTelephonyGateway:
                 state.events.put(RecordingFinished(recording_name))
             elif channel and channel.recording_name is None:
                 channel.recording_name = recording_name
-                channel.recorded_audio = _create_empty_wav()
+                channel.recorded_audio = encode_wav(Audio(b""))
 
     def stop_recording(self, recording_name: str) -> None:
         with self._lock_state() as state:

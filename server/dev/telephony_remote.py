@@ -1,4 +1,4 @@
-"""Plays the phones and the carrier on the other side of the fake telephony gateway."""
+"""Simulates the phones and the carrier on the other side of the fake telephony gateway."""
 
 import uuid
 

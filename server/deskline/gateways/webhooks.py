@@ -19,7 +19,10 @@ class WebhookUnavailableError(Exception):
 
 def build_signature_headers(secret: str, body: bytes) -> dict[str, str]:
     timestamp = str(int(time.time()))
-    return {TIMESTAMP_HEADER: timestamp, SIGNATURE_HEADER: _sign(secret, timestamp, body)}
+    return {
+        TIMESTAMP_HEADER: timestamp,
+        SIGNATURE_HEADER: _compute_signature(secret, timestamp, body),
+    }
 
 
 def has_valid_signature(secret: str, request: Request) -> bool:
@@ -27,12 +30,12 @@ def has_valid_signature(secret: str, request: Request) -> bool:
     current_time = int(time.time())
     if abs(current_time - timestamp) > TIMESTAMP_TOLERANCE_SEC:
         return False
-    expected_signature = _sign(secret, str(timestamp), request.get_data())
+    expected_signature = _compute_signature(secret, str(timestamp), request.get_data())
     signature = request.headers.get(SIGNATURE_HEADER, "")
     return hmac.compare_digest(signature.encode(), expected_signature.encode())
 
 
-def _sign(secret: str, timestamp: str, body: bytes) -> str:
+def _compute_signature(secret: str, timestamp: str, body: bytes) -> str:
     return hmac.digest(secret.encode(), f"{timestamp}.".encode() + body, "sha256").hex()
 
 

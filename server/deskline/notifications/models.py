@@ -1,4 +1,4 @@
-"""Which pushes a user wants. Incoming calls always ring."""
+"""The push kinds that a user has enabled. Incoming calls always ring."""
 
 from uuid import UUID
 

@@ -32,7 +32,7 @@ def update_notification_settings(user_id: UUID, changes: NotificationSettingsReq
 
 
 def apply_notification_settings(user_id: UUID, message: PushMessage) -> PushMessage | None:
-    """Return `message` as the user wants it shown, or None if its kind is switched off."""
+    """Return `message` with the preview setting applied, or None if its kind is disabled."""
     if message.kind is PushKind.RING:
         return message
     settings = get_notification_settings(user_id)

@@ -31,7 +31,7 @@ def publish_agent(agent: Agent) -> None:
 
 
 def serialize_queues(condition: ColumnExpressionArgument[bool]) -> list[QueueSchema]:
-    """Use one statement, so that each queue's figures belong to its version."""
+    """Use one statement, so that each queue's counts match its version."""
     entries = select(QueueEntry).where(QueueEntry.queue_id == Queue.id)
     agent_ids = (
         select(QueueMember.user_id)

@@ -1,4 +1,4 @@
-"""Plays outside callers, far ends and desk phones."""
+"""Simulates outside callers, far ends and desk phones."""
 
 from functools import partial
 

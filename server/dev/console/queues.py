@@ -1,4 +1,4 @@
-"""Plays the callers who wait in a queue."""
+"""Simulates the callers who wait in a queue."""
 
 from itertools import cycle, islice
 

@@ -1,4 +1,4 @@
-"""Plays the carrier and the remote phone of SMS threads."""
+"""Simulates the carrier and the remote phone of SMS threads."""
 
 from typing import Literal
 from uuid import uuid4

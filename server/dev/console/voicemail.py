@@ -1,4 +1,4 @@
-"""Plays a caller who leaves a voicemail."""
+"""Simulates a caller who leaves a voicemail."""
 
 from uuid import UUID, uuid4
 

@@ -40,6 +40,12 @@ def test_reset_replaces_the_password(reset_code, reset_password, log_in):
     assert log_in(password=NEW_PASSWORD).status_code == 200
 
 
+def test_new_password_is_stored_as_argon2id(invitation_code, reset_password, user):
+    reset_password(invitation_code)
+
+    assert user.password_hash.startswith("$argon2id$")
+
+
 def test_reset_code_is_single_use(reset_code, reset_password):
     reset_password(reset_code)
 

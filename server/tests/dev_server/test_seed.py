@@ -37,3 +37,11 @@ def test_each_copy_gives_the_admin_forty_sms_numbers_of_its_own(app):
     }
 
     assert len(numbers) == 80
+
+
+def test_sample_threads_are_listed_with_three_unread_messages(app, sign_in):
+    maya = seed_company_copy(with_activity=True).users["maya"]
+
+    page = sign_in(maya).get("/threads").json
+
+    assert (len(page["items"]), page["unreadCount"]) == (8, 3)
