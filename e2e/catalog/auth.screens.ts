@@ -1,7 +1,9 @@
+import { addMinutes } from 'date-fns/addMinutes';
+
 import { enterCode, fillAccount, submitSignIn } from '../auth/signInForm';
 import { test } from './support';
 
-test('auth', async ({ page, company, capture, press }) => {
+test('auth', async ({ page, company, devConsole, capture, press }) => {
   const { noah } = company.users;
   await page.goto('/');
   await capture('auth/sign-in', 'Forgot password?');
@@ -9,8 +11,12 @@ test('auth', async ({ page, company, capture, press }) => {
   await capture('auth/sign-in-error', 'Incorrect credentials');
 
   await submitSignIn(page, noah);
+  await capture('auth/mfa', 'Enter your code');
   await enterCode(page, '000000');
   await capture('auth/mfa-error', 'Incorrect code');
+  await devConsole.setClock(addMinutes(new Date(), 6));
+  await enterCode(page, await devConsole.waitForMailCode(noah));
+  await capture('auth/mfa-expired', 'Code expired');
   await press('Back');
 
   await press('I have an invitation');

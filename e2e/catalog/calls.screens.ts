@@ -1,4 +1,13 @@
-import { CUSTOMER, dial, expectConnected, pickTarget, pressKeys } from '../calls/support';
+import { storageKeys } from '../../dev/storageKeys';
+import {
+  callCustomer,
+  CUSTOMER,
+  dial,
+  expectConnected,
+  pickTarget,
+  pressKeys,
+} from '../calls/support';
+import { seedStorage } from '../support/phone';
 import { LONG_NAME, test } from './support';
 
 const ELENA = { number: '+14155550142' };
@@ -14,6 +23,10 @@ test('calls: history and dialer', async ({ page, company, signIn, capture, press
   await press('Elena Marsh');
   await capture('calls/detail', 'Moved to desk phone');
   await press('Back');
+  await press('Missed', 'tab');
+  await press('\\(628\\)');
+  await capture('calls/detail-missed', 'Add to contacts', { scrollToEnd: true });
+  await press('Back');
 
   await press('Dialer');
   await capture('calls/dialer-empty', 'Paste');
@@ -24,6 +37,9 @@ test('calls: history and dialer', async ({ page, company, signIn, capture, press
   await closeSheet();
   await page.getByRole('textbox').fill('911');
   await capture('calls/dialer-emergency', 'Emergency call');
+  await page.getByRole('textbox').fill('999');
+  await press('Call$');
+  await capture('calls/dialer-error', 'Extension not found');
   await press('Close');
 
   await page.context().setOffline(true);
@@ -46,6 +62,9 @@ test('calls: one call', async ({ page, company, phones, signIn, capture, press }
   await expectConnected(page);
   await press('Speaker');
   await capture('calls/active', 'Mute');
+  await press('Hold');
+  await capture('calls/active-held', /^On hold/);
+  await press('Hold');
   await press('Minimize');
   await capture('calls/return-banner', 'Return to call');
   await press('Return to call');
@@ -84,11 +103,14 @@ test('calls: transfer and conference', async ({
   await press('Cancel');
 
   await press('Add');
+  await capture('calls/add-picker', 'Aisha Bello');
   await pickTarget(page, 'Aisha', 'Aisha Bello');
   await phones.answer({ kind: 'desk' });
   await press('Add');
   await pickTarget(page, CUSTOMER.number, 'Use this number');
   await capture('calls/conference', '4 of 6 parties');
+  await press('Remove Aisha');
+  await capture('calls/conference-remove', page.getByRole('alertdialog'));
 });
 
 test('calls: incoming, long text', async ({ company, phones, signIn, capture, press, page }) => {
@@ -107,4 +129,13 @@ test('calls: incoming, long text', async ({ company, phones, signIn, capture, pr
   await capture('calls/waiting', 'Hold and answer');
   await press('Hold and answer');
   await capture('calls/held-long', 'Swap');
+});
+
+test('calls: headset', async ({ page, company, phones, signIn, capture, press }) => {
+  await seedStorage(page, { [storageKeys.headsetName]: 'Maya’s noise-cancelling headphones' });
+  await signIn(company.users.maya);
+  await callCustomer(page, phones);
+  await capture('calls/active-headset', 'Bluetooth');
+  await press('Audio output');
+  await capture('calls/audio-route-sheet', page.getByRole('dialog'));
 });

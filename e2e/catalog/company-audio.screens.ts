@@ -9,8 +9,7 @@ test('company-audio', async ({ page, company, signIn, capture, press }) => {
   await press('Upload a track');
   const file = { name: 'notes.mp3', mimeType: 'audio/mpeg', buffer: Buffer.from('not audio') };
   await (await chooser).setFiles(file);
-  await page.getByRole('alert').scrollIntoViewIfNeeded();
-  await capture('company-audio/upload-error', page.getByRole('alert'));
+  await capture('company-audio/upload-error', page.getByRole('alert'), { scrollToEnd: true });
   await press('Record');
   await capture('company-audio/recorder', 'Ready to record');
 });

@@ -6,6 +6,7 @@ test.use({ withActivity: true });
 test('greetings', async ({ page, company, signIn, capture, press }) => {
   await signIn(company.users.maya, { path: '/greetings', permissions: { microphone: 'denied' } });
   await capture('greetings/list', 'Other greetings');
+  await capture('greetings/list-end', 'Other greetings', { scrollToEnd: true });
   await press('Set active');
   await capture('greetings/sheet', 'When should callers hear');
   await press('Rename');

@@ -7,5 +7,5 @@ export default defineConfig({
   testDir: '.',
   testMatch: '*.screens.ts',
   globalSetup: '../support/servePreview.ts',
-  timeout: 300_000,
+  timeout: 600_000,
 });

@@ -1,7 +1,5 @@
 import { expect } from '../support/fixtures';
-import { test } from './support';
-
-const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
+import { test, UNKNOWN_ID } from './support';
 
 // The name, the route, the request that the screen waits for, and its text when there is no data.
 const SCREENS: [string, string, string, (string | RegExp)?][] = [
@@ -14,6 +12,7 @@ const SCREENS: [string, string, string, (string | RegExp)?][] = [
   ['messages/list', '/messages', '/threads', 'No messages yet'],
   ['messages/thread', `/threads/${UNKNOWN_ID}`, `/threads/${UNKNOWN_ID}`, /not found/i],
   ['rules/list', '/rules', '/rules', 'No rules yet'],
+  ['rules/editor', `/rules/${UNKNOWN_ID}`, '/rules', /not found/i],
   ['queues/list', '/queues', '/queues'],
   ['company-audio/list', '/company-audio', '/company-audio'],
   ['settings/devices', '/settings/devices', '/devices'],

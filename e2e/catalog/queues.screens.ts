@@ -1,5 +1,5 @@
 import { expectConnected } from '../calls/support';
-import { test } from './support';
+import { patchResponse, test } from './support';
 
 test.use({ withActivity: true });
 
@@ -18,6 +18,17 @@ test('queues', async ({ page, company, signIn, fillQueue, capture, press }) => {
   await press('End');
   await press('Add 30 s');
   await capture('queues/list-wrap-up', 'End wrap-up');
+  await press('Add 30 s');
+  await press('Back');
+  await capture('queues/wrap-up-banner', 'End or extend');
+  await page.goto('/queues');
+  await page.getByText('My queues').waitFor();
   await page.context().setOffline(true);
   await capture('queues/list-offline', "You're offline");
+});
+
+test('queues: none assigned', async ({ page, company, signIn, capture }) => {
+  await patchResponse(page, '/queues', { items: [] });
+  await signIn(company.users.maya, { path: '/queues' });
+  await capture('queues/list-empty', 'No queues yet');
 });

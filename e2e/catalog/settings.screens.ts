@@ -2,9 +2,11 @@ import { test } from './support';
 
 test.use({ withActivity: true });
 
-test('settings', async ({ page, company, signIn, capture, press }) => {
+test('settings', async ({ page, company, signIn, createApiClient, capture, press }) => {
+  await createApiClient(company.users.maya);
   await signIn(company.users.maya, { path: '/more', permissions: { notifications: 'denied' } });
   await capture('settings/more', 'Answering Rules');
+  await capture('settings/more-end', 'Sign out', { scrollToEnd: true });
   await press('Available');
   await capture('settings/status', page.getByRole('textbox', { name: 'Note' }));
   await press('Back');

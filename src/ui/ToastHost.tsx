@@ -11,7 +11,6 @@ import { Button } from './Button';
 import { Icon, type IconComponent } from './Icon';
 import { IconButton } from './IconButton';
 import { FADE_TIMING } from './motion';
-
 import { Text } from './Text';
 import { createStyles, radii, spacing, type Tone } from './theme';
 import { dismissToast, useToastStore } from './toast';
@@ -42,7 +41,11 @@ export function ToastHost(): ReactElement | null {
   const { message, tone = 'accent', action } = toast;
   return (
     <KeyboardStickyView style={[styles.host, position]} enabled={!('top' in position)}>
-      <Animated.View entering={FadeIn.duration(FADE_TIMING.duration)} style={styles.toast}>
+      <Animated.View
+        testID="toast"
+        entering={FadeIn.duration(FADE_TIMING.duration)}
+        style={styles.toast}
+      >
         <Icon icon={TONE_ICONS[tone] ?? InfoIcon} color={tone} weight="fill" />
         <View accessible role="alert" style={styles.message}>
           <Text variant="callout" maxFontSizeMultiplier={1.4}>
