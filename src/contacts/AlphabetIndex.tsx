@@ -3,6 +3,7 @@ import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 
 import { useBottomInset } from '@/ui/bottomInset';
 import { clamp } from '@/ui/clamp';
+import { SLIDER_ROLE } from '@/ui/roles';
 import { Text } from '@/ui/Text';
 import { MIN_TOUCH_SIZE, spacing } from '@/ui/theme';
 
@@ -49,7 +50,7 @@ export const AlphabetIndex = memo(function AlphabetIndex({
     <View style={[styles.container, { bottom }]}>
       <View
         accessible
-        role="slider"
+        {...SLIDER_ROLE}
         hitSlop={HIT_SLOP}
         aria-label="Section index"
         aria-valuemin={0}

@@ -3,6 +3,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { clamp } from './clamp';
+import { SLIDER_ROLE } from './roles';
 import { MIN_TOUCH_SIZE, spacing } from './theme';
 
 interface ScrubberProps extends Pick<
@@ -45,7 +46,7 @@ export function Scrubber({
     <GestureDetector gesture={Gesture.Race(pan, tap)} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        {...SLIDER_ROLE}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={({ nativeEvent }) =>
           onStep(nativeEvent.actionName === 'increment' ? 1 : -1)

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon, type IconComponent } from './Icon';
+import { TAB_LIST_ROLE } from './roles';
 import { SlidingIndicator } from './SlidingIndicator';
 import { Text } from './Text';
 import { createStyles, MIN_TOUCH_SIZE, radii, spacing, useTheme } from './theme';
@@ -30,7 +31,7 @@ export function SegmentedControl<Value extends string>({
   const { tones } = useTheme();
   const selectedIndex = options.findIndex((option) => option.value === value);
   return (
-    <View role="tablist" aria-label={label} style={styles.control}>
+    <View {...TAB_LIST_ROLE} aria-label={label} style={styles.control}>
       <View style={styles.track} />
       <SlidingIndicator index={selectedIndex} count={options.length} color={tones.accent.solid} />
       {options.map((option) => {

@@ -18,6 +18,7 @@ import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column } from './Flex';
+import { useHideScreenLayer } from './ScreenLayer';
 import { SurfaceContext } from './surface';
 import { Text } from './Text';
 import { createStyles, radii, spacing } from './theme';
@@ -59,6 +60,7 @@ function PresentedSheet({
   const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
   const navigation = useContext(NavigationContext);
   const closeSheet = useEffectEvent(onClose);
+  useHideScreenLayer();
 
   // A sheet is drawn above the stack, so it would cover a screen that a call or a push opens.
   useEffect(() => navigation?.addListener('blur', () => closeSheet()), [navigation]);

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { Badge } from './Badge';
 import type { IconComponent } from './Icon';
+import { TAB_LIST_ROLE } from './roles';
 import { SlidingIndicator } from './SlidingIndicator';
 import { TAB_BAR_HEIGHT, useTabBarOffset } from './tabBarLayout';
 import { Text } from './Text';
@@ -36,7 +37,7 @@ export function TabBar<Key extends string>({
   const marginHorizontal = useIsCompact() ? spacing.sm : spacing.lg;
   const activeIndex = tabs.findIndex((tab) => tab.key === activeKey);
   return (
-    <View role="tablist" aria-label="Main" style={[styles.bar, { bottom, marginHorizontal }]}>
+    <View {...TAB_LIST_ROLE} aria-label="Main" style={[styles.bar, { bottom, marginHorizontal }]}>
       <TabBarBackground />
       <SlidingIndicator index={activeIndex} count={tabs.length} color={colors.capsule} />
       {tabs.map((tab) => (

@@ -11,6 +11,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { OverlayProvider } from './OverlayProvider';
+import { ScreenLayer } from './ScreenLayer';
 import { darkTheme, fonts, lightTheme, ThemeContext } from './theme';
 
 interface UiProviderProps {
@@ -43,7 +44,9 @@ export function UiProvider({ onReady, children }: UiProviderProps): ReactElement
         <KeyboardProvider>
           <StatusBar style="auto" />
           <ThemeContext value={theme}>
-            <OverlayProvider>{children}</OverlayProvider>
+            <OverlayProvider>
+              <ScreenLayer>{children}</ScreenLayer>
+            </OverlayProvider>
           </ThemeContext>
         </KeyboardProvider>
       </SafeAreaProvider>

@@ -54,8 +54,8 @@ it('reports the symbols of named keypad keys', () => {
 it('steps a slider from a screen reader within its bounds', () => {
   const onChange = jest.fn();
   render(<Slider label="Ring timeout" value={60} min={10} max={60} step={5} onChange={onChange} />);
-  fireAccessibilityAction(screen.getByRole('slider'), 'increment');
-  fireAccessibilityAction(screen.getByRole('slider'), 'decrement');
+  fireAccessibilityAction(screen.getByRole('adjustable'), 'increment');
+  fireAccessibilityAction(screen.getByRole('adjustable'), 'decrement');
   expect(onChange.mock.calls).toEqual([[55]]);
 });
 

@@ -1,8 +1,9 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { BackHandler, View } from 'react-native';
 
 import { confirmAction } from './dialog';
 import { DialogHost } from './DialogHost';
+import { ScreenLayer } from './ScreenLayer';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 import { showToast } from './toast';
@@ -52,4 +53,23 @@ it('handles Android Back only while a sheet is open', () => {
   screen.rerender(createSheet(true));
   expect(addListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 })).toBe(true);
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+it('hides the screens from screen readers only while a sheet is open', () => {
+  const createLayers = (isOpen: boolean) => (
+    <>
+      <ScreenLayer>
+        <Text>Dialer</Text>
+      </ScreenLayer>
+      <View>
+        <Sheet isOpen={isOpen} onClose={jest.fn()} title="Calling from">
+          <Text>Main line</Text>
+        </Sheet>
+      </View>
+    </>
+  );
+  render(createLayers(true));
+  expect(screen.queryByText('Dialer')).toBeNull();
+  screen.rerender(createLayers(false));
+  expect(screen.getByText('Dialer')).toBeOnTheScreen();
 });
