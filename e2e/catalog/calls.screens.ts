@@ -8,7 +8,7 @@ import {
   pressKeys,
 } from '../calls/support';
 import { seedStorage } from '../support/phone';
-import { LONG_NAME, test } from './support';
+import { LONG_NAME, patchResponse, test } from './support';
 
 const ELENA = { number: '+14155550142' };
 
@@ -22,11 +22,16 @@ test('calls: history and dialer', async ({ page, company, signIn, capture, press
   await closeSheet();
   await press('Elena Marsh');
   await capture('calls/detail', 'Moved to desk phone');
+  await capture('calls/detail-end', 'Earlier', { scrollToEnd: true });
   await press('Back');
   await press('Missed', 'tab');
   await press('\\(628\\)');
   await capture('calls/detail-missed', 'Add to contacts', { scrollToEnd: true });
+  await press('Add to an existing contact');
+  await capture('contacts/add-number', 'Add to a contact');
   await press('Back');
+  await press('Back');
+  await press('All', 'tab');
 
   await press('Dialer');
   await capture('calls/dialer-empty', 'Paste');
@@ -49,6 +54,7 @@ test('calls: history and dialer', async ({ page, company, signIn, capture, press
 test('calls: permission denied', async ({ page, company, signIn, capture }) => {
   const permissions = { microphone: 'denied', notifications: 'denied' };
   await signIn(company.users.maya, { permissions });
+  await page.getByText('Elena Marsh').first().waitFor();
   await capture('calls/list-denied', /are off|is off/);
   await dial(page, '204');
   await capture('calls/dialer-denied', page.getByRole('alertdialog'));
@@ -138,4 +144,12 @@ test('calls: headset', async ({ page, company, phones, signIn, capture, press })
   await capture('calls/active-headset', 'Bluetooth');
   await press('Audio output');
   await capture('calls/audio-route-sheet', page.getByRole('dialog'));
+});
+
+test('calls: paging', async ({ page, company, signIn, capture }) => {
+  await patchResponse(page, '/history', { nextCursor: 'invalid' });
+  await signIn(company.users.maya);
+  await page.getByText('Elena Marsh').first().hover();
+  await page.mouse.wheel(0, 5000);
+  await capture('calls/list-page-error', 'Retry loading older calls', { scrollToEnd: true });
 });

@@ -29,6 +29,8 @@ for (const [name, path, apiPath, emptyText] of SCREENS) {
       (route) => loading.then(() => route.abort()),
     );
     await signIn(company.users.maya, { path });
+    // Until the user is known, the skeleton is that of the whole app.
+    await page.getByRole('heading').first().waitFor();
     await capture(`${name}-loading`, page.getByLabel('Loading'));
     endLoading();
     const retryButton = page.getByRole('button', { name: 'Retry' });

@@ -6,6 +6,7 @@ test.use({ withActivity: true });
 test('queues', async ({ page, company, signIn, fillQueue, capture, press }) => {
   await signIn(company.users.maya, { path: '/queues' });
   await capture('queues/list', 'My queues');
+  await capture('queues/list-end', 'My queues', { scrollToEnd: true });
   await press('Not ready', 'tab');
   await capture('queues/reason-sheet', 'Why are you not ready?');
   await press('Break', 'radio');

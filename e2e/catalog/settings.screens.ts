@@ -16,6 +16,7 @@ test('settings', async ({ page, company, signIn, createApiClient, capture, press
 
   await press('Profile');
   await capture('settings/profile', 'Numbers I can call from');
+  await capture('settings/profile-end', 'Numbers I can call from', { scrollToEnd: true });
   await press('Time zone');
   await capture('settings/time-zone', page.getByRole('radio'));
   await press('Back');

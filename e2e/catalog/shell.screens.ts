@@ -9,8 +9,10 @@ import { patchResponse, test } from './support';
 test('shell: crash', async ({ page, company, signIn }) => {
   await patchResponse(page, '/devices', { items: [null] });
   await signIn(company.users.maya, { path: '/settings/devices' });
-  await expect(page.getByText('This screen could not be shown.')).toBeVisible();
+  await expect(page.getByText('Something went wrong')).toBeVisible();
   await captureState(page, 'shell/crash');
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect(page.getByText('No calls yet')).toBeVisible();
 });
 
 test('shell: unreadable token storage', async ({ page, capture }) => {

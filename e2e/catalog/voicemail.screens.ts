@@ -31,8 +31,9 @@ test('voicemail', async ({ page, company, signIn, capture, press }) => {
   await capture('voicemail/trash-long', LONG_NAME);
   await page.getByText(LONG_NAME).filter({ visible: true }).click();
   await capture('voicemail/detail-long', 'In Trash');
-  await press('Back');
   await page.context().setOffline(true);
+  await capture('voicemail/detail-offline', 'Reconnect to listen');
+  await press('Back');
   await capture('voicemail/list-offline', "You're offline");
 });
 

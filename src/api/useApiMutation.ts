@@ -40,7 +40,7 @@ export function useApiMutation<
     ...options,
     onSuccess(...args) {
       for (const queryKey of invalidates) void queryClient.invalidateQueries({ queryKey });
-      if (successMessage) showToast({ message: successMessage });
+      if (successMessage) showToast({ message: successMessage, tone: 'success' });
       return options.onSuccess?.(...args);
     },
     onError(...args) {

@@ -7,6 +7,7 @@ import { IconCircle } from '@/ui/IconCircle';
 import { Page } from '@/ui/Page';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
+import { useHasLargeText } from '@/ui/fontScale';
 
 interface AuthStepProps extends PropsWithChildren {
   icon: IconComponent;
@@ -16,11 +17,12 @@ interface AuthStepProps extends PropsWithChildren {
 
 /** The layout of each screen that follows Sign-in. */
 export function AuthStep({ icon, title, description, children }: AuthStepProps) {
+  const hasLargeText = useHasLargeText();
   return (
     <Page plain>
       <Column gap="xl" style={styles.content}>
         <Column align="center" gap="lg">
-          <IconCircle icon={icon} tone="accent" size={72} />
+          {!hasLargeText && <IconCircle icon={icon} tone="accent" size={72} />}
           <Column gap="sm" style={styles.labels}>
             <Text role="heading" variant="title" align="center">
               {title}
@@ -38,5 +40,5 @@ export function AuthStep({ icon, title, description, children }: AuthStepProps) 
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.sm },
-  labels: { alignSelf: 'stretch' },
+  labels: { alignSelf: 'stretch', paddingBottom: spacing.sm },
 });

@@ -10,6 +10,7 @@ import { AdminGuard } from './AdminGuard';
 import { CompanyGreetingSection } from './CompanyGreetingSection';
 import { HoldMusicSection } from './HoldMusicSection';
 import { companyAudioQuery } from './queries';
+import { CardSkeleton } from '@/ui/CardSkeleton';
 
 export function CompanyAudioScreen(): ReactElement {
   return (
@@ -23,7 +24,7 @@ function CompanyAudioPage(): ReactElement {
   const query = useQuery(companyAudioQuery);
   return (
     <Page title="Company Audio" action={<Chip label="Admin" />} scroll={query.data !== undefined}>
-      <QueryState query={query}>
+      <QueryState query={query} loading={<CardSkeleton />}>
         {(audio) => (
           <>
             <OfflineNotice subject="company audio" updatedAt={query.dataUpdatedAt} />

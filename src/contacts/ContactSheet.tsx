@@ -12,6 +12,7 @@ import type { Contact } from './contact';
 import { ContactActionTiles } from './ContactActionTiles';
 import { ContactDetails } from './ContactDetails';
 import { useContactActions } from './useContactActions';
+import { useHasLargeText } from '@/ui/fontScale';
 
 const SOURCE_LABELS: Record<Contact['source'], string | undefined> = {
   directory: undefined,
@@ -28,12 +29,13 @@ interface ContactSheetProps {
 export function ContactSheet({ contact, onClose }: ContactSheetProps): ReactElement | null {
   const { region } = useCurrentUser().company;
   const actions = useContactActions(onClose);
+  const hasLargeText = useHasLargeText();
   if (!contact) return null;
   const { name, presenceUserId, source } = contact;
   return (
     <Sheet isOpen onClose={onClose} label={name}>
       <Row gap="lg">
-        <PresenceAvatar userId={presenceUserId} name={name} size={64} />
+        {!hasLargeText && <PresenceAvatar userId={presenceUserId} name={name} size={64} />}
         <Column flex gap="xxs">
           <Text role="heading" variant="title">
             {name}

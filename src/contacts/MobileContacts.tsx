@@ -58,8 +58,13 @@ export const MobileContacts = memo(function MobileContacts({
         <EmptyState
           icon={AddressBookIcon}
           title="No contacts to show"
-          message="People you save on this phone show up here."
-          action={{ label: 'New contact', icon: PlusIcon, onPress: openNewDeviceContact }}
+          message="People you save in this phone’s contacts show up here."
+          action={{
+            label: 'New contact',
+            icon: PlusIcon,
+            iconWeight: 'bold',
+            onPress: openNewDeviceContact,
+          }}
         />
       }
     >

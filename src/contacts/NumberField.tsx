@@ -9,6 +9,7 @@ import { IconButton } from '@/ui/IconButton';
 import { PillButton } from '@/ui/PillButton';
 
 import type { ContactFormValues } from './contactForm';
+import { useIsCompact } from '@/ui/useIsCompact';
 
 interface NumberFieldProps {
   control: Control<ContactFormValues>;
@@ -25,10 +26,12 @@ export function NumberField({
   onEditLabel,
   onRemove,
 }: NumberFieldProps): ReactElement {
+  const isStacked = useIsCompact();
+  const Container = isStacked ? Column : Row;
   const position = index + 1;
   return (
-    <Row gap="sm" align="flex-start">
-      <Column flex>
+    <Container gap={isStacked ? undefined : 'sm'} align={isStacked ? 'stretch' : 'flex-start'}>
+      <Column flex={!isStacked}>
         <FormTextField
           control={control}
           name={`numbers.${index}.e164`}
@@ -39,7 +42,7 @@ export function NumberField({
           autoComplete="off"
         />
       </Column>
-      <Row style={styles.controls}>
+      <Row justify="space-between" style={styles.controls}>
         <Column style={styles.label}>
           <PillButton
             label={label}
@@ -57,7 +60,7 @@ export function NumberField({
           />
         )}
       </Row>
-    </Row>
+    </Container>
   );
 }
 

@@ -34,7 +34,12 @@ export const OfficeContacts = memo(function OfficeContacts({
           icon={UsersIcon}
           title="No contacts yet"
           message="Co-workers show up here as they join. You can add your own contacts too."
-          action={{ label: 'New contact', icon: PlusIcon, onPress: openNewContact }}
+          action={{
+            label: 'New contact',
+            icon: PlusIcon,
+            iconWeight: 'bold',
+            onPress: openNewContact,
+          }}
         />
       }
     >

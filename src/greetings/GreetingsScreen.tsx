@@ -10,6 +10,7 @@ import { QueryState } from '@/ui/QueryState';
 
 import { GreetingGroups } from './GreetingGroups';
 import { useGreetings } from './queries';
+import { CardSkeleton } from '@/ui/CardSkeleton';
 
 const RECORD_ACTION = {
   label: 'Record a greeting',
@@ -28,6 +29,7 @@ export function GreetingsScreen(): ReactElement {
     >
       <QueryState
         query={query}
+        loading={<CardSkeleton />}
         isEmpty={!hasGreetings}
         empty={
           <EmptyState

@@ -18,6 +18,7 @@ import { CallTimeline } from './CallTimeline';
 import { EarlierCalls } from './EarlierCalls';
 import { findListedRecord, useCallRecordDetail } from './queries';
 import { describeRecord } from './recordSummary';
+import { CardSkeleton } from '@/ui/CardSkeleton';
 
 type DetailQuery = ReturnType<typeof useCallRecordDetail>;
 
@@ -40,6 +41,7 @@ export function CallDetailScreen(): ReactElement {
       ) : (
         <QueryState
           query={detailQuery}
+          loading={<CardSkeleton />}
           notFound={
             <EmptyState
               icon={PhoneIcon}

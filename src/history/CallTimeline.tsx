@@ -24,6 +24,7 @@ import { Text } from '@/ui/Text';
 import { createStyles, spacing, type Tone } from '@/ui/theme';
 
 import type { CallRecordDetail } from './queries';
+import { useHasLargeText } from '@/ui/fontScale';
 
 type TimelineEntry = CallRecordDetail['timeline'][number];
 
@@ -48,6 +49,7 @@ function getTitle({ kind, deviceId, title }: TimelineEntry): string {
 
 export function CallTimeline({ entries }: { entries: TimelineEntry[] }): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <Card>
       <View role="list" aria-label="Timeline">
@@ -60,7 +62,7 @@ export function CallTimeline({ entries }: { entries: TimelineEntry[] }): ReactEl
                 {!isLast && <View style={styles.connector} />}
               </Column>
               <Column flex justify="center" style={[styles.text, !isLast && styles.spaced]}>
-                <Row gap="sm" justify="space-between">
+                <Row wrap={hasLargeText} justify="space-between" style={styles.titleLine}>
                   <Text variant="rowTitle">{getTitle(entry)}</Text>
                   <Text variant="caption" color="muted" tabular style={styles.time}>
                     {formatTime(entry.at)}
@@ -80,5 +82,6 @@ const useStyles = createStyles((theme) => ({
   connector: { flex: 1, width: 2, backgroundColor: theme.colors.border },
   text: { minHeight: 32 },
   spaced: { marginBottom: spacing.lg },
+  titleLine: { columnGap: spacing.sm },
   time: { flexShrink: 0 },
 }));

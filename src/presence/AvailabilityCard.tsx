@@ -11,17 +11,20 @@ import { spacing } from '@/ui/theme';
 
 import { type Availability, getAvailability } from './availability';
 import { usePresence } from './presenceStore';
+import { FontScaleLimit } from '@/ui/fontScale';
 
 export function AvailabilityCard({ userId }: { userId: string | null }): ReactElement | null {
   const presence = usePresence(userId);
   if (!presence) return null;
   return (
     <Card padded={false}>
-      <Row wrap justify="space-evenly" gap="xs" style={styles.row}>
-        {getAvailability(presence.state).map((availability) => (
-          <AvailabilityItem key={availability.channel} {...availability} />
-        ))}
-      </Row>
+      <FontScaleLimit value={1.4}>
+        <Row wrap justify="space-evenly" gap="sm" style={styles.row}>
+          {getAvailability(presence.state).map((availability) => (
+            <AvailabilityItem key={availability.channel} {...availability} />
+          ))}
+        </Row>
+      </FontScaleLimit>
     </Card>
   );
 }

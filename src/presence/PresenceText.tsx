@@ -4,6 +4,7 @@ import { Text } from '@/ui/Text';
 
 import { PRESENCE_APPEARANCE } from './presenceAppearance';
 import { usePresence } from './presenceStore';
+import { useHasLargeText } from '@/ui/fontScale';
 
 interface PresenceTextProps {
   userId: string | null | undefined;
@@ -17,14 +18,15 @@ export function PresenceText({
   userId,
   detail,
   showNote,
-  numberOfLines = 1,
+  numberOfLines,
 }: PresenceTextProps): ReactElement | null {
   const presence = usePresence(userId);
+  const defaultLineCount = useHasLargeText() ? 2 : 1;
   const suffix = (showNote && presence?.note) || detail;
   if (!presence && !suffix) return null;
   const appearance = presence && PRESENCE_APPEARANCE[presence.state];
   return (
-    <Text variant="secondary" color="muted" numberOfLines={numberOfLines}>
+    <Text variant="secondary" color="muted" numberOfLines={numberOfLines ?? defaultLineCount}>
       {appearance && (
         <Text
           variant="secondaryStrong"

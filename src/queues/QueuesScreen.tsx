@@ -15,6 +15,7 @@ import { useQueues } from './queries';
 import { QueueCard } from './QueueCard';
 import { listAssignedQueues, type QueueList } from './queueList';
 import { StatusSection } from './StatusSection';
+import { CardSkeleton } from '@/ui/CardSkeleton';
 
 export function QueuesScreen(): ReactElement {
   const { contactCenterEnabled } = useCurrentUser();
@@ -22,7 +23,7 @@ export function QueuesScreen(): ReactElement {
   if (!contactCenterEnabled) return <Redirect href="/more" />;
   return (
     <Page title="Queues" scroll={false}>
-      <QueryState query={query}>
+      <QueryState query={query} loading={<CardSkeleton />}>
         {(list) => <AgentQueues list={list} updatedAt={query.dataUpdatedAt} />}
       </QueryState>
     </Page>

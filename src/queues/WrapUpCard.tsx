@@ -9,25 +9,28 @@ import { useIsCompact } from '@/ui/useIsCompact';
 
 import { useExtendWrapUp } from './mutations';
 import { useWrapUpCountdown } from './useWrapUpCountdown';
+import { useHasLargeText } from '@/ui/fontScale';
+import { StyleSheet } from 'react-native';
 
 export function WrapUpCard({ endsAt, onEnd }: { endsAt: string; onEnd: () => void }): ReactElement {
   const isCompact = useIsCompact();
   const remainingSec = useWrapUpCountdown(endsAt);
   const extension = useExtendWrapUp();
+  const Summary = useHasLargeText() ? Column : Row;
   const Actions = isCompact ? Column : Row;
   return (
     <Card>
-      <Row gap="lg">
+      <Summary gap="md">
         <Text role="timer" variant="display" color="accent" tabular maxFontSizeMultiplier={1.3}>
           {formatTimer(remainingSec)}
         </Text>
-        <Column flex>
+        <Column style={styles.labels}>
           <Text variant="rowTitle">Finish your notes</Text>
           <Text variant="secondary" color="muted">
             You’ll be Ready when time is up.
           </Text>
         </Column>
-      </Row>
+      </Summary>
       <Actions gap="sm">
         <Button
           label="Add 30 s"
@@ -41,3 +44,5 @@ export function WrapUpCard({ endsAt, onEnd }: { endsAt: string; onEnd: () => voi
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ labels: { flexShrink: 1 } });

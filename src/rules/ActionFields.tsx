@@ -82,7 +82,7 @@ function RingTimeoutField({ form }: { form: RuleForm }): ReactElement {
     <Column style={styles.ringTimeout}>
       <Row aria-hidden justify="space-between" gap="sm">
         <Text variant="label">Ring timeout</Text>
-        <Text variant="bodyStrong" color="accent" tabular>
+        <Text variant="bodyStrong" color="accent" tabular style={styles.value}>
           {formatSeconds(field.value)}
         </Text>
       </Row>
@@ -101,4 +101,5 @@ function RingTimeoutField({ form }: { form: RuleForm }): ReactElement {
 
 const styles = StyleSheet.create({
   ringTimeout: { padding: spacing.lg, paddingBottom: spacing.xs },
+  value: { flexShrink: 0 },
 });

@@ -9,6 +9,7 @@ import { QueryState } from '@/ui/QueryState';
 
 import { rulesQuery } from './queries';
 import { RuleEditor } from './RuleEditor';
+import { CardSkeleton } from '@/ui/CardSkeleton';
 
 export function EditRuleScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -21,7 +22,7 @@ export function EditRuleScreen(): ReactElement {
   if (rule) return <RuleEditor rule={rule} />;
   return (
     <Page title="Edit rule" scroll={false}>
-      <QueryState query={query}>
+      <QueryState query={query} loading={<CardSkeleton />}>
         <EmptyState
           icon={ArrowsSplitIcon}
           title="Rule not found"

@@ -12,6 +12,7 @@ import { QueryState } from '@/ui/QueryState';
 import { useRules } from './queries';
 import { RightNowCard } from './RightNowCard';
 import { RulePriorityList } from './RulePriorityList';
+import { CardSkeleton } from '@/ui/CardSkeleton';
 
 function openNewRule(): void {
   router.push('/rules/new');
@@ -36,6 +37,7 @@ export function RulesScreen(): ReactElement {
       {isEmpty && header}
       <QueryState
         query={query}
+        loading={<CardSkeleton />}
         isEmpty={isEmpty}
         empty={
           <EmptyState

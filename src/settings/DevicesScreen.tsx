@@ -15,6 +15,7 @@ import { MenuRow } from '@/ui/MenuRow';
 import { Page } from '@/ui/Page';
 import { QueryState } from '@/ui/QueryState';
 import { ScrollArea } from '@/ui/ScrollArea';
+import { CardSkeleton } from '@/ui/CardSkeleton';
 
 type Device = Schemas['DeviceSchema'];
 
@@ -34,7 +35,7 @@ export function DevicesScreen(): ReactElement {
 
   return (
     <Page title="My devices" scroll={false}>
-      <QueryState query={query}>
+      <QueryState query={query} loading={<CardSkeleton />}>
         <ScrollArea>
           <OfflineNotice subject="devices" updatedAt={query.dataUpdatedAt} />
           <MenuGroup

@@ -21,6 +21,7 @@ import {
   type SettingName,
   useNotificationSettings,
 } from './notificationSettings';
+import { CardSkeleton } from '@/ui/CardSkeleton';
 
 const KINDS = [
   { name: 'missedCalls', label: 'Missed calls', icon: PhoneXIcon },
@@ -32,7 +33,7 @@ const KINDS = [
 export function NotificationsScreen(): ReactElement {
   return (
     <Page title="Notifications" scroll={false}>
-      <QueryState query={useNotificationSettings()}>
+      <QueryState query={useNotificationSettings()} loading={<CardSkeleton />}>
         {(settings) => (
           <ScrollArea>
             <NotificationsOffBanner />

@@ -7,7 +7,11 @@ import { Screen } from '@/ui/Screen';
 export function CrashScreen({ retry }: ErrorBoundaryProps) {
   return (
     <Screen>
-      <ErrorState message="This screen could not be shown." onRetry={retry} />
+      <ErrorState
+        title="Something went wrong"
+        message="If you’re on a call, it’s still connected."
+        onRetry={retry}
+      />
     </Screen>
   );
 }

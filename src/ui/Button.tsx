@@ -6,6 +6,7 @@ import { Icon, type IconComponent, type IconWeight } from './Icon';
 import { Text } from './Text';
 import { MIN_TOUCH_SIZE, radii, resolveColor, spacing, useTheme, type Tone } from './theme';
 import { Touchable } from './Touchable';
+import { useHasLargeText } from './fontScale';
 
 export interface ButtonProps {
   label: string;
@@ -38,7 +39,13 @@ export function Button({
   ...props
 }: ButtonProps): ReactElement {
   const theme = useTheme();
-  const { container, color } = useButtonAppearance(variant, tone);
+  const isMuted = disabled && variant === 'solid';
+  const { container, color } = useButtonAppearance(
+    isMuted ? 'neutral' : variant,
+    isMuted ? undefined : tone,
+  );
+  // Side by side, large labels need the icon's width.
+  const hasIcon = !(useHasLargeText() && flex) && !loading;
   const isLarge = size === 'large';
   const iconSize = isLarge ? 20 : 16;
   // Small buttons carry line glyphs such as Plus, whose fill weight is a solid square.
@@ -53,12 +60,12 @@ export function Button({
     >
       <View style={[styles.pill, styles[size], flex && styles.narrow, container]}>
         {loading && <ActivityIndicator aria-hidden color={resolveColor(theme, color)} />}
-        {icon && !loading && <Icon icon={icon} size={iconSize} color={color} weight={weight} />}
+        {icon && hasIcon && <Icon icon={icon} size={iconSize} color={color} weight={weight} />}
         <Text
           variant={isLarge ? 'bodyStrong' : 'control'}
           color={color}
           align="center"
-          maxFontSizeMultiplier={isLarge && !flex ? 2 : 1.4}
+          maxFontSizeMultiplier={isLarge && !flex ? 1.5 : 1.4}
         >
           {label}
         </Text>

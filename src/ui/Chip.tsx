@@ -10,9 +10,15 @@ interface ChipProps {
   label: string;
   tone?: Tone;
   icon?: IconComponent;
+  numberOfLines?: number;
 }
 
-export function Chip({ label, tone = 'accent', icon: Glyph }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  tone = 'accent',
+  icon: Glyph,
+  numberOfLines = 1,
+}: ChipProps): ReactElement {
   const { solid, soft, onSoft } = useTheme().tones[tone];
   // The outer row keeps the chip at its content width inside a stretching column.
   return (
@@ -25,7 +31,7 @@ export function Chip({ label, tone = 'accent', icon: Glyph }: ChipProps): ReactE
         )}
         <Text
           variant="captionStrong"
-          numberOfLines={1}
+          numberOfLines={numberOfLines}
           maxFontSizeMultiplier={1.4}
           tabular
           style={{ color: onSoft }}

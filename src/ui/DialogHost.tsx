@@ -32,25 +32,23 @@ export function DialogHost(): ReactElement | null {
           style={styles.dialog}
         >
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-            <Column gap="sm">
-              <Text role="heading" variant="heading">
-                {title}
+            <Text role="heading" variant="heading">
+              {title}
+            </Text>
+            {message ? (
+              <Text variant="callout" color="muted">
+                {message}
               </Text>
-              {message ? (
-                <Text variant="callout" color="muted">
-                  {message}
-                </Text>
-              ) : null}
-            </Column>
-            <Column gap="sm">
-              <Button
-                label={confirmLabel}
-                tone={destructive ? 'danger' : 'accent'}
-                onPress={() => resolveDialog(true)}
-              />
-              <Button label={cancelLabel} variant="neutral" onPress={cancelDialog} />
-            </Column>
+            ) : null}
           </ScrollView>
+          <Column gap="sm" style={styles.actions}>
+            <Button
+              label={confirmLabel}
+              tone={destructive ? 'danger' : 'accent'}
+              onPress={() => resolveDialog(true)}
+            />
+            <Button label={cancelLabel} variant="neutral" onPress={cancelDialog} />
+          </Column>
         </Card>
       </View>
     </Modal>
@@ -66,5 +64,6 @@ const useStyles = createStyles((theme) => ({
     backgroundColor: theme.colors.scrim,
   },
   dialog: { width: '100%', maxWidth: 340, maxHeight: '85%' },
-  content: { gap: spacing.xl, padding: spacing.xl },
+  content: { gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.sm },
+  actions: { padding: spacing.xl, paddingTop: spacing.md },
 }));

@@ -9,6 +9,7 @@ import { Icon, type IconComponent } from './Icon';
 import { useControlFill } from './surface';
 import { Text } from './Text';
 import { spacing } from './theme';
+import { useHasLargeText } from './fontScale';
 
 interface EmptyStateProps {
   icon: IconComponent;
@@ -20,15 +21,18 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactElement {
   const paddingBottom = useBottomInset();
   const fill = useControlFill();
+  const hasLargeText = useHasLargeText();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom }]}
     >
-      <Circle size={88} fill={fill}>
-        <Icon icon={icon} size={40} color="muted" weight="fill" />
-      </Circle>
-      <Column gap="sm" style={styles.text}>
+      {!hasLargeText && (
+        <Circle size={88} fill={fill}>
+          <Icon icon={icon} size={40} color="muted" weight="fill" />
+        </Circle>
+      )}
+      <Column gap="sm" style={[styles.text, !hasLargeText && styles.narrow]}>
         <Text role="heading" variant="title" align="center">
           {title}
         </Text>
@@ -52,5 +56,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xxl,
     paddingTop: spacing.xxl,
   },
-  text: { width: '100%', maxWidth: 300 },
+  text: { width: '100%' },
+  narrow: { maxWidth: 300 },
 });

@@ -32,7 +32,7 @@ export function InputBox({
       <TextInput
         aria-invalid={invalid}
         keyboardAppearance={scheme}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={compact ? 1.4 : 2}
         placeholderTextColor={colors.muted}
         selectionColor={tones.accent.solid}
         onFocus={(event) => {

@@ -7,11 +7,11 @@ import { createStyles, spacing } from './theme';
 export function ListHeader({ title, detail }: { title: string; detail?: string }): ReactElement {
   return (
     <Row justify="space-between" gap="sm" style={useStyles().header}>
-      <Text role="heading" variant="secondaryStrong" color="muted">
+      <Text role="heading" variant="secondaryStrong" color="muted" maxFontSizeMultiplier={1.4}>
         {title}
       </Text>
       {detail ? (
-        <Text variant="secondary" color="muted">
+        <Text variant="secondary" color="muted" maxFontSizeMultiplier={1.4}>
           {detail}
         </Text>
       ) : null}

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Column, Row } from './Flex';
 import { Icon, type IconComponent } from './Icon';
@@ -8,6 +8,7 @@ import { RowTarget } from './RowTarget';
 import { Text } from './Text';
 import { fonts, spacing, type ColorName } from './theme';
 import type { TouchableProps } from './Touchable';
+import { useHasLargeText } from './fontScale';
 
 export interface ListRowProps extends Omit<TouchableProps, 'children'> {
   title: string;
@@ -25,8 +26,6 @@ export interface ListRowProps extends Omit<TouchableProps, 'children'> {
   trailing?: ReactNode;
 }
 
-const LARGE_FONT_SCALE = 1.3;
-
 export function ListRow({
   title,
   titleColor,
@@ -42,30 +41,34 @@ export function ListRow({
   style,
   ...props
 }: ListRowProps): ReactElement {
-  const hasLargeText = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+  const hasLargeText = useHasLargeText();
   const extraLineCount = hasLargeText ? 1 : 0;
   return (
-    <RowTarget style={[styles.row, subtitleLines > 1 && styles.multiline, style]} {...props}>
+    <RowTarget
+      style={[styles.row, (subtitleLines > 1 || hasLargeText) && styles.multiline, style]}
+      {...props}
+    >
       {leading}
       <Column flex gap="xxs">
-        <Row gap="sm">
-          <Row flex wrap={hasLargeText} style={styles.title}>
-            <Text
-              variant="rowTitle"
-              color={titleColor}
-              numberOfLines={1 + extraLineCount}
-              style={unread && styles.unread}
-            >
-              {title}
-            </Text>
-            {titleAccessory ? <View style={styles.accessory}>{titleAccessory}</View> : null}
-          </Row>
+        <Row wrap={hasLargeText} style={styles.titleLine}>
+          <Text
+            variant="rowTitle"
+            color={titleColor}
+            numberOfLines={1 + extraLineCount}
+            style={[!titleAccessory && styles.beforeMeta, unread && styles.unread]}
+          >
+            {title}
+          </Text>
+          {titleAccessory ? (
+            <View style={[styles.accessory, styles.beforeMeta]}>{titleAccessory}</View>
+          ) : null}
           {meta ? (
             <Text
               variant={unread ? 'captionStrong' : 'caption'}
               color={unread ? 'accent' : 'muted'}
               maxFontSizeMultiplier={1.4}
               tabular
+              style={styles.meta}
             >
               {meta}
             </Text>
@@ -108,7 +111,9 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   multiline: { alignItems: 'flex-start' },
-  title: { columnGap: 6, rowGap: spacing.xxs },
-  accessory: { maxWidth: '55%' },
+  titleLine: { columnGap: 6, rowGap: spacing.xxs },
+  accessory: { maxWidth: '45%' },
+  beforeMeta: { marginRight: 'auto' },
+  meta: { flexShrink: 0 },
   unread: { fontFamily: fonts.bold },
 });

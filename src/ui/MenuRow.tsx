@@ -9,6 +9,7 @@ import { RowTarget } from './RowTarget';
 import { Text } from './Text';
 import { spacing, type Tone } from './theme';
 import type { TouchableProps } from './Touchable';
+import { useHasLargeText } from './fontScale';
 
 interface MenuRowProps extends Omit<TouchableProps, 'children' | 'style'> {
   label: string;
@@ -39,6 +40,7 @@ export function MenuRow({
   trailing,
   ...props
 }: MenuRowProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   const hasChevron = chevron ?? (Boolean(props.onPress) && !tone && !trailing);
   const color = props.disabled ? 'muted' : tone;
   return (
@@ -47,6 +49,7 @@ export function MenuRow({
       <RowTarget
         style={[
           styles.target,
+          hasLargeText && styles.wideTarget,
           leading ? styles.afterLeading : null,
           trailing ? styles.beforeTrailing : null,
         ]}
@@ -89,6 +92,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  wideTarget: { minWidth: 168 },
   content: { columnGap: spacing.sm },
   labels: { flexGrow: 1, flexShrink: 1, gap: spacing.xxs },
   label: { maxWidth: '100%' },

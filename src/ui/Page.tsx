@@ -10,6 +10,7 @@ import { ScreenFrame } from './ScreenFrame';
 import { ScrollArea } from './ScrollArea';
 import { createStyles, spacing } from './theme';
 import { useToastOffset } from './toastPosition';
+import { BottomFade } from './BottomFade';
 
 interface PageProps extends PageHeaderProps {
   /** Fixed below the header bar. */
@@ -21,9 +22,6 @@ interface PageProps extends PageHeaderProps {
   children?: ReactNode;
 }
 
-// The height of a header bar or a message composer.
-const BAR_CLEARANCE = 64;
-
 export function Page({
   header,
   footer,
@@ -34,19 +32,20 @@ export function Page({
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
-  // Plain pages keep call controls at the bottom, which a toast must not cover.
+  // On a plain page a toast takes the header's place, to cover neither the number nor the controls.
   useToastOffset(
     headerProps.plain ? 'top' : 'bottom',
-    headerProps.plain
-      ? top + BAR_CLEARANCE
-      : Math.max(footerHeight, bottom + BAR_CLEARANCE) + spacing.sm,
+    headerProps.plain ? top + spacing.xs : Math.max(footerHeight, bottom + spacing.sm) + spacing.sm,
   );
   return (
     <ScreenFrame insetTop={false}>
       <PageHeader {...headerProps} />
       {header ? <View style={styles.header}>{header}</View> : null}
       <BottomInsetContext value={footer ? spacing.lg : null}>
-        {scroll ? <ScrollArea>{children}</ScrollArea> : <Column flex>{children}</Column>}
+        <Column flex>
+          {scroll ? <ScrollArea>{children}</ScrollArea> : children}
+          {scroll && footer ? <BottomFade height={spacing.lg} /> : null}
+        </Column>
       </BottomInsetContext>
       {footer ? (
         <KeyboardStickyView offset={{ opened: bottom }}>

@@ -12,6 +12,7 @@ import { RowDescription } from './RowDescription';
 import { SurfaceContext } from './surface';
 import { Text } from './Text';
 import { createStyles, MIN_TOUCH_SIZE, spacing } from './theme';
+import { FontScaleLimit, useHasLargeText } from './fontScale';
 
 export interface PageHeaderProps {
   title?: string;
@@ -46,30 +47,33 @@ export function PageHeader({
   plain,
 }: PageHeaderProps): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
+  const align = plain ? 'center' : undefined;
   const paddingTop = useSafeAreaInsets().top + spacing.sm;
   return (
     <SurfaceContext value={plain ? 'background' : 'surface'}>
-      <Row gap="sm" style={[styles.header, !plain && styles.surface, { paddingTop }]}>
-        <IconButton {...BACK_BUTTONS[backIcon]} weight="bold" onPress={() => onBack()} />
-        {leading}
-        <Column flex align={plain ? 'center' : 'stretch'}>
-          {title ? (
-            <Text
-              role="heading"
-              variant={subtitle ? 'bodyStrong' : 'heading'}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.5}
-              style={styles.title}
-            >
-              {title}
-            </Text>
-          ) : null}
-          <RowDescription numberOfLines={1} maxFontSizeMultiplier={1.5} style={styles.title}>
-            {subtitle}
-          </RowDescription>
-        </Column>
-        {action || plain ? <View style={styles.action}>{action}</View> : null}
-      </Row>
+      <FontScaleLimit value={1.3}>
+        <Row gap="sm" style={[styles.header, !plain && styles.surface, { paddingTop }]}>
+          <IconButton {...BACK_BUTTONS[backIcon]} weight="bold" onPress={() => onBack()} />
+          {!hasLargeText && leading}
+          <Column flex>
+            {title ? (
+              <Text
+                role="heading"
+                variant={subtitle ? 'bodyStrong' : 'heading'}
+                align={align}
+                numberOfLines={hasLargeText && !subtitle ? 2 : 1}
+              >
+                {title}
+              </Text>
+            ) : null}
+            <RowDescription numberOfLines={1} align={align}>
+              {subtitle}
+            </RowDescription>
+          </Column>
+          {action || plain ? <View style={styles.action}>{action}</View> : null}
+        </Row>
+      </FontScaleLimit>
     </SurfaceContext>
   );
 }
@@ -81,6 +85,5 @@ const useStyles = createStyles((theme) => ({
     borderColor: theme.colors.border,
     backgroundColor: theme.colors.surface,
   },
-  title: { maxWidth: '100%' },
   action: { minWidth: MIN_TOUCH_SIZE, alignItems: 'flex-end' },
 }));

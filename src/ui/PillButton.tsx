@@ -43,6 +43,7 @@ const styles = StyleSheet.create({
   target: { minHeight: MIN_TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center' },
   pill: {
     minHeight: 36,
+    justifyContent: 'space-between',
     gap: 6,
     paddingHorizontal: 14,
     paddingVertical: spacing.xs,

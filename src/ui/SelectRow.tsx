@@ -41,6 +41,7 @@ const useStyles = createStyles((theme) => ({
   row: {
     alignItems: 'center',
     marginHorizontal: spacing.sm,
+    marginVertical: 1,
     paddingHorizontal: spacing.md,
     borderRadius: radii.card,
   },

@@ -5,7 +5,7 @@ import { BottomInsetContext } from './bottomInset';
 import { Column, Row } from './Flex';
 import { FLOATING_BUTTON_SIZE } from './FloatingButton';
 import { ScreenFrame } from './ScreenFrame';
-import { TabBarFade } from './TabBarFade';
+import { BottomFade } from './BottomFade';
 import { TAB_BAR_HEIGHT, useTabBarOffset } from './tabBarLayout';
 import { Text } from './Text';
 import { MIN_TOUCH_SIZE, spacing } from './theme';
@@ -19,6 +19,8 @@ interface TabScreenProps {
   floatingButton?: ReactNode;
   children?: ReactNode;
 }
+
+const FADE_HEIGHT = 28;
 
 export function TabScreen({
   title,
@@ -48,7 +50,7 @@ export function TabScreen({
       <BottomInsetContext value={tabBarInset + floatingButtonInset}>
         <Column flex>{children}</Column>
       </BottomInsetContext>
-      <TabBarFade />
+      <BottomFade height={tabBarInset + spacing.xs} gradientHeight={FADE_HEIGHT} />
       {floatingButton ? (
         <View style={[styles.floatingButton, { bottom: tabBarInset }]}>{floatingButton}</View>
       ) : null}

@@ -2,6 +2,7 @@ import { createContext, useContext, type ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import { resolveColor, typography, useTheme, type ColorName } from './theme';
+import { FontScaleLimit } from './fontScale';
 
 export type TextVariant = keyof typeof typography;
 
@@ -17,6 +18,7 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1,
   largeTitle: 1.4,
   title: 1.4,
+  heading: 1.8,
 };
 const NestedTextContext = createContext(false);
 
@@ -24,11 +26,13 @@ const NestedTextContext = createContext(false);
 export function Text({ variant, color, align, tabular, style, ...props }: TextProps): ReactElement {
   const theme = useTheme();
   const isNested = useContext(NestedTextContext);
+  const limit = useContext(FontScaleLimit);
+  const maxFontScale = Math.min(MAX_FONT_SCALES[variant ?? 'body'] ?? limit, limit);
   const font = typography[variant ?? 'body'];
   return (
     <NestedTextContext value={true}>
       <NativeText
-        maxFontSizeMultiplier={isNested ? undefined : (MAX_FONT_SCALES[variant ?? 'body'] ?? 2)}
+        maxFontSizeMultiplier={isNested ? undefined : maxFontScale}
         style={[
           !isNested && styles.root,
           (variant || !isNested) && font,

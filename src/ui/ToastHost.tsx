@@ -12,7 +12,7 @@ import { Icon, type IconComponent } from './Icon';
 import { IconButton } from './IconButton';
 import { FADE_TIMING } from './motion';
 import { Text } from './Text';
-import { createStyles, radii, spacing, type Tone } from './theme';
+import { createStyles, MIN_TOUCH_SIZE, radii, spacing, type Tone } from './theme';
 import { dismissToast, useToastStore } from './toast';
 import { useToastPosition } from './toastPosition';
 import { useAnnouncement } from './useAnnouncement';
@@ -38,9 +38,13 @@ export function ToastHost(): ReactElement | null {
   }, [toast]);
 
   if (!toast) return null;
+  const isAtTop = 'top' in position;
   const { message, tone = 'accent', action } = toast;
   return (
-    <KeyboardStickyView style={[styles.host, position]} enabled={!('top' in position)}>
+    <KeyboardStickyView
+      style={[styles.host, isAtTop && styles.besideBackButton, position]}
+      enabled={!isAtTop}
+    >
       <Animated.View
         testID="toast"
         entering={FadeIn.duration(FADE_TIMING.duration)}
@@ -78,6 +82,7 @@ export function ToastHost(): ReactElement | null {
 
 const useStyles = createStyles((theme) => ({
   host: { position: 'absolute', left: spacing.lg, right: spacing.lg },
+  besideBackButton: { left: spacing.md + MIN_TOUCH_SIZE + spacing.sm },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -6,6 +6,7 @@ import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { MIN_TOUCH_SIZE, radii, spacing, type Tone, useTheme } from './theme';
 import { Touchable } from './Touchable';
+import { FontScaleLimit } from './fontScale';
 
 interface TopBannerProps {
   icon: IconComponent;
@@ -34,11 +35,13 @@ export function TopBanner({
       onPress={onPress}
     >
       <Icon icon={icon} color="onSolid" weight="fill" />
-      <Text variant="callout" color="onSolid" numberOfLines={1} style={styles.title}>
-        <Text variant="rowTitle">{title}</Text>
-        {` · ${detail}`}
-      </Text>
-      {children}
+      <FontScaleLimit value={1.3}>
+        <Text variant="callout" color="onSolid" numberOfLines={1} style={styles.title}>
+          <Text variant="rowTitle">{title}</Text>
+          {` · ${detail}`}
+        </Text>
+        {children}
+      </FontScaleLimit>
       <Icon icon={CaretRightIcon} size={14} color="onSolid" weight="bold" />
     </Touchable>
   );

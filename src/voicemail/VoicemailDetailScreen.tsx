@@ -23,6 +23,8 @@ import { useIsCompact } from '@/ui/useIsCompact';
 import { findListedVoicemail, getVoicemailQuery, type Voicemail } from './queries';
 import { VoicemailActions } from './VoicemailActions';
 import { VoicemailPlayer } from './VoicemailPlayer';
+import { CardSkeleton } from '@/ui/CardSkeleton';
+import { useHasLargeText } from '@/ui/fontScale';
 
 export function VoicemailDetailScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -41,7 +43,9 @@ export function VoicemailDetailScreen(): ReactElement {
             message="Deleted voicemail is removed for good after 30 days."
           />
         ) : (
-          <QueryState query={query}>{null}</QueryState>
+          <QueryState query={query} loading={<CardSkeleton />}>
+            {null}
+          </QueryState>
         )}
       </Page>
     );
@@ -66,12 +70,13 @@ export function VoicemailDetailScreen(): ReactElement {
 function Caller({ voicemail }: { voicemail: Voicemail }): ReactElement {
   const { title, name, formattedNumber } = useRemoteParty(voicemail.from, voicemail.fromName);
   const details = [name && formattedNumber, formatDayAndTime(voicemail.receivedAt)];
+  const hasLargeText = useHasLargeText();
   const separator = useIsCompact() ? '\n' : ' · ';
   return (
     <Row gap="lg">
-      <Avatar name={name} size={64} />
+      {!hasLargeText && <Avatar name={name} size={64} />}
       <Column flex gap="xxs">
-        <Text role="heading" variant="title" selectable>
+        <Text role="heading" variant="title" numberOfLines={3} selectable>
           {title}
         </Text>
         <Text variant="secondary" color="muted" selectable>

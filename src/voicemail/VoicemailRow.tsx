@@ -12,6 +12,7 @@ import { Text } from '@/ui/Text';
 
 import { listActions, runAction } from './actions';
 import type { Voicemail } from './queries';
+import { useHasLargeText } from '@/ui/fontScale';
 
 function getPreview({ transcript, transcriptState }: Voicemail): string {
   if (transcript) return transcript;
@@ -22,6 +23,8 @@ export function VoicemailRow({ voicemail }: { voicemail: Voicemail }): ReactElem
   const { id, read, durationSec } = voicemail;
   const { title, name } = useRemoteParty(voicemail.from, voicemail.fromName);
   const time = formatTimeOrDay(voicemail.receivedAt);
+  // With large text the duration can start a line of its own.
+  const separator = useHasLargeText() ? '' : '· ';
   const preview = getPreview(voicemail);
   const spokenParts = [title, !read && 'unread', time, formatDuration(durationSec), preview];
   const actions = listActions(voicemail).map((action) => ({
@@ -39,7 +42,7 @@ export function VoicemailRow({ voicemail }: { voicemail: Voicemail }): ReactElem
           title={title}
           titleAccessory={
             <Text variant="secondary" color="muted" maxFontSizeMultiplier={1.4} tabular>
-              · {formatTimer(durationSec)}
+              {separator + formatTimer(durationSec)}
             </Text>
           }
           subtitle={preview}

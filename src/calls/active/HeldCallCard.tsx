@@ -16,6 +16,7 @@ import type { Call } from '../state/callStore';
 import { useCallParty } from '../useCallParty';
 import { useElapsedSec } from '../useElapsedSec';
 import { usePendingAction } from '../usePendingAction';
+import { useHasLargeText } from '@/ui/fontScale';
 
 /** The user's other call. It offers Swap unless it is waiting for a transfer. */
 export function HeldCallCard({ call }: { call: Call }): ReactElement {
@@ -23,12 +24,13 @@ export function HeldCallCard({ call }: { call: Call }): ReactElement {
   const { isPending, runAction } = usePendingAction();
   const holdLabel = `On hold ${formatTimer(useElapsedSec(call.heldAt))}`;
   const isTransferring = call.state === 'transferring';
+  const hasLargeText = useHasLargeText();
   const hasChip = !useIsCompact() && isTransferring;
 
   return (
     <Card role="group" aria-label="Held call">
       <Row gap="md">
-        <Avatar name={name} group={isGroup} size={44} />
+        {!hasLargeText && <Avatar name={name} group={isGroup} size={44} />}
         <Column flex gap="xxs">
           <Text variant="bodyStrong" numberOfLines={1}>
             {title}

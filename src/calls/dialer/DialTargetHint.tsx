@@ -36,7 +36,9 @@ export function DialTargetHint({ input, onPaste }: DialTargetHintProps): ReactEl
 
   function renderHint(): ReactElement | null {
     if (target?.kind === 'emergency') {
-      return <Chip tone="danger" label="Emergency call · Uses your phone's dialer" />;
+      return (
+        <Chip tone="danger" numberOfLines={2} label="Emergency call · Uses your phone's dialer" />
+      );
     }
     if (!isOnline) return <Chip tone="warning" label="You're offline" />;
     if (!input) {
@@ -54,7 +56,7 @@ export function DialTargetHint({ input, onPaste }: DialTargetHintProps): ReactEl
     return (
       <>
         <Avatar name={name} size={28} />
-        <Text variant="rowTitle" numberOfLines={1}>
+        <Text variant="rowTitle" numberOfLines={1} maxFontSizeMultiplier={1.5}>
           {name}
           <Text variant="callout" color="muted">{` · ${label ?? formattedNumber}`}</Text>
         </Text>

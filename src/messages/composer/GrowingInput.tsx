@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { Text } from '@/ui/Text';
 import { createStyles, MIN_TOUCH_SIZE, spacing, typography, useTheme } from '@/ui/theme';
+import { useHasLargeText } from '@/ui/fontScale';
 
 const MAX_HEIGHT = 140;
 
@@ -17,12 +18,15 @@ interface GrowingInputProps {
 export function GrowingInput(props: GrowingInputProps): ReactElement {
   const styles = useStyles();
   const { colors, tones, scheme } = useTheme();
+  // A longer placeholder would wrap below the one line that an empty input shows.
+  const placeholder = useHasLargeText() ? 'Message' : props.placeholder;
   return (
     <View style={styles.container}>
       <Text aria-hidden style={[styles.text, styles.sizer]}>{`${props.value}\u200b`}</Text>
       <TextInput
         {...props}
         aria-label={props.placeholder}
+        placeholder={placeholder}
         multiline
         keyboardAppearance={scheme}
         maxFontSizeMultiplier={2}

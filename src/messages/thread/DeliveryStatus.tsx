@@ -72,7 +72,7 @@ function describeProgress({ message, status }: Bubble, isOnline: boolean) {
     const text = isOnline || message ? 'Sending…' : 'Sends when you reconnect';
     return { icon: ClockIcon, color: 'muted', text } as const;
   }
-  const time = formatTimeOrDay(message.statusChangedAt);
+  const time = formatTimeOrDay(message.statusChangedAt).replace('Yesterday', 'yesterday');
   return status === 'delivered'
     ? ({ icon: ChecksIcon, color: 'accent', text: `Delivered ${time}` } as const)
     : ({ icon: CheckIcon, color: 'muted', text: `Sent ${time}` } as const);

@@ -8,6 +8,7 @@ import { QueryState } from '@/ui/QueryState';
 
 import { useThread } from '../threadQueries';
 import { ThreadView } from './ThreadView';
+import { ThreadSkeleton } from './ThreadSkeleton';
 
 export function ThreadScreen(): ReactElement {
   const { id, match } = useLocalSearchParams<{ id: string; match?: string }>();
@@ -19,6 +20,7 @@ export function ThreadScreen(): ReactElement {
     <Page title="Messages" scroll={false}>
       <QueryState
         query={query}
+        loading={<ThreadSkeleton />}
         notFound={
           <EmptyState
             icon={ChatCircleIcon}

@@ -2,6 +2,7 @@ import { ChatCircleIcon } from 'phosphor-react-native/src/icons/ChatCircle';
 import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { type FlatList, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePagedQuery } from '@/api/usePagedQuery';
@@ -21,6 +22,7 @@ import { ThreadFooter } from './ThreadFooter';
 import { ThreadHeader } from './ThreadHeader';
 import { useCallAction } from './useCallAction';
 import { useReadReceipt } from './useReadReceipt';
+import { ThreadSkeleton } from './ThreadSkeleton';
 
 // The number of later messages that are shown below a search match.
 const MATCH_CONTEXT_COUNT = 3;
@@ -38,6 +40,7 @@ function getEndSequence({ thread, matchSequence }: ThreadViewProps): number | un
 export function ThreadView({ thread, matchSequence }: ThreadViewProps): ReactElement {
   const { id: ownUserId } = useCurrentUser();
   const { bottom } = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   const identity = useThreadIdentifier()(thread);
   const callAction = useCallAction(thread, identity);
   const listRef = useRef<FlatList<Bubble>>(null);
@@ -53,7 +56,7 @@ export function ThreadView({ thread, matchSequence }: ThreadViewProps): ReactEle
 
   function showLatest() {
     setEndSequence(undefined);
-    listRef.current?.scrollToOffset({ offset: 0 });
+    listRef.current?.scrollToOffset({ offset: 0, animated: !isMotionReduced });
   }
 
   return (
@@ -70,7 +73,7 @@ export function ThreadView({ thread, matchSequence }: ThreadViewProps): ReactEle
           />
         ) : (
           <Column flex>
-            <QueryState query={query}>
+            <QueryState query={query} loading={<ThreadSkeleton />}>
               <EmptyState
                 icon={ChatCircleIcon}
                 title="No messages yet"

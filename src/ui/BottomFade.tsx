@@ -2,24 +2,25 @@ import { useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
-import { TAB_BAR_HEIGHT, useTabBarOffset } from './tabBarLayout';
-import { spacing, useTheme } from './theme';
+import { useTheme } from './theme';
 
-const OVERHANG = spacing.lg;
-const FADE_HEIGHT = OVERHANG + spacing.md;
+interface BottomFadeProps {
+  height: number;
+  /** The part of `height`, from the top, over which the fade becomes opaque. */
+  gradientHeight?: number;
+}
 
-/** Fades a list into the background, so that no row shows beside or below the tab bar. */
-export function TabBarFade(): ReactElement {
+/** Fades scrolling content into the background where a bar or a footer cuts it off. */
+export function BottomFade({ height, gradientHeight = height }: BottomFadeProps): ReactElement {
   const gradientId = useId();
   const { background } = useTheme().colors;
-  const height = useTabBarOffset() + TAB_BAR_HEIGHT + OVERHANG;
   return (
     <View aria-hidden style={styles.fade}>
       <Svg width="100%" height={height}>
         <Defs>
           <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
             <Stop offset={0} stopColor={background} stopOpacity={0} />
-            <Stop offset={FADE_HEIGHT / height} stopColor={background} stopOpacity={1} />
+            <Stop offset={gradientHeight / height} stopColor={background} stopOpacity={1} />
           </LinearGradient>
         </Defs>
         <Rect width="100%" height={height} fill={`url(#${gradientId})`} />
