@@ -88,14 +88,7 @@ export function RecorderPage(props: RecorderPageProps): ReactElement {
         title={props.title}
         backIcon="close"
         onBack={closePage}
-        footer={
-          <Button
-            label="Name and save"
-            variant={file ? 'solid' : 'neutral'}
-            disabled={!file}
-            onPress={() => setIsNaming(true)}
-          />
-        }
+        footer={<Button label="Name and save" disabled={!file} onPress={() => setIsNaming(true)} />}
       >
         {isBlocked && <RecorderNotice isBlockedByCall={isBlockedByCall} />}
         <RecorderPanel

@@ -73,7 +73,13 @@ export function RecorderPanel(props: RecorderPanelProps): ReactElement {
             onSeek={file ? playback.seek : undefined}
           />
         </Card>
-        <Text variant="callout" color="muted" align="center" style={styles.hint}>
+        <Text
+          variant="callout"
+          color="muted"
+          align="center"
+          maxFontSizeMultiplier={isShort ? 1.2 : 1.5}
+          style={styles.hint}
+        >
           {hint}
         </Text>
       </Column>

@@ -10,6 +10,7 @@ import { Text } from '@/ui/Text';
 import { type ColorName, createStyles, spacing } from '@/ui/theme';
 
 import { isLongWait, type Queue } from './queueList';
+import { useHasLargeText } from '@/ui/fontScale';
 
 // Three metrics share one row, which must fit the narrowest phone.
 const MAX_FONT_SCALE = 1.3;
@@ -17,9 +18,15 @@ const MAX_FONT_SCALE = 1.3;
 export function QueueMetrics({ queue, isMuted }: { queue: Queue; isMuted: boolean }): ReactElement {
   const styles = useStyles();
   const color = isMuted ? 'muted' : 'text';
+  const hasLargeText = useHasLargeText();
   const agentCount = queue.agentIds.length;
   return (
-    <Row align="stretch" gap="md" style={styles.row}>
+    <Row
+      align="stretch"
+      justify="space-between"
+      gap={hasLargeText ? 'sm' : 'md'}
+      style={styles.row}
+    >
       <Metric label="Waiting" value={String(queue.waiting)} color={color} />
       <Column style={styles.separator} />
       <LongestWait queue={queue} color={color} />
@@ -60,12 +67,13 @@ interface MetricProps {
 
 function Metric({ label, value, spokenValue = value, color, isWide }: MetricProps): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <Column
       accessible
       role="group"
       aria-label={`${label}: ${spokenValue}`}
-      flex
+      flex={!hasLargeText}
       style={isWide && styles.wideMetric}
     >
       <Row gap="xs">

@@ -16,6 +16,10 @@ import { CallSubtitle } from './CallSubtitle';
 import { InCallKeypad } from './InCallKeypad';
 import { OtherDeviceControls } from './OtherDeviceControls';
 import { TransferControls } from './TransferControls';
+import { FontScaleLimit } from '@/ui/fontScale';
+
+// The name, the status and the controls must fit one screen together.
+const MAX_FONT_SCALE = 1.4;
 
 export function OngoingCallPage({ call }: { call: Call }): ReactElement {
   const heldCall = useCallStore(selectBackgroundCall);
@@ -57,14 +61,16 @@ export function OngoingCallPage({ call }: { call: Call }): ReactElement {
         />
       }
     >
-      <ScrollView contentContainerStyle={styles.content}>
-        {isKeypadOpen ? (
-          <InCallKeypad call={call} status={status} />
-        ) : (
-          <CallOverview call={call} heldCall={heldCall} status={status} />
-        )}
-      </ScrollView>
-      {renderControls()}
+      <FontScaleLimit value={MAX_FONT_SCALE}>
+        <ScrollView contentContainerStyle={styles.content}>
+          {isKeypadOpen ? (
+            <InCallKeypad call={call} status={status} />
+          ) : (
+            <CallOverview call={call} heldCall={heldCall} status={status} />
+          )}
+        </ScrollView>
+        {renderControls()}
+      </FontScaleLimit>
     </Page>
   );
 }

@@ -10,6 +10,7 @@ import type { CallStatus } from '../callStatus';
 import { CallStatusText } from '../CallStatusText';
 import type { Call } from '../state/callStore';
 import { useCallParty } from '../useCallParty';
+import { useHasLargeText } from '@/ui/fontScale';
 
 interface PartySummaryProps {
   call: Call;
@@ -21,7 +22,9 @@ interface PartySummaryProps {
 export function PartySummary({ call, status, small }: PartySummaryProps): ReactElement {
   const { title, name, detail, isGroup } = useCallParty(call);
   const isShortWindow = useIsShortWindow();
-  const avatarSize = isShortWindow || small ? 88 : 120;
+  const hasLargeText = useHasLargeText();
+  const hasAvatar = !(isShortWindow && (small || hasLargeText));
+  const avatarSize = isShortWindow || small || hasLargeText ? 88 : 120;
   return (
     <Column
       align="center"
@@ -29,11 +32,14 @@ export function PartySummary({ call, status, small }: PartySummaryProps): ReactE
       gap={isShortWindow ? 'sm' : 'lg'}
       style={styles.summary}
     >
-      {!(isShortWindow && small) && (
-        <Avatar name={name} group={isGroup} size={avatarSize} ringTone={status.tone} />
-      )}
+      {hasAvatar && <Avatar name={name} group={isGroup} size={avatarSize} ringTone={status.tone} />}
       <Column gap="xs" style={styles.labels}>
-        <Text role="heading" variant={small ? 'title' : 'largeTitle'} align="center">
+        <Text
+          role="heading"
+          variant={small ? 'title' : 'largeTitle'}
+          align="center"
+          numberOfLines={isShortWindow ? 2 : 3}
+        >
           {title}
         </Text>
         {detail ? (

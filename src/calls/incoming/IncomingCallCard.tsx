@@ -21,6 +21,7 @@ import { useCallParty } from '../useCallParty';
 import { useHasLiveCall } from '../useHasLiveCall';
 import { usePendingAction } from '../usePendingAction';
 import { CallWaitingActions } from './CallWaitingActions';
+import { FontScaleLimit, useHasLargeText } from '@/ui/fontScale';
 
 export function IncomingCallCard({ call }: { call: Call }): ReactElement {
   const styles = useStyles();
@@ -28,6 +29,7 @@ export function IncomingCallCard({ call }: { call: Call }): ReactElement {
   const { title, name, detail } = useCallParty(call);
   const isWaiting = useHasLiveCall();
   const { isPending, runAction } = usePendingAction();
+  const hasLargeText = useHasLargeText();
   const heading = isWaiting ? 'Call waiting' : 'Incoming call';
   const line = describeLine(call);
   useAnnouncement(`${heading} from ${title}`);
@@ -40,20 +42,22 @@ export function IncomingCallCard({ call }: { call: Call }): ReactElement {
     <Animated.View entering={FadeIn.duration(FADE_TIMING.duration)} style={[styles.host, { top }]}>
       <Card role="dialog" aria-label={heading} style={styles.card}>
         <Row gap="md">
-          <Avatar name={name} size={48} ringTone="success" />
-          <Column flex>
-            <Text variant="secondaryStrong" color="success" numberOfLines={1}>
-              {line ? `${heading} · ${line}` : heading}
-            </Text>
-            <Text variant="heading" numberOfLines={2}>
-              {title}
-            </Text>
-            {detail ? (
-              <Text variant="secondary" color="muted" numberOfLines={1}>
-                {detail}
+          {!hasLargeText && <Avatar name={name} size={48} ringTone="success" />}
+          <FontScaleLimit value={1.5}>
+            <Column flex>
+              <Text variant="secondaryStrong" color="success" numberOfLines={1}>
+                {line ? `${heading} · ${line}` : heading}
               </Text>
-            ) : null}
-          </Column>
+              <Text variant="heading" numberOfLines={2}>
+                {title}
+              </Text>
+              {detail ? (
+                <Text variant="secondary" color="muted" numberOfLines={1}>
+                  {detail}
+                </Text>
+              ) : null}
+            </Column>
+          </FontScaleLimit>
         </Row>
         {isWaiting ? (
           <CallWaitingActions
