@@ -5,7 +5,7 @@ from functools import partial
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import select
 
 from deskline.calls.automations import find_automation
 from deskline.calls.changes import change_calls
@@ -16,34 +16,33 @@ from deskline.calls.ringing import continue_ringing
 from deskline.calls.states import CallState
 from deskline.core.clock import get_current_time
 from deskline.core.database import db
+from deskline.core.queries import CURRENT_TIME
 from deskline.gateways.telephony import HangupCause
 from deskline.history.values import EndReason
 
 Row = TypeVar("Row", Call, Party, Channel)
 
-_CURRENT_TIME = bindparam("current_time", type_=Call.deadline_at.type)
-_DUE_CHANNELS = select(Channel.id, Channel.company_id).where(Channel.deadline_at <= _CURRENT_TIME)
+_DUE_CHANNELS = select(Channel.id, Channel.company_id).where(Channel.deadline_at <= CURRENT_TIME)
 _DUE_PARTIES = (
     select(Party.id, Call.company_id)
     .join(Call)
-    .where(Party.deadline_at <= _CURRENT_TIME)
+    .where(Party.deadline_at <= CURRENT_TIME)
     .order_by(Party.deadline_at)
 )
 _DUE_CALLS = (
     select(Call.id, Call.company_id)
-    .where(Call.deadline_at <= _CURRENT_TIME)
+    .where(Call.deadline_at <= CURRENT_TIME)
     .order_by(Call.deadline_at)
 )
 
 
 def list_due_timeouts() -> Iterator[Callable[[], None]]:
     """Yield one function per passed deadline, each to run in its own transaction."""
-    parameters = {"current_time": get_current_time()}
-    for row in db.session.execute(_DUE_CHANNELS, parameters):
+    for row in db.session.execute(_DUE_CHANNELS):
         yield partial(_expire_row, Channel, *row, _expire_channel)
-    for row in db.session.execute(_DUE_PARTIES, parameters):
+    for row in db.session.execute(_DUE_PARTIES):
         yield partial(_expire_row, Party, *row, _expire_party)
-    for row in db.session.execute(_DUE_CALLS, parameters):
+    for row in db.session.execute(_DUE_CALLS):
         yield partial(_expire_row, Call, *row, _expire_automation)
 
 

@@ -1,25 +1,18 @@
 """Look-ups of devices."""
 
 from collections.abc import Iterable, Sequence
-from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, DateTime, any_, bindparam, select
+from sqlalchemy import ColumnElement, any_, bindparam, select
 
 from deskline.companies.models import User
-from deskline.core.clock import get_current_time
 from deskline.core.database import db
+from deskline.core.queries import CURRENT_TIME
 from deskline.devices.models import AUTH_SESSION_LIFETIME, Device, DeviceType
 
 
-def _get_expiry_threshold() -> datetime:
-    return get_current_time() - AUTH_SESSION_LIFETIME
-
-
 def is_auth_session_expired() -> ColumnElement[bool]:
-    expiry_threshold = bindparam(
-        None, type_=DateTime(timezone=True), callable_=_get_expiry_threshold
-    )
+    expiry_threshold = CURRENT_TIME - AUTH_SESSION_LIFETIME
     return (Device.type == DeviceType.MOBILE) & (Device.refreshed_at <= expiry_threshold)
 
 
