@@ -61,8 +61,9 @@ def submit_next_sms(thread_id: str) -> None:
 def resume_sms_submissions() -> None:
     """Repeat the submissions that found the relay unavailable, or whose job was lost."""
     statement = select(Message.thread_id).filter_by(status=MessageStatus.SENDING).distinct()
-    for thread_id in db.session.scalars(statement):
-        enqueue_job(submit_next_sms, str(thread_id))
+    for thread_id in db.session.scalars(statement).all():
+        # The next run replaces these jobs, so a relay that times out cannot fill the queue.
+        submit_next_sms.apply_async((str(thread_id),), expires=RETRY_INTERVAL.total_seconds())
 
 
 @shared_task

@@ -1,12 +1,13 @@
 from base64 import b64decode
 from dataclasses import replace
 from datetime import timedelta
+from unittest.mock import Mock
 
 import pytest
 
 from deskline.gateways.sms import SmsRejectedError
 from deskline.gateways.webhooks import WebhookUnavailableError
-from deskline.sms.tasks import resume_sms_submissions
+from deskline.sms.tasks import resume_sms_submissions, submit_next_sms
 from tests.factories import create_number
 from tests.support.api_client import run_isolated
 from tests.support.messaging import (
@@ -84,6 +85,16 @@ def test_order_survives_a_relay_outage(client, thread, gateways):
     run_isolated(resume_sms_submissions.delay)
 
     assert [sms.text for sms in gateways.sms.submissions] == list("abc")
+
+
+def test_resumed_submission_expires_at_the_next_run(client, thread, gateways, monkeypatch):
+    gateways.sms.error = WebhookUnavailableError()
+    send_text(client, thread, "Hello")
+    monkeypatch.setattr(submit_next_sms, "apply_async", apply_async := Mock())
+
+    run_isolated(resume_sms_submissions.delay)
+
+    apply_async.assert_called_once_with((thread["id"],), expires=30)
 
 
 def test_long_outage_fails_the_message(client, thread, gateways, clock):
