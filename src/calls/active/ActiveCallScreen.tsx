@@ -1,6 +1,6 @@
 import { useFocusEffect } from 'expo-router';
 import { type ReactElement, useCallback, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Column } from '@/ui/Flex';
 import { Page } from '@/ui/Page';
@@ -14,6 +14,7 @@ import { useCallStore } from '../state/callStore';
 import { selectForegroundCall } from '../state/selectors';
 import { OngoingCallPage } from './OngoingCallPage';
 import { PartySummary } from './PartySummary';
+import { useIsCallJustReplaced } from './useIsCallJustReplaced';
 
 const END_DISPLAY_MS = 1500;
 
@@ -21,11 +22,13 @@ export function ActiveCallScreen(): ReactElement {
   const call = useCallStore(selectForegroundCall);
   const [lastCallId, setLastCallId] = useState(call?.id);
   if (call && call.id !== lastCallId) setLastCallId(call.id);
+  // Otherwise a double tap on End also ends the call that was on hold.
+  const ignoresTouches = useIsCallJustReplaced() && call !== undefined;
   return (
-    <>
+    <View style={[styles.screen, ignoresTouches && styles.inert]}>
       <SlideUpTransition />
       {call ? <OngoingCallPage key={call.id} call={call} /> : <EndedCallPage id={lastCallId} />}
-    </>
+    </View>
   );
 }
 
@@ -51,5 +54,9 @@ function EndedCallPage({ id }: { id: string | undefined }): ReactElement {
   );
 }
 
-// The summary stays about where it was above the controls.
-const styles = StyleSheet.create({ summary: { height: '66%', paddingHorizontal: spacing.lg } });
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  inert: { pointerEvents: 'none' },
+  // The summary stays about where it was above the controls.
+  summary: { height: '66%', paddingHorizontal: spacing.lg },
+});
