@@ -3,12 +3,16 @@ import { isConference } from '../state/selectors';
 
 // These only disable controls. The server decides, and refuses an invalid action with 409.
 
-export function canSendDtmf({ state }: Call): boolean {
+function isAudible({ state }: Call): boolean {
   return state === 'active' || state === 'conferenced';
 }
 
+export function canSendDtmf(call: Call): boolean {
+  return isAudible(call);
+}
+
 export function isEstablished(call: Call): boolean {
-  return canSendDtmf(call) || call.state === 'held';
+  return isAudible(call) || call.state === 'held';
 }
 
 export function canTransfer(call: Call): boolean {
@@ -16,5 +20,5 @@ export function canTransfer(call: Call): boolean {
 }
 
 export function canAddParticipant(call: Call): boolean {
-  return isEstablished(call) && call.movingTo === null;
+  return isAudible(call) && call.movingTo === null;
 }
