@@ -1,4 +1,5 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { NavigationContext } from 'expo-router/react-navigation';
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
@@ -25,10 +26,13 @@ export function Touchable({
   ...props
 }: TouchableProps): ReactElement {
   const styles = useStyles();
+  const navigation = useContext(NavigationContext);
   const pressableProps: Omit<TouchableProps, 'style'> = {
     role: 'button',
     ...props,
     onPress: (event) => {
+      // The second half of a double tap can reach a screen that is already sliding away.
+      if (navigation?.isFocused() === false) return;
       if (haptic) triggerHaptic();
       onPress?.(event);
     },
