@@ -44,3 +44,13 @@ it('leaves without a dialog after a save', async () => {
   await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Save' })));
   expect(view.getPathname()).toBe('/');
 });
+
+it('closes its dialog when a save finishes after Back', async () => {
+  renderEditor();
+  const saveButton = screen.getByRole('button', { name: 'Save' });
+  act(() => router.back());
+
+  await act(async () => fireEvent.press(saveButton));
+
+  expect(screen.queryByText('Discard changes?')).toBeNull();
+});

@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useCallback, useRef } from 'react';
 
-import { confirmAction } from './dialog';
+import { confirmAction, resolveDialog } from './dialog';
 
 const DISCARD_DIALOG = {
   title: 'Discard changes?',
@@ -16,14 +16,19 @@ const DISCARD_DIALOG = {
 export function useDiscardGuard(isDirty: boolean): () => void {
   const navigation = useNavigation();
   const isLeaveAllowed = useRef(false);
+  const isDialogOpen = useRef(false);
 
   usePreventRemove(isDirty, async ({ data }) => {
-    if (isLeaveAllowed.current || (await confirmAction(DISCARD_DIALOG))) {
-      navigation.dispatch(data.action);
-    }
+    if (isLeaveAllowed.current) return navigation.dispatch(data.action);
+    isDialogOpen.current = true;
+    const isConfirmed = await confirmAction(DISCARD_DIALOG);
+    isDialogOpen.current = false;
+    if (isConfirmed) navigation.dispatch(data.action);
   });
 
   return useCallback(() => {
     isLeaveAllowed.current = true;
+    // A slow save can finish after the user has pressed Back, which leaves nothing to discard.
+    if (isDialogOpen.current) resolveDialog(false);
   }, []);
 }
