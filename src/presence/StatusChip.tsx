@@ -18,8 +18,10 @@ import { StatusOptions } from './StatusOptions';
 export function StatusChip(): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const { state } = useOwnPresence();
-  const { label, tone } = PRESENCE_APPEARANCE[state];
-  const mutation = useApiMutation({ mutationFn: saveStatus });
+  // Quick changes reach the server in order.
+  const mutation = useApiMutation({ mutationFn: saveStatus, scope: { id: 'status' } });
+  const shownState = mutation.isPending && state !== 'onCall' ? mutation.variables.state : state;
+  const { label, tone } = PRESENCE_APPEARANCE[shownState];
 
   function selectStatus(status: Status) {
     setIsOpen(false);
