@@ -2,6 +2,9 @@ import type { ReactElement } from 'react';
 import type { Control } from 'react-hook-form';
 
 import { FormTextField } from '@/ui/FormTextField';
+import { requireText } from '@/ui/requireText';
+
+const NAME_RULES = requireText('Enter a name.');
 
 interface GreetingNameFieldProps {
   control: Control<{ name: string }>;
@@ -13,6 +16,7 @@ export function GreetingNameField({ onSubmit, ...props }: GreetingNameFieldProps
   return (
     <FormTextField
       name="name"
+      rules={NAME_RULES}
       label="Name"
       placeholder="For example, Out of office"
       autoFocus

@@ -68,6 +68,19 @@ test('a ringing call stops the recording, which is kept, and keeps the audio ses
   expect(getAdapters().audioSession.release).not.toHaveBeenCalled();
 });
 
+test('a recording without a name is not uploaded', async () => {
+  const save = jest.fn();
+  renderRecorder(save);
+  await recordUntil(5, '0:05');
+  await pressButton('Stop');
+  await pressButton('Name and save');
+
+  await pressButton('Save');
+
+  expect(screen.getByText('Enter a name.')).toBeOnTheScreen();
+  expect(save).not.toHaveBeenCalled();
+});
+
 test('a failed save keeps the recording, its name and idempotency key for Retry', async () => {
   const save = jest.fn().mockRejectedValue(new ApiError('unreachable'));
   renderRecorder(save);
