@@ -1,13 +1,17 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { Text } from 'react-native';
 
+import { queryClient } from '@/api/queryClient';
+import { currentUserQuery, getCurrentUser } from '@/auth/currentUser';
 import { applyCall, useCallStore } from '@/calls/state/callStore';
 import { createCall } from '@/testing/calls/factories';
+import { mockApi } from '@/testing/api';
 import { establishCall, startCallService } from '@/testing/calls/service';
 import { pressButton } from '@/testing/interactions';
 import { renderRoutes } from '@/testing/render';
+import { TEST_USER } from '@/testing/session';
 import { confirmAction } from '@/ui/dialog';
 import { Sheet } from '@/ui/Sheet';
 
@@ -84,4 +88,14 @@ test('an open dialog is cancelled when Active Call opens', async () => {
 
   expect(screen.queryByText('Sign out?')).toBeNull();
   expect(screen.getByText('Active Call')).toBeOnTheScreen();
+});
+
+test("navigation picks up an administrator's change to the user", async () => {
+  renderApp('/contacts');
+  mockApi.onGet('/me').reply(200, { ...TEST_USER, contactCenterEnabled: true });
+  queryClient.setQueryData(currentUserQuery.queryKey, TEST_USER, { updatedAt: 1 });
+
+  await act(async () => router.push('/settings/profile'));
+
+  await waitFor(() => expect(getCurrentUser()?.contactCenterEnabled).toBe(true));
 });

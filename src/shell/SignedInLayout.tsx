@@ -9,10 +9,12 @@ import { QueryState } from '@/ui/QueryState';
 import { Screen } from '@/ui/Screen';
 
 import { AppStack } from './AppStack';
+import { useProvisioningRefresh } from './useProvisioningRefresh';
 
 /** The signed-in screens. Overlays that float above all of them follow the stack. */
 function SignedInScreens() {
   useNotificationRouting();
+  useProvisioningRefresh();
   return (
     <>
       <AppStack

@@ -20,9 +20,11 @@ import { DialTargetHint } from './DialTargetHint';
 import { NumberField } from './NumberField';
 
 export function DialerScreen(): ReactElement {
-  const { company, primaryCallerId } = useCurrentUser();
+  const { businessNumbers, company, primaryCallerId } = useCurrentUser();
   const [input, setInput] = useState('');
-  const [callerId, setCallerId] = useState(primaryCallerId ?? undefined);
+  const [chosenCallerId, setChosenCallerId] = useState<string>();
+  const callerId =
+    businessNumbers.find((number) => number === chosenCallerId) ?? primaryCallerId ?? undefined;
   const { startCall, isStarting } = useStartCall();
   const isEmergency = parseDialTarget(input, company)?.kind === 'emergency';
   const keySize = useKeySize();
@@ -52,7 +54,7 @@ export function DialerScreen(): ReactElement {
             <DialTargetHint input={input} onPaste={setInput} />
           </Column>
           <Column style={styles.callerId}>
-            {!isEmergency && <CallerIdPicker callerId={callerId} onChange={setCallerId} />}
+            {!isEmergency && <CallerIdPicker callerId={callerId} onChange={setChosenCallerId} />}
           </Column>
         </Column>
         <Keypad onKeyPress={appendKey} onPlus={appendPlus} />
