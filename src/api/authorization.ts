@@ -37,7 +37,7 @@ async function exchangeRefreshToken(session: Session): Promise<Session> {
     return refreshedSession;
   } catch (error) {
     // Only a rejected refresh token ends the session; a network failure does not.
-    if (isUnauthorized(error) && getSession() === session) await endSession();
+    if (isUnauthorized(error) && getSession() === session) await endSession({ isRevoked: true });
     throw error;
   } finally {
     pendingRefreshes.delete(session.refreshToken);

@@ -4,6 +4,7 @@ import { getRequestBodies, mockApi } from '@/testing/api';
 import { renderScreen } from '@/testing/render';
 import { TEST_SESSION } from '@/testing/session';
 
+import { loadLastDomain } from './lastDomain';
 import { getSession } from './sessionStore';
 import { SetPasswordForm } from './SetPasswordForm';
 
@@ -21,6 +22,12 @@ test('a valid code sets the password and signs in', async () => {
   expect(getRequestBodies('/auth/password/reset')).toEqual([
     { domain: 'company.test', userId: 'maya', code: '482917', newPassword: 'long password' },
   ]);
+});
+
+test('the domain is kept for the next sign-in', async () => {
+  mockApi.onPost('/auth/password/reset').reply(200, TEST_SESSION);
+  await submitPassword('long password');
+  await waitFor(async () => expect(await loadLastDomain()).toBe('company.test'));
 });
 
 test('a short password is refused before it is sent', async () => {

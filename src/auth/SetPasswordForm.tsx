@@ -17,6 +17,7 @@ import {
   type SetPasswordValues,
   trimAccount,
 } from './forms';
+import { saveLastDomain } from './lastDomain';
 import { completeSignIn } from './signIn';
 import { useAccountParams } from './useAccountParams';
 
@@ -27,7 +28,10 @@ export function SetPasswordForm({ showsAccountFields = false }) {
   });
   const reset = useApiMutation({
     mutationFn: (body: SetPasswordValues) => publicApi.post('/auth/password/reset', { body }),
-    onSuccess: completeSignIn,
+    onSuccess(tokens, { domain }) {
+      saveLastDomain(domain);
+      return completeSignIn(tokens);
+    },
     gcTime: 0,
     form,
   });

@@ -1,13 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { api } from '@/api/client';
 import { getAdapters } from '@/device/adapters';
 import { getRequestBodies, mockApi, setOnline } from '@/testing/api';
 import { getCurrentUrl, renderScreen } from '@/testing/render';
-import { TEST_SESSION } from '@/testing/session';
+import { signInTestUser, TEST_SESSION } from '@/testing/session';
 
 import { getSession } from './sessionStore';
 import { SignInScreen } from './SignInScreen';
+import { signOut } from './useSignOut';
 
 const pressSignIn = () => userEvent.press(screen.getByRole('button', { name: 'Sign in' }));
 
@@ -71,4 +73,25 @@ test("the last sign-in's domain is filled in", async () => {
   await AsyncStorage.setItem('deskline.lastDomain', 'company.test');
   renderScreen(<SignInScreen />);
   expect(await screen.findByDisplayValue('company.test')).toBeOnTheScreen();
+});
+
+test('a rejected refresh is explained', async () => {
+  signInTestUser();
+  mockApi.onAny().reply(401);
+  await api.get('/me').catch(() => undefined);
+
+  renderScreen(<SignInScreen />);
+
+  expect(await screen.findByText('You were signed out')).toBeOnTheScreen();
+});
+
+test("the user's own sign-out needs no explanation", async () => {
+  signInTestUser();
+  mockApi.onAny().reply(401);
+  await signOut();
+
+  renderScreen(<SignInScreen />);
+
+  await screen.findByRole('button', { name: 'Sign in' });
+  expect(screen.queryByText('You were signed out')).toBeNull();
 });

@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
 import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
+import { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
 import { FormProvider } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
+import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { FieldError } from '@/ui/FieldError';
 import { Column } from '@/ui/Flex';
@@ -14,10 +16,12 @@ import { spacing } from '@/ui/theme';
 
 import { AccountFields } from './AccountFields';
 import { AUTH_FIELD_RULES } from './forms';
+import { useSessionStore } from './sessionStore';
 import { useSignInForm } from './useSignInForm';
 
 export function SignInScreen() {
   const { form, submit, isSubmitting, errorMessage } = useSignInForm();
+  const isRevoked = useSessionStore((state) => state.isRevoked);
 
   function openWithAccount(pathname: string) {
     const { domain, userId } = form.getValues();
@@ -39,6 +43,13 @@ export function SignInScreen() {
           </Column>
         </Column>
         <Column gap="lg">
+          {isRevoked && (
+            <Banner
+              icon={SignOutIcon}
+              title="You were signed out"
+              message="Office calls won't ring here until you sign in again."
+            />
+          )}
           <FormProvider {...form}>
             <AccountFields onSubmitEditing={() => form.setFocus('password')} />
           </FormProvider>

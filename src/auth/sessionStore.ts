@@ -14,9 +14,15 @@ export type SessionStatus = 'restoring' | 'locked' | 'signedIn' | 'signedOut';
 interface SessionState {
   status: SessionStatus;
   session: Session | null;
+  /** The server ended the last session, without the user asking for it on this phone. */
+  isRevoked: boolean;
 }
 
-export const useSessionStore = create<SessionState>(() => ({ status: 'restoring', session: null }));
+export const useSessionStore = create<SessionState>(() => ({
+  status: 'restoring',
+  session: null,
+  isRevoked: false,
+}));
 
 export function getSession(): Session | null {
   return useSessionStore.getState().session;
@@ -26,8 +32,8 @@ export function getDeviceId(): string | undefined {
   return getSession()?.deviceId;
 }
 
-function setSession(session: Session | null): void {
-  useSessionStore.setState({ session, status: session ? 'signedIn' : 'signedOut' });
+function setSession(session: Session | null, isRevoked = false): void {
+  useSessionStore.setState({ session, isRevoked, status: session ? 'signedIn' : 'signedOut' });
 }
 
 function isRestored(): boolean {
@@ -57,7 +63,7 @@ export async function saveSession(session: Session): Promise<void> {
 }
 
 /** Forgets the session on this phone only. Session services then erase the user's data. */
-export async function endSession(): Promise<void> {
-  setSession(null);
+export async function endSession({ isRevoked = false } = {}): Promise<void> {
+  setSession(null, isRevoked);
   await getAdapters().tokenStorage.clear().catch(logStorageFailure);
 }

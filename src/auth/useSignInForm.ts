@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
@@ -7,13 +6,12 @@ import { useForm } from 'react-hook-form';
 import { publicApi } from '@/api/client';
 
 import { type SignInValues, trimAccount } from './forms';
+import { loadLastDomain, saveLastDomain } from './lastDomain';
 import { completeSignIn, getSignInErrorMessage } from './signIn';
-
-const LAST_DOMAIN_KEY = 'deskline.lastDomain';
 
 async function submitCredentials(body: SignInValues): Promise<void> {
   const response = await publicApi.post('/auth/login', { body });
-  void AsyncStorage.setItem(LAST_DOMAIN_KEY, body.domain);
+  saveLastDomain(body.domain);
   if ('accessToken' in response) return completeSignIn(response);
   const { challengeId, maskedEmail, resendAfterSec } = response;
   router.push({ pathname: '/mfa', params: { challengeId, maskedEmail, resendAfterSec } });
@@ -25,7 +23,7 @@ export function useSignInForm() {
   const login = useMutation({ mutationFn: submitCredentials, gcTime: 0 });
 
   useEffect(() => {
-    void AsyncStorage.getItem(LAST_DOMAIN_KEY).then((lastDomain) => {
+    void loadLastDomain().then((lastDomain) => {
       if (lastDomain && !form.getValues('domain')) form.setValue('domain', lastDomain);
     });
   }, [form]);
