@@ -3,7 +3,7 @@ import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { useEffect, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
@@ -12,7 +12,7 @@ import { Icon, type IconComponent } from './Icon';
 import { IconButton } from './IconButton';
 import { FADE_TIMING } from './motion';
 import { Text } from './Text';
-import { createStyles, MIN_TOUCH_SIZE, radii, spacing, type Tone } from './theme';
+import { createStyles, MIN_TOUCH_SIZE, radii, spacing, type Tone, useTheme } from './theme';
 import { dismissToast, useToastStore } from './toast';
 import { useToastPosition } from './toastPosition';
 import { useAnnouncement } from './useAnnouncement';
@@ -27,12 +27,13 @@ const TONE_ICONS: Partial<Record<Tone, IconComponent>> = {
 
 export function ToastHost(): ReactElement | null {
   const styles = useStyles();
+  const { colors } = useTheme();
   const toast = useToastStore((state) => state.toast);
   const position = useToastPosition();
   useAnnouncement(toast?.message);
 
   useEffect(() => {
-    if (!toast) return;
+    if (!toast || toast.isProgress) return;
     const timeoutId = setTimeout(dismissToast, toast.action ? ACTION_DURATION_MS : DURATION_MS);
     return () => clearTimeout(timeoutId);
   }, [toast]);
@@ -50,7 +51,11 @@ export function ToastHost(): ReactElement | null {
         entering={FadeIn.duration(FADE_TIMING.duration)}
         style={styles.toast}
       >
-        <Icon icon={TONE_ICONS[tone] ?? InfoIcon} color={tone} weight="fill" />
+        {toast.isProgress ? (
+          <ActivityIndicator aria-hidden color={colors.muted} />
+        ) : (
+          <Icon icon={TONE_ICONS[tone] ?? InfoIcon} color={tone} weight="fill" />
+        )}
         <View accessible role="alert" style={styles.message}>
           <Text variant="callout" maxFontSizeMultiplier={1.4}>
             {message}

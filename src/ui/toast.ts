@@ -7,7 +7,11 @@ export interface Toast {
   message: string;
   tone?: Tone;
   action?: { label: string; onPress: () => void };
+  /** Shows a spinner, and has no timeout. */
+  isProgress?: boolean;
 }
+
+const PROGRESS_DELAY_MS = 500;
 
 export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
 
@@ -26,4 +30,19 @@ export function showErrorToast(error: unknown, onRetry?: () => void): void {
 
 export function dismissToast(): void {
   useToastStore.setState({ toast: null });
+}
+
+/** Shows `message` while `request` is pending, unless it settles too soon to be noticed. */
+export async function showProgressToast<Result>(
+  message: string,
+  request: Promise<Result>,
+): Promise<Result> {
+  const toast = { message, isProgress: true };
+  const timeoutId = setTimeout(() => showToast(toast), PROGRESS_DELAY_MS);
+  try {
+    return await request;
+  } finally {
+    clearTimeout(timeoutId);
+    if (useToastStore.getState().toast === toast) dismissToast();
+  }
 }

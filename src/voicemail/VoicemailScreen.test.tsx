@@ -30,6 +30,17 @@ test('the voicemail event replaces a pending transcript', async () => {
   expect(await screen.findByText('Please send a quote.')).toBeOnTheScreen();
 });
 
+test("a row's slow Delete shows its progress", async () => {
+  mockInbox([createVoicemail()]);
+  mockApi.onDelete('/voicemail/voicemail-1').reply(() => new Promise(() => undefined));
+  renderScreen(<VoicemailScreen />);
+  const row = await screen.findByRole('button', { name: /^Tom Whitaker, / });
+
+  fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'Delete' } });
+
+  expect(await screen.findByText('Moving to Trash…')).toBeOnTheScreen();
+});
+
 test("a row's Delete action empties the list, and Undo restores the row", async () => {
   mockInbox([createVoicemail()]);
   mockApi.onDelete('/voicemail/voicemail-1').reply(200, createVoicemail({ folder: 'trash' }));

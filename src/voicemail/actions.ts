@@ -10,7 +10,7 @@ import { api } from '@/api/client';
 import type { Schemas } from '@/api/types';
 import type { IconComponent } from '@/ui/Icon';
 import type { Tone } from '@/ui/theme';
-import { showErrorToast, showToast } from '@/ui/toast';
+import { showErrorToast, showProgressToast, showToast } from '@/ui/toast';
 
 import { storeVoicemail, type Voicemail } from './queries';
 
@@ -19,6 +19,7 @@ export interface VoicemailAction {
   icon: IconComponent;
   tone: Tone;
   send: (id: string) => Promise<Voicemail>;
+  progressMessage?: string;
   successMessage?: string;
   undo?: VoicemailAction;
 }
@@ -32,6 +33,7 @@ const RESTORE: VoicemailAction = {
   icon: ArrowCounterClockwiseIcon,
   tone: 'accent',
   send: (id) => api.post('/voicemail/{id}/restore', { path: { id } }),
+  progressMessage: 'Restoring…',
   successMessage: 'Voicemail restored',
 };
 const DELETE: VoicemailAction = {
@@ -39,6 +41,7 @@ const DELETE: VoicemailAction = {
   icon: TrashIcon,
   tone: 'danger',
   send: (id) => api.delete('/voicemail/{id}', { path: { id } }),
+  progressMessage: 'Moving to Trash…',
   successMessage: 'Moved to Trash',
   undo: RESTORE,
 };
@@ -47,6 +50,7 @@ const MOVE_TO_INBOX: VoicemailAction = {
   icon: TrayIcon,
   tone: 'accent',
   send: createUpdate({ folder: 'inbox' }),
+  progressMessage: 'Moving to Inbox…',
   successMessage: 'Moved to Inbox',
 };
 const SAVE: VoicemailAction = {
@@ -54,6 +58,7 @@ const SAVE: VoicemailAction = {
   icon: BookmarkSimpleIcon,
   tone: 'accent',
   send: createUpdate({ folder: 'saved' }),
+  progressMessage: 'Moving to Saved…',
   successMessage: 'Moved to Saved',
   undo: MOVE_TO_INBOX,
 };
@@ -78,7 +83,9 @@ export function listActions({ folder, read }: Pick<Voicemail, 'folder' | 'read'>
 /** Resolves to whether it succeeded. It is no hook, because Undo outlives the row or screen. */
 export async function runAction(action: VoicemailAction, id: string): Promise<boolean> {
   try {
-    storeVoicemail(await action.send(id));
+    const request = action.send(id);
+    const { progressMessage } = action;
+    storeVoicemail(await (progressMessage ? showProgressToast(progressMessage, request) : request));
   } catch (error) {
     showErrorToast(error, isRetryable(error) ? () => runAction(action, id) : undefined);
     return false;

@@ -21,14 +21,18 @@ export function setMuted(isMuted: boolean): void {
 }
 
 export function holdCall(id: string): Promise<boolean> {
-  return runCallAction(() => api.post('/calls/{id}/hold', { path: { id } }));
+  return runCallAction('Putting the call on hold…', () =>
+    api.post('/calls/{id}/hold', { path: { id } }),
+  );
 }
 
 /** The server holds the user's other call, so this is also Swap. */
 export function resumeCall(id: string): Promise<boolean> {
   useCallStore.setState({ systemHeldCallId: null });
   getAdapters().systemCall.resume().catch(warnOfSystemFailure);
-  return runCallAction(() => api.post('/calls/{id}/resume', { path: { id } }));
+  return runCallAction('Resuming the call…', () =>
+    api.post('/calls/{id}/resume', { path: { id } }),
+  );
 }
 
 let lastDtmfRequest: Promise<unknown> = Promise.resolve();
@@ -41,34 +45,46 @@ export function sendDtmf(id: string, digits: string): void {
 }
 
 export function transferCall(id: string, to: string, mode: TransferMode): Promise<boolean> {
-  return runCallAction(() =>
+  return runCallAction('Transferring…', () =>
     api.post('/calls/{id}/transfer', { path: { id }, body: { to, mode } }),
   );
 }
 
 export function completeTransfer(id: string): Promise<boolean> {
-  return runCallAction(() => api.post('/calls/{id}/complete', { path: { id } }));
+  return runCallAction('Completing the transfer…', () =>
+    api.post('/calls/{id}/complete', { path: { id } }),
+  );
 }
 
 export function cancelTransfer(id: string): Promise<boolean> {
-  return runCallAction(() => api.post('/calls/{id}/cancel-transfer', { path: { id } }));
+  return runCallAction('Canceling the transfer…', () =>
+    api.post('/calls/{id}/cancel-transfer', { path: { id } }),
+  );
 }
 
 export function addParticipant(id: string, to: string): Promise<boolean> {
-  return runCallAction(() => api.post('/calls/{id}/conference', { path: { id }, body: { to } }));
+  return runCallAction('Adding to the call…', () =>
+    api.post('/calls/{id}/conference', { path: { id }, body: { to } }),
+  );
 }
 
 export function removeParticipant(id: string, participantId: string): Promise<boolean> {
   const path = { id, participant_id: participantId };
-  return runCallAction(() => api.delete('/calls/{id}/participants/{participant_id}', { path }));
+  return runCallAction('Removing from the call…', () =>
+    api.delete('/calls/{id}/participants/{participant_id}', { path }),
+  );
 }
 
 export function moveToDesk(id: string): Promise<boolean> {
-  return runCallAction(() => api.post('/calls/{id}/move', { path: { id }, body: { to: 'desk' } }));
+  return runCallAction('Ringing your desk phone…', () =>
+    api.post('/calls/{id}/move', { path: { id }, body: { to: 'desk' } }),
+  );
 }
 
 export function cancelMove(id: string): Promise<boolean> {
-  return runCallAction(() => api.post('/calls/{id}/cancel-move', { path: { id } }));
+  return runCallAction('Canceling the move…', () =>
+    api.post('/calls/{id}/cancel-move', { path: { id } }),
+  );
 }
 
 export async function moveToMobile(id: string): Promise<void> {

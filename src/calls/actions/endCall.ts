@@ -17,7 +17,10 @@ export function declineCall(id: string): Promise<void> {
 
 export async function endCall(call: Call): Promise<void> {
   if (isLocalCall(useCallStore.getState(), call)) await leaveCall(call.id, 'end');
-  else await runCallAction(() => api.post('/calls/{id}/end', { path: { id: call.id } }));
+  else
+    await runCallAction('Ending the call…', () =>
+      api.post('/calls/{id}/end', { path: { id: call.id } }),
+    );
 }
 
 export function endLocalCalls(): void {

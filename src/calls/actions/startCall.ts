@@ -5,8 +5,9 @@ import { api } from '@/api/client';
 import { isOnline } from '@/api/connectivity';
 import type { Schemas } from '@/api/types';
 import { getCurrentUser } from '@/auth/currentUser';
+import { resolveRemoteParty } from '@/contacts/names';
 import { getAdapters } from '@/device/adapters';
-import { showToast } from '@/ui/toast';
+import { dismissToast, showProgressToast, showToast } from '@/ui/toast';
 
 import { parseDialTarget } from '../dialer/dialTarget';
 import { useCallStore } from '../state/callStore';
@@ -25,10 +26,13 @@ async function openPhoneDialer(number: string): Promise<void> {
 async function dial(body: Schemas['DialRequest'], idempotencyKey: string): Promise<void> {
   if (useCallStore.getState().isDialing) return;
   useCallStore.setState({ isDialing: true, lastDialedNumber: body.to });
+  // An earlier attempt's Retry would dial its number over this call.
+  dismissToast();
   try {
     if (!isOnline()) throw new ApiError('offline');
     if (await ensureMicrophone()) {
-      await requestJoin(() => api.post('/calls', { body, idempotencyKey }));
+      const joining = requestJoin(() => api.post('/calls', { body, idempotencyKey }));
+      await showProgressToast(`Calling ${resolveRemoteParty(body.to).title}…`, joining);
     }
   } catch (error) {
     if (hasErrorCode(error, 'emergency_number')) await openPhoneDialer(body.to);

@@ -2,20 +2,22 @@ import type { ReactElement } from 'react';
 
 import { ContactPicker } from '@/contacts/ContactPicker';
 import { Page } from '@/ui/Page';
+import { useCloseScreen } from '@/ui/useCloseScreen';
 
 import { addParticipant } from '../actions/controlCall';
 import { MAX_PARTY_COUNT } from '../state/selectors';
 import { usePendingAction } from '../usePendingAction';
-import { returnToCall, usePickerCall } from './usePickerCall';
+import { usePickerCall } from './usePickerCall';
 
 export function AddParticipantScreen(): ReactElement | null {
   const call = usePickerCall();
   const { runAction } = usePendingAction();
+  const closeScreen = useCloseScreen();
   if (!call) return null;
 
   const addNumber = (number: string) =>
     runAction(async () => {
-      if (await addParticipant(call.id, number)) returnToCall();
+      if (await addParticipant(call.id, number)) closeScreen();
     });
 
   return (

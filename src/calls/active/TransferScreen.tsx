@@ -9,12 +9,13 @@ import { MenuGroup } from '@/ui/MenuGroup';
 import { MenuRow } from '@/ui/MenuRow';
 import { Page } from '@/ui/Page';
 import { Sheet } from '@/ui/Sheet';
+import { useCloseScreen } from '@/ui/useCloseScreen';
 
 import { transferCall, type TransferMode } from '../actions/controlCall';
 import type { Call } from '../state/callStore';
 import { useCallParty } from '../useCallParty';
 import { usePendingAction } from '../usePendingAction';
-import { returnToCall, usePickerCall } from './usePickerCall';
+import { usePickerCall } from './usePickerCall';
 
 export function TransferScreen(): ReactElement | null {
   const call = usePickerCall();
@@ -28,12 +29,13 @@ function TransferPage({ call }: { call: Call }): ReactElement {
   const target = useRemoteParty(selection.number, selection.name);
   const queueTargets = useQueueTargets();
   const { runAction } = usePendingAction();
+  const closeScreen = useCloseScreen();
 
   async function transfer(mode: TransferMode): Promise<void> {
     setIsSheetOpen(false);
     const isAccepted = await transferCall(call.id, selection.number, mode);
     // A blind transfer ends the call, which closes this screen.
-    if (isAccepted && mode === 'attended') returnToCall();
+    if (isAccepted && mode === 'attended') closeScreen();
   }
 
   return (

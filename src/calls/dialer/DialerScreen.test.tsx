@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getAdapters } from '@/device/adapters';
 import { getRequestBodies, mockApi, setOnline } from '@/testing/api';
@@ -6,6 +6,7 @@ import { createCall, createJoin } from '@/testing/calls/factories';
 import { startCallService } from '@/testing/calls/service';
 import { pressButton } from '@/testing/interactions';
 import { getCurrentUrl, renderScreen } from '@/testing/render';
+import { signInTestUser } from '@/testing/session';
 
 import { CallOverlay } from '../CallOverlay';
 import { DialerScreen } from './DialerScreen';
@@ -106,4 +107,33 @@ test('Retry after a timeout repeats the idempotency key', async () => {
   );
   expect(firstKey).toEqual(expect.any(String));
   expect(secondKey).toBe(firstKey);
+});
+
+test('a slow dial says whom it is calling', async () => {
+  mockApi.onPost('/calls').reply(() => new Promise(() => undefined));
+
+  await dialText('2025550142');
+
+  expect(await screen.findByText('Calling (202) 555-0142…')).toBeOnTheScreen();
+});
+
+test("a new call removes an earlier attempt's Retry", async () => {
+  mockApi.onPost('/calls').networkError();
+  await dialText('2025550142');
+  await screen.findByRole('button', { name: 'Retry' });
+  mockApi.onPost('/calls').reply(201, createCall({ state: 'dialing', join: createJoin() }));
+
+  await dialText('204');
+
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+});
+
+test('a line that is unassigned while the dialer is open is replaced by the primary', async () => {
+  const directLine = '+14155550121';
+
+  act(() => void signInTestUser({ businessNumbers: [directLine], primaryCallerId: directLine }));
+
+  expect(
+    await screen.findByRole('button', { name: /^Calling from Direct line/ }),
+  ).toBeOnTheScreen();
 });
