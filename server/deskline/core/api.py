@@ -4,7 +4,8 @@ import logging
 from collections.abc import Callable
 from typing import Any, TypeVar
 
-from flask import Request, Response, request
+from flask import Flask, Request, Response, request
+from flask.sessions import SessionInterface
 from flask_openapi3 import APIBlueprint, OpenAPI, Tag
 
 from deskline.core.errors import INVALID_INPUT_MESSAGE, ErrorResponse, InvalidInputError
@@ -30,10 +31,18 @@ class ApiRequest(Request):
         return body
 
 
+class NoCookieSessions(SessionInterface):
+    """Flask's default prepares a cookie signer for every request and socket event."""
+
+    def open_session(self, app: Flask, request: Request) -> None:
+        return None
+
+
 class Application(OpenAPI):
     """Lets a view return a schema instance, or None for 204 No Content."""
 
     request_class = ApiRequest
+    session_interface = NoCookieSessions()
 
     def make_response(self, rv: Any) -> Response:
         body, *status_and_headers = rv if isinstance(rv, tuple) else (rv,)

@@ -5,7 +5,7 @@ from typing import Any
 from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
 from flask import Flask, request, session
-from flask_socketio import ConnectionRefusedError, join_room  # type: ignore[attr-defined]
+from flask_socketio import ConnectionRefusedError, join_room, leave_room  # type: ignore[attr-defined]
 from sqlalchemy import insert
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
@@ -47,6 +47,8 @@ def accept_socket(auth: Any = None) -> None:
         session["device_id"] = device.id
         join_room(get_user_room(device.user_id))
         join_room(get_company_room(device.user.company_id))
+    # Nothing is sent to a socket's own room, and each disconnect searches every room.
+    leave_room(_get_sid())
     heartbeats.submit(device.id)
 
 
