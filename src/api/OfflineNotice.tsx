@@ -4,6 +4,7 @@ import { formatDayAndTime, formatTime } from '@/format/time';
 import { OfflineBanner } from '@/ui/OfflineBanner';
 
 import { useIsOnline } from './connectivity';
+import { useIsServerUnreachable } from './reachability';
 
 interface OfflineNoticeProps {
   /** What the screen lists, such as "voicemail". */
@@ -14,8 +15,10 @@ interface OfflineNoticeProps {
 
 export function OfflineNotice({ subject, updatedAt }: OfflineNoticeProps) {
   const isOnline = useIsOnline();
+  const isUnreachable = useIsServerUnreachable();
   // With nothing cached, the list's own offline state fills the screen.
-  if (isOnline || updatedAt === 0) return null;
+  if ((isOnline && !isUnreachable) || updatedAt === 0) return null;
   const time = isToday(updatedAt) ? formatTime(updatedAt) : formatDayAndTime(updatedAt);
-  return <OfflineBanner message={`Showing ${subject} as of ${time}.`} />;
+  const title = isOnline ? "Can't reach the server" : undefined;
+  return <OfflineBanner title={title} message={`Showing ${subject} as of ${time}.`} />;
 }

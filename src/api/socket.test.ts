@@ -7,6 +7,7 @@ import { getRequestBodies, mockApi, setOnline } from '@/testing/api';
 import { signInTestUser, TEST_SESSION } from '@/testing/session';
 
 import { queryClient } from './queryClient';
+import { useReachabilityStore } from './reachability';
 import { startSocket } from './socket';
 
 jest.mock('socket.io-client', () => ({ io: jest.fn() }));
@@ -120,4 +121,17 @@ test('it stays disconnected after it is stopped', async () => {
   stopSocket();
   await jest.advanceTimersByTimeAsync(60_000);
   expect(socket.connected).toBe(false);
+});
+
+test('the server is unreachable from repeated failures until the next connection', async () => {
+  dropConnection(null);
+  await jest.advanceTimersByTimeAsync(1_000);
+  expect(useReachabilityStore.getState().isUnreachable).toBe(false);
+
+  await jest.advanceTimersByTimeAsync(4_000);
+  expect(useReachabilityStore.getState().isUnreachable).toBe(true);
+
+  socket.acceptedToken = TEST_SESSION.accessToken;
+  await jest.advanceTimersByTimeAsync(16_000);
+  expect(useReachabilityStore.getState().isUnreachable).toBe(false);
 });

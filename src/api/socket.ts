@@ -5,13 +5,16 @@ import { getSession, type Session } from '@/auth/sessionStore';
 import { getAdapters } from '@/device/adapters';
 
 import { refreshSession } from './authorization';
-import { onForeground, onOnlineChange } from './connectivity';
+import { isOnline, onForeground, onOnlineChange } from './connectivity';
 import { queryClient } from './queryClient';
+import { setServerUnreachable } from './reachability';
 import { dispatchSocketConnect, dispatchSocketEvent } from './socketEvents';
 
 const HEARTBEAT_INTERVAL_MS = 30_000;
 const MIN_RECONNECT_DELAY_MS = 500;
 const MAX_RECONNECT_DELAY_MS = 15_000;
+// Fewer attempts fail in a token refresh or a brief drop, which the user need not see.
+const UNREACHABLE_ATTEMPT_COUNT = 3;
 
 /** Exponential backoff with jitter, so that clients do not all return at the same instant. */
 function getReconnectDelayMs(attemptCount: number): number {
@@ -49,6 +52,7 @@ export function startSocket(): () => void {
   }
 
   async function handleConnectError() {
+    setServerUnreachable(isOnline() && attemptCount >= UNREACHABLE_ATTEMPT_COUNT);
     // An inactive socket was refused by the server, as opposed to not reaching it.
     if (!socket.active && handshakeSession) {
       // A rejected refresh ends the session; any other failure is repeated on the next attempt.
@@ -59,6 +63,7 @@ export function startSocket(): () => void {
 
   function handleConnect() {
     attemptCount = 0;
+    setServerUnreachable(false);
     // Events that were sent while disconnected are lost.
     void queryClient.invalidateQueries();
     dispatchSocketConnect();
@@ -76,11 +81,12 @@ export function startSocket(): () => void {
 
   return combineCleanups(
     // A connection that lost its network looks open until its ping times out.
-    onOnlineChange((isOnline) => (isOnline ? reconnect() : socket.disconnect())),
+    onOnlineChange((hasNetwork) => (hasNetwork ? reconnect() : socket.disconnect())),
     onForeground(reconnect),
     onForeground(sendHeartbeat),
     () => {
       isStopped = true;
+      setServerUnreachable(false);
       clearInterval(heartbeatTimer);
       clearTimeout(reconnectTimer);
       socket.disconnect();

@@ -1,6 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 import fc from 'fast-check';
 
+import { setServerUnreachable } from '@/api/reachability';
 import { dispatchSocketConnect, dispatchSocketEvent } from '@/api/socketEvents';
 import { mockApi, setOnline } from '@/testing/api';
 import { createPresence } from '@/testing/contacts';
@@ -30,6 +31,8 @@ afterEach(() => {
   stopService?.();
   presenceService.clear?.();
 });
+
+beforeEach(() => setServerUnreachable(false));
 
 test('an away user is away after a call, in any order of events', () => {
   const events = (['away', 'onCall', 'away'] as const).map((state, index) =>
@@ -67,6 +70,14 @@ test('presence is unknown while the phone is offline', async () => {
   await connectSocket();
 
   setOnline(false);
+
+  expect(usePresenceStore.getState().isLive).toBe(false);
+});
+
+test('presence is unknown while the server is unreachable', async () => {
+  await connectSocket();
+
+  setServerUnreachable(true);
 
   expect(usePresenceStore.getState().isLive).toBe(false);
 });

@@ -1,5 +1,6 @@
 import { api } from '@/api/client';
 import { onOnlineChange } from '@/api/connectivity';
+import { useReachabilityStore } from '@/api/reachability';
 import { onSocketConnect, onSocketEvent } from '@/api/socketEvents';
 import { combineCleanups, type SessionService } from '@/auth/sessionService';
 
@@ -30,6 +31,9 @@ function startPresenceSync(): () => void {
     onSocketEvent('presence', ({ items }) => applyPresences(items)),
     onOnlineChange((isOnline) => {
       if (!isOnline) usePresenceStore.setState({ isLive: false });
+    }),
+    useReachabilityStore.subscribe(({ isUnreachable }) => {
+      if (isUnreachable) usePresenceStore.setState({ isLive: false });
     }),
     () => {
       controller.abort();

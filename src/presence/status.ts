@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { api } from '@/api/client';
 import { useIsOnline } from '@/api/connectivity';
 import { queryClient } from '@/api/queryClient';
+import { useIsServerUnreachable } from '@/api/reachability';
 import type { Schemas } from '@/api/types';
 import { useCurrentUser } from '@/auth/currentUser';
 
@@ -32,6 +33,7 @@ export function useOwnPresence(): VisiblePresence {
   const presence = usePresence(useCurrentUser().id);
   const { data: status } = useStatus();
   const isOnline = useIsOnline();
-  if (!isOnline) return { state: 'offline', note: status?.note ?? null };
+  const isUnreachable = useIsServerUnreachable();
+  if (!isOnline || isUnreachable) return { state: 'offline', note: status?.note ?? null };
   return presence ?? status ?? { state: 'available', note: null };
 }

@@ -3,6 +3,14 @@ import type { ReactElement } from 'react';
 
 import { Banner } from './Banner';
 
-export function OfflineBanner({ message }: { message?: string }): ReactElement {
-  return <Banner icon={WifiSlashIcon} title="You're offline" message={message} />;
+interface OfflineBannerProps {
+  title?: string;
+  message?: string;
+}
+
+export function OfflineBanner({
+  title = "You're offline",
+  message,
+}: OfflineBannerProps): ReactElement {
+  return <Banner icon={WifiSlashIcon} title={title} message={message} />;
 }
