@@ -20,9 +20,7 @@ export const test = base.extend<CallFixtures>({
   activeCall: async ({ company, devConsole, phones, signIn }, provide) => {
     const { page } = await signIn(company.users.maya);
     await devConsole.pauseClock();
-    await dial(page, CUSTOMER.formatted);
-    const customer = await phones.answer({ number: CUSTOMER.number });
-    await expectConnected(page);
+    const customer = await callCustomer(page, phones);
     await provide({ page, customer, mobile: await phones.waitForMobile(company.users.maya) });
   },
 
@@ -51,6 +49,14 @@ export async function dial(page: Page, text: string): Promise<void> {
 
 export async function expectConnected(page: Page): Promise<void> {
   await expect(page.getByRole('timer')).toHaveText(/^\d\d:\d\d$/);
+}
+
+/** Dials the customer, who answers. Returns the customer's channel. */
+export async function callCustomer(page: Page, phones: RemotePhones): Promise<Channel> {
+  await dial(page, CUSTOMER.formatted);
+  const customer = await phones.answer({ number: CUSTOMER.number });
+  await expectConnected(page);
+  return customer;
 }
 
 /** Searches the open contact picker for `query` and selects the row that matches `name`. */
