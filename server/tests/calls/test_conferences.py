@@ -28,6 +28,14 @@ def test_seventh_party_is_refused(maya, active):
     assert len(maya.get_call(active.call)["parties"]) == 6
 
 
+@pytest.mark.parametrize("number", ["+19005550142", "+442079460018"])
+def test_premium_or_international_party_is_refused(maya, active, number):
+    response = maya.request(f"/calls/{active.call['id']}/conference", to=number)
+
+    assert response.status_code == 422
+    assert maya.list_calls() == [active.call]
+
+
 def test_host_removes_party(calls, maya, active, guest):
     response = remove_participant(maya, maya.get_call(active.call), NUMBERS[0])
 

@@ -96,6 +96,21 @@ def test_cancelled_call_sends_one_push(calls, maya, gateways):
     assert maya.get_call({"id": incoming_call["serverCallId"]})["state"] == "ended"
 
 
+def test_cancelled_call_writes_one_missed_record(calls, maya, desk):
+    calls.hang_up(calls.call_from_trunk(maya.number))
+
+    assert [record["direction"] for record in maya.list_records()] == ["missed"]
+
+
+def test_ring_push_expires_with_the_ring_timeout(calls, maya, gateways, clock):
+    register_push_token(maya)
+    calls.call_from_trunk(maya.number)
+
+    [delivery] = gateways.push.deliveries
+    lifetime = delivery.message.expires_at - clock.get_current_time()
+    assert round(lifetime.total_seconds()) == 30
+
+
 def test_waiting_call_sends_no_push(calls, maya, active, gateways):
     register_push_token(maya)
     calls.call_from_trunk(maya.number, "+12025550199")

@@ -55,6 +55,12 @@ def test_new_company_has_playable_built_in_audio(admin):
         assert admin.get(item["audioUrl"], buffered=True).mimetype == "audio/wav"
 
 
+def test_library_has_at_least_three_credited_tracks(admin):
+    tracks = admin.get("/company-audio").json["holdMusic"]
+
+    assert len([track for track in tracks if track["artist"]]) >= 3
+
+
 def test_greeting_upload_replaces_previous_file(admin):
     upload_file(admin, GREETING_PATH, encode_tone(3))
     file_count = len(list_media_paths())

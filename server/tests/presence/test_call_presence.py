@@ -58,3 +58,13 @@ def test_away_is_restored_when_the_answer_event_follows_the_hang_up(calls, maya,
     run_isolated(lambda: calls.worker.process_event(ChannelAnswered(far_end)))
 
     assert list_states()[-2:] == ["onCall", "away"]
+
+
+@pytest.mark.parametrize("state", list(ManualState))
+def test_no_manual_state_prevents_ringing(calls, maya, state):
+    record_heartbeat(maya.user)
+    set_status(maya.user, state, None)
+
+    calls.call_from_trunk(maya.number)
+
+    assert maya.list_calls()[0]["ringingDeviceIds"] == [str(maya.device.id)]

@@ -65,6 +65,15 @@ def test_deactivation_revokes_every_device(run_command, user, sign_in):
     assert "deactivated" in run_command("user list acme.example").output
 
 
+def test_deactivation_keeps_the_call_history(run_command, calls, maya):
+    calls.hang_up(calls.call_from_trunk(maya.number))
+
+    run_command(f"user deactivate acme.example {maya.user.username}")
+    run_command(f"user activate acme.example {maya.user.username}")
+
+    assert len(calls.create_mobile(maya.user).list_records()) == 1
+
+
 def test_deactivation_names_the_numbers_that_still_ring(run_command, user):
     number = create_number(user)
 
