@@ -16,7 +16,9 @@ import { searchContacts } from './search';
 const MIN_INDEXED_CONTACT_COUNT = 10;
 const DRAW_DISTANCE = 250;
 // Each keystroke replaces the rendered rows, so a search renders few beyond the screen.
-const SEARCH_DRAW_DISTANCE = 60;
+const SEARCH_DRAW_DISTANCE = 30;
+// FlashList also rerenders the unused rows in its pool whenever the data changes.
+const MAX_POOLED_ROW_COUNT = 2;
 
 const getItemKey = (item: ContactListItem) =>
   typeof item === 'string' ? `letter:${item}` : item.id;
@@ -65,6 +67,7 @@ export function ContactList({ contacts, query }: ContactListProps): ReactElement
         getItemType={getItemType}
         renderItem={renderItem}
         drawDistance={isSearching ? SEARCH_DRAW_DISTANCE : DRAW_DISTANCE}
+        maxItemsInRecyclePool={MAX_POOLED_ROW_COUNT}
         showsVerticalScrollIndicator={isSearching}
       />
       {!isSearching && contacts.length >= MIN_INDEXED_CONTACT_COUNT && (

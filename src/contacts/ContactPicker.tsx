@@ -1,5 +1,5 @@
 import { DotsNineIcon } from 'phosphor-react-native/src/icons/DotsNine';
-import { memo, type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { memo, type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useCurrentUser } from '@/auth/currentUser';
@@ -44,14 +44,13 @@ const SCOPE_TEXT: Record<PickerScope, { placeholder: string; hint: string }> = {
 /** Fills a `Page` that has `scroll={false}`. */
 export function ContactPicker(props: ContactPickerProps): ReactElement {
   const [query, setQuery] = useState('');
-  const listQuery = useDeferredValue(query);
   const { placeholder } = SCOPE_TEXT[props.scope];
   return (
     <>
       <View style={styles.search}>
         <SearchField value={query} onChangeText={setQuery} placeholder={placeholder} />
       </View>
-      <TargetList query={listQuery} {...props} />
+      <TargetList query={query} {...props} />
     </>
   );
 }

@@ -55,6 +55,10 @@ const getSearchIndex = memoizeByReference((contacts: Contact[]) =>
   contacts.map(getEntry).sort(compareEntries),
 );
 
+function includesAll(text: string, words: string[]): boolean {
+  return words.every((word) => text.includes(word));
+}
+
 /**
  * Matches all words of `query` in the name, or its digits in the extension or a number.
  * Matches at the start of a word or an extension come first.
@@ -66,15 +70,17 @@ export function searchContacts(contacts: Contact[], query: string): SearchEntry[
   const isNumber = /^(ext\.?|x)?[^a-z]+$/.test(text);
   // Leading zeros are a national or international prefix, which E.164 omits.
   const digits = isNumber ? text.replace(/\D/g, '').replace(/^0+(?=\d{3})/, '') : '';
-  const matches = getSearchIndex(contacts).filter(
-    ({ normalizedName, numberText }) =>
-      words.every((word) => normalizedName.includes(word)) ||
-      (digits !== '' && numberText.includes(digits)),
-  );
   const wordStart = ` ${words[0]}`;
-  const isPrefixMatch = ({ normalizedName, numberText }: SearchEntry) =>
-    digits
+  const prefixMatches: SearchEntry[] = [];
+  const otherMatches: SearchEntry[] = [];
+  for (const entry of getSearchIndex(contacts)) {
+    const { normalizedName, numberText } = entry;
+    const isNumberMatch = digits !== '' && numberText.includes(digits);
+    if (!isNumberMatch && !includesAll(normalizedName, words)) continue;
+    const isPrefixMatch = digits
       ? numberText.startsWith(digits)
       : normalizedName.startsWith(text) || normalizedName.includes(wordStart);
-  return [...matches.filter(isPrefixMatch), ...matches.filter((entry) => !isPrefixMatch(entry))];
+    (isPrefixMatch ? prefixMatches : otherMatches).push(entry);
+  }
+  return prefixMatches.concat(otherMatches);
 }

@@ -1,6 +1,6 @@
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { XCircleIcon } from 'phosphor-react-native/src/icons/XCircle';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, startTransition, useOptimistic } from 'react';
 
 import { IconButton } from './IconButton';
 import { InputBox, type InputBoxProps } from './InputBox';
@@ -25,7 +25,17 @@ const ClearButton = memo(function ClearButton({
   );
 });
 
-export const SearchField = memo(function SearchField(props: SearchFieldProps): ReactElement {
+/** Shows a keystroke at once, and runs `onChangeText` in a transition that the next one interrupts. */
+export function SearchField({ value, onChangeText, ...props }: SearchFieldProps): ReactElement {
+  const [text, setText] = useOptimistic(value);
+
+  function changeText(newText: string) {
+    startTransition(() => {
+      setText(newText);
+      onChangeText(newText);
+    });
+  }
+
   return (
     <InputBox
       role="searchbox"
@@ -35,8 +45,10 @@ export const SearchField = memo(function SearchField(props: SearchFieldProps): R
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
-      trailing={props.value !== '' && <ClearButton onChangeText={props.onChangeText} />}
+      value={text}
+      onChangeText={changeText}
+      trailing={value !== '' && <ClearButton onChangeText={onChangeText} />}
       {...props}
     />
   );
-});
+}
