@@ -13,8 +13,12 @@ export interface Bundle {
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'dist');
 const PLATFORMS = ['ios', 'android'];
 
-function findBundle(platform: string): Bundle {
-  const directory = path.join(OUTPUT_DIRECTORY, '_expo/static/js', platform);
+async function exportBundle(platform: string): Promise<Bundle> {
+  const outputDirectory = path.join(OUTPUT_DIRECTORY, platform);
+  const args = ['export', '--platform', platform, '--source-maps', '--output-dir', outputDirectory];
+  await waitForSuccess(spawnExpo(args, { stdio: ['ignore', 'ignore', 'inherit'] }));
+
+  const directory = path.join(outputDirectory, '_expo/static/js', platform);
   const fileName = readdirSync(directory).find((name) => name.endsWith('.hbc'));
   if (!fileName) throw new Error(`No .hbc file in ${directory}`);
   const bytecodePath = path.join(directory, fileName);
@@ -27,12 +31,7 @@ function findBundle(platform: string): Bundle {
 }
 
 /** Exports the release Hermes bundles, with their debug information in separate source maps. */
-export async function exportBundles(): Promise<Bundle[]> {
-  const platformArgs = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-  await waitForSuccess(
-    spawnExpo(['export', ...platformArgs, '--source-maps', '--output-dir', OUTPUT_DIRECTORY], {
-      stdio: ['ignore', 'ignore', 'inherit'],
-    }),
-  );
-  return PLATFORMS.map(findBundle);
+export function exportBundles(): Promise<Bundle[]> {
+  // One process compiles its bundles in sequence, so each platform has its own.
+  return Promise.all(PLATFORMS.map(exportBundle));
 }
