@@ -14,7 +14,7 @@ const dateBarrelImport = {
 };
 const phoneNumberBarrelImport = {
   name: 'libphonenumber-js',
-  message: 'Import libphonenumber-js/min, which omits the deprecated functions.',
+  message: 'Import libphonenumber-js/min/es6, which omits the deprecated functions and polyfills.',
 };
 const alertImport = {
   name: 'react-native',

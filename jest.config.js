@@ -18,6 +18,8 @@ function createProject(platform) {
     modulePathIgnorePatterns: ['<rootDir>/server/'],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',
+      // The ES6 build has no CommonJS entry.
+      '^libphonenumber-js/min/es6$': 'libphonenumber-js/min',
       // jest would resolve the CommonJS build, whose worklets Babel cannot transform.
       '^react-native-gesture-handler/ReanimatedSwipeable$':
         'react-native-gesture-handler/src/components/ReanimatedSwipeable',

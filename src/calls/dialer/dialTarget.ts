@@ -1,4 +1,4 @@
-import { AsYouType, parseDigits } from 'libphonenumber-js/min';
+import { AsYouType, parseDigits } from 'libphonenumber-js/min/es6';
 
 import { isExtension } from '@/contacts/contact';
 import { parsePhoneNumber, toDefaultCountry } from '@/format/phoneNumber';

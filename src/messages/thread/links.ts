@@ -1,4 +1,4 @@
-import { findPhoneNumbersInText } from 'libphonenumber-js/min';
+import { findPhoneNumbersInText } from 'libphonenumber-js/min/es6';
 import { find as findLinks } from 'linkifyjs';
 
 import { toDefaultCountry } from '@/format/phoneNumber';
@@ -10,10 +10,15 @@ export interface TextSpan {
 }
 
 const OPENABLE_URL_PATTERN = /^(https?|mailto):/i;
+// linkify builds its tables on first use, which most threads need not wait for.
+const POSSIBLE_LINK_PATTERN = /[.:@]\S/;
 
 /** Splits `text` at its web addresses, email addresses and phone numbers. */
 export function splitLinks(text: string, region: string): TextSpan[] {
-  const links = findLinks(text, { defaultProtocol: 'https' })
+  const candidates = POSSIBLE_LINK_PATTERN.test(text)
+    ? findLinks(text, { defaultProtocol: 'https' })
+    : [];
+  const links = candidates
     .filter(({ href }) => OPENABLE_URL_PATTERN.test(href))
     .map(({ start, end, href }) => ({ start, end, url: href }));
   const numbers = findPhoneNumbersInText(text, {
