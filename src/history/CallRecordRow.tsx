@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 
 import { isExtension } from '@/contacts/contact';
-import { useRemoteParty } from '@/contacts/names';
+import type { RemotePartyResolver } from '@/contacts/names';
 import { formatTime } from '@/format/time';
 import { Avatar } from '@/ui/Avatar';
 import { ListRow } from '@/ui/ListRow';
@@ -10,12 +10,17 @@ import { ListRow } from '@/ui/ListRow';
 import type { CallRecord } from './queries';
 import { describeRecord, DIRECTION_ICONS } from './recordSummary';
 
+interface CallRecordRowProps {
+  record: CallRecord;
+  /** From the list, so that each row does not observe the user and both contact queries. */
+  resolveParty: RemotePartyResolver;
+}
+
 export const CallRecordRow = memo(function CallRecordRow({
   record,
-}: {
-  record: CallRecord;
-}): ReactElement {
-  const { title, name, formattedNumber } = useRemoteParty(record.remote, record.remoteName);
+  resolveParty,
+}: CallRecordRowProps): ReactElement {
+  const { title, name, formattedNumber } = resolveParty(record.remote, record.remoteName);
   const isNamedExtension = name !== null && isExtension(record.remote);
   return (
     <ListRow

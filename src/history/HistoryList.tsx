@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useCallback } from 'react';
 
 import { NextPageStatus } from '@/api/NextPageStatus';
+import { useRemotePartyResolver } from '@/contacts/names';
 import { List } from '@/ui/List';
 import { ListHeader } from '@/ui/ListHeader';
 
@@ -10,11 +11,17 @@ import { insertDayTitles } from './recordSummary';
 
 type Item = CallRecord | string;
 
-function renderItem({ item }: { item: Item }): ReactElement {
-  return typeof item === 'string' ? <ListHeader title={item} /> : <CallRecordRow record={item} />;
-}
-
 export function HistoryList({ history }: { history: ReturnType<typeof useHistory> }): ReactElement {
+  const resolveParty = useRemotePartyResolver();
+  const renderItem = useCallback(
+    ({ item }: { item: Item }) =>
+      typeof item === 'string' ? (
+        <ListHeader title={item} />
+      ) : (
+        <CallRecordRow record={item} resolveParty={resolveParty} />
+      ),
+    [resolveParty],
+  );
   return (
     <List
       data={insertDayTitles(history.data ?? [])}

@@ -1,14 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Column, Row } from './Flex';
+import { useHasLargeText } from './fontScale';
 import { Icon, type IconComponent } from './Icon';
 import { RowDescription } from './RowDescription';
 import { RowTarget } from './RowTarget';
 import { Text } from './Text';
 import { fonts, spacing, type ColorName } from './theme';
 import type { TouchableProps } from './Touchable';
-import { useHasLargeText } from './fontScale';
 
 export interface ListRowProps extends Omit<TouchableProps, 'children'> {
   title: string;
@@ -49,8 +48,8 @@ export function ListRow({
       {...props}
     >
       {leading}
-      <Column flex gap="xxs">
-        <Row wrap={hasLargeText} style={styles.titleLine}>
+      <View style={styles.lines}>
+        <View style={[styles.titleLine, hasLargeText && styles.wrapped]}>
           <Text
             variant="rowTitle"
             color={titleColor}
@@ -73,29 +72,27 @@ export function ListRow({
               {meta}
             </Text>
           ) : null}
-        </Row>
+        </View>
         {subtitle || indicator ? (
-          <Row gap="sm">
-            <Row flex gap="xs">
-              {subtitleIcon && (
-                <Icon
-                  icon={subtitleIcon}
-                  size={14}
-                  color={titleColor ?? 'muted'}
-                  weight={titleColor ? 'fill' : 'bold'}
-                />
-              )}
-              <RowDescription
-                color={unread ? 'text' : 'muted'}
-                numberOfLines={subtitleLines + extraLineCount}
-              >
-                {subtitle}
-              </RowDescription>
-            </Row>
-            {indicator}
-          </Row>
+          <View style={styles.subtitleLine}>
+            {subtitleIcon && (
+              <Icon
+                icon={subtitleIcon}
+                size={14}
+                color={titleColor ?? 'muted'}
+                weight={titleColor ? 'fill' : 'bold'}
+              />
+            )}
+            <RowDescription
+              color={unread ? 'text' : 'muted'}
+              numberOfLines={subtitleLines + extraLineCount}
+            >
+              {subtitle}
+            </RowDescription>
+            {indicator ? <View style={styles.indicator}>{indicator}</View> : null}
+          </View>
         ) : null}
-      </Column>
+      </View>
       {trailing}
     </RowTarget>
   );
@@ -111,7 +108,11 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   multiline: { alignItems: 'flex-start' },
-  titleLine: { columnGap: 6, rowGap: spacing.xxs },
+  lines: { flex: 1, gap: spacing.xxs },
+  titleLine: { flexDirection: 'row', alignItems: 'center', columnGap: 6, rowGap: spacing.xxs },
+  wrapped: { flexWrap: 'wrap' },
+  subtitleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  indicator: { marginLeft: 'auto', paddingLeft: spacing.xs },
   accessory: { maxWidth: '45%' },
   beforeMeta: { marginRight: 'auto' },
   meta: { flexShrink: 0 },

@@ -1,8 +1,8 @@
 import { createContext, useContext, type ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
-import { resolveColor, typography, useTheme, type ColorName } from './theme';
 import { FontScaleLimit } from './fontScale';
+import { createStyles, resolveColor, typography, type ColorName } from './theme';
 
 export type TextVariant = keyof typeof typography;
 
@@ -24,19 +24,18 @@ const NestedTextContext = createContext(false);
 
 /** Themed text. Nested in another Text, it inherits the variant and colour that it omits. */
 export function Text({ variant, color, align, tabular, style, ...props }: TextProps): ReactElement {
-  const theme = useTheme();
+  const colorStyles = useColorStyles();
   const isNested = useContext(NestedTextContext);
   const limit = useContext(FontScaleLimit);
   const maxFontScale = Math.min(MAX_FONT_SCALES[variant ?? 'body'] ?? limit, limit);
-  const font = typography[variant ?? 'body'];
   return (
     <NestedTextContext value={true}>
       <NativeText
         maxFontSizeMultiplier={isNested ? undefined : maxFontScale}
         style={[
           !isNested && styles.root,
-          (variant || !isNested) && font,
-          (color || !isNested) && { color: resolveColor(theme, color ?? 'text') },
+          (variant || !isNested) && fontStyles[variant ?? 'body'],
+          (color || !isNested) && colorStyles[color ?? 'text'],
           align && styles[align],
           tabular && styles.tabular,
           style,
@@ -46,6 +45,13 @@ export function Text({ variant, color, align, tabular, style, ...props }: TextPr
     </NestedTextContext>
   );
 }
+
+const fontStyles = StyleSheet.create(typography);
+
+const useColorStyles = createStyles((theme) => {
+  const names = [...Object.keys(theme.tones), 'text', 'muted', 'onSolid'] as ColorName[];
+  return Object.fromEntries(names.map((name) => [name, { color: resolveColor(theme, name) }]));
+});
 
 const styles = StyleSheet.create({
   root: { flexShrink: 1 },
