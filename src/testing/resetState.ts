@@ -21,18 +21,16 @@ notifyManager.setNotifyFunction((notify) => void act(notify));
 // The default of 1 s is too short on a busy machine.
 configure({ asyncUtilTimeout: 10_000 });
 
-// FlashList's animation frames and a timer's ticks set state between the steps of a test.
-beforeAll(() => {
-  const startInterval = setInterval;
-  jest
-    .spyOn(globalThis, 'setInterval')
-    .mockImplementation((callback, delayMs) =>
-      startInterval(() => void act(() => void callback()), delayMs),
-    );
-  const requestFrame = requestAnimationFrame;
-  globalThis.requestAnimationFrame = (callback) =>
-    requestFrame((time) => void act(() => callback(time)));
-});
+// Lists and clocks set state in timers and animation frames, which fire between a test's steps.
+for (const name of ['setTimeout', 'setInterval'] as const) {
+  const startTimer = globalThis[name];
+  const startTimerInAct = (
+    callback: (...args: unknown[]) => void,
+    delayMs?: number,
+    ...args: unknown[]
+  ) => startTimer(() => void act(() => void callback(...args)), delayMs);
+  Object.assign(globalThis, { [name]: startTimerInAct });
+}
 
 beforeEach(async () => {
   setAdapters(createTestAdapters());
