@@ -4,7 +4,7 @@ import { AtkinsonHyperlegibleNext_600SemiBold } from '@expo-google-fonts/atkinso
 import { AtkinsonHyperlegibleNext_700Bold } from '@expo-google-fonts/atkinson-hyperlegible-next/700Bold';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -14,12 +14,6 @@ import { OverlayProvider } from './OverlayProvider';
 import { ScreenLayer } from './ScreenLayer';
 import { darkTheme, fonts, lightTheme, ThemeContext } from './theme';
 
-interface UiProviderProps {
-  /** Called when the fonts have loaded or failed, so that the splash screen can hide. */
-  onReady?: () => void;
-  children: ReactNode;
-}
-
 const FONT_FILES = {
   [fonts.regular]: AtkinsonHyperlegibleNext_400Regular,
   [fonts.medium]: AtkinsonHyperlegibleNext_500Medium,
@@ -28,14 +22,10 @@ const FONT_FILES = {
 };
 
 /** Sheets render at this level, so mount it inside every provider that their content needs. */
-export function UiProvider({ onReady, children }: UiProviderProps): ReactElement | null {
+export function UiProvider({ children }: { children: ReactNode }): ReactElement | null {
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
   const isReady = areFontsLoaded || fontError !== null;
-
-  useEffect(() => {
-    if (isReady) onReady?.();
-  }, [isReady, onReady]);
 
   if (!isReady) return null;
   return (

@@ -31,7 +31,7 @@ function TransferPage({ call }: { call: Call }): ReactElement {
   const { runAction } = usePendingAction();
   const closeScreen = useCloseScreen();
 
-  async function transfer(mode: TransferMode): Promise<void> {
+  async function submitTransfer(mode: TransferMode): Promise<void> {
     setIsSheetOpen(false);
     const isAccepted = await transferCall(call.id, selection.number, mode);
     // A blind transfer ends the call, which closes this screen.
@@ -59,13 +59,13 @@ function TransferPage({ call }: { call: Call }): ReactElement {
             icon={ChatsCircleIcon}
             label="Attended"
             description={`Talk first, while ${caller.shortTitle} waits on hold.`}
-            onPress={() => runAction(() => transfer('attended'))}
+            onPress={() => runAction(() => submitTransfer('attended'))}
           />
           <MenuRow
             icon={PhoneTransferIcon}
             label="Blind"
             description={`Connect ${caller.shortTitle} now and end your call.`}
-            onPress={() => runAction(() => transfer('blind'))}
+            onPress={() => runAction(() => submitTransfer('blind'))}
           />
         </MenuGroup>
       </Sheet>
