@@ -1,5 +1,7 @@
 import { api } from '@/api/client';
 
+import { useCallStore } from '../state/callStore';
+import { setMuted } from './controlCall';
 import { ensureMicrophone } from './ensureMicrophone';
 import { requestJoin } from './requestJoin';
 import { showCallError } from './showCallError';
@@ -10,6 +12,8 @@ async function sendAnswer(id: string, endCurrent: boolean): Promise<boolean> {
   try {
     if (!(await ensureMicrophone())) return false;
     await requestJoin(() => api.post('/calls/{id}/answer', { path: { id }, body: { endCurrent } }));
+    // A mute was meant for the previous call, whose channel this one shares.
+    if (useCallStore.getState().isMuted) setMuted(false);
     return true;
   } catch (error) {
     showCallError(error);

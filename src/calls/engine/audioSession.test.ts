@@ -59,6 +59,19 @@ test('End and answer keeps the channel although the first call ends first', asyn
   expect(getAudioChannel().close).not.toHaveBeenCalled();
 });
 
+test('a waiting call is answered unmuted', async () => {
+  await establishCall();
+  setMuted(true);
+  await receiveCallState(createRingingCall({ id: 'call-b' }));
+  mockApi
+    .onPost('/calls/call-b/answer')
+    .reply(200, createCall({ id: 'call-b', join: createJoin() }));
+
+  await answerCall('call-b');
+
+  expect(getAudioChannel().setMuted).toHaveBeenLastCalledWith(false);
+});
+
 test('the channel closes once the desk phone has the call', async () => {
   await establishCall();
   await receiveCallState(createCall({ movingTo: 'desk' }));
