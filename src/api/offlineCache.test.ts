@@ -1,5 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { addressBookQuery } from '@/contacts/deviceContacts';
+import { mockAddressBook } from '@/testing/contacts';
+
 import { clearOfflineCache, startOfflineCache } from './offlineCache';
 import { queryClient } from './queryClient';
 
@@ -30,6 +33,15 @@ test('a query with persist: false is not saved', async () => {
     queryFn: () => ['contact'],
     meta: { persist: false },
   });
+  expect(await readSavedQueries()).toEqual([]);
+});
+
+test("the phone's own contacts are not saved", async () => {
+  mockAddressBook('granted', { 'Hannah Kim': '4155550186' });
+
+  const { records } = await queryClient.fetchQuery(addressBookQuery);
+
+  expect(records).toHaveLength(1);
   expect(await readSavedQueries()).toEqual([]);
 });
 

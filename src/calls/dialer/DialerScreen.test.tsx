@@ -39,6 +39,12 @@ test('a star code from the keypad arrives intact and opens Active Call', async (
   expect(getRequestBodies('/calls')).toEqual([{ to: '*73#', callerIdUsed: '+14155550100' }]);
 });
 
+test('a long press on 0 enters a plus', () => {
+  fireEvent(screen.getByRole('button', { name: '0' }), 'longPress');
+
+  expect(screen.getByLabelText('Number or extension')).toHaveDisplayValue('+');
+});
+
 test('a pasted number is dialed in E.164 from the chosen line', async () => {
   await pressButton(/Calling from/);
   fireEvent.press(screen.getByRole('radio', { name: /Direct line/ }));
