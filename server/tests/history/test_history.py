@@ -84,3 +84,13 @@ def test_page_takes_one_query_after_authentication(user, sign_in):
         assert len(client.get("/history").json["items"]) == 20
 
     assert len(statements) <= 2
+
+
+def test_earlier_calls_take_one_query(user, sign_in):
+    *_, record = (create_record(user, minute) for minute in range(4))
+    client = sign_in(user)
+    with record_queries() as statements:
+        assert len(client.get(f"/history/{record.id}").json["earlierCalls"]) == 3
+
+    # The others read the device, the record and its timeline.
+    assert len(statements) <= 4

@@ -1,7 +1,10 @@
 import json
 from uuid import uuid4
 
+import sqlalchemy as sa
+
 from deskline.gateways.webhooks import build_signature_headers
+from deskline.presence.models import Presence
 from tests.telephony.calls.steps import connect_call
 from tests.telephony.harness.company import parse_response
 from tests.telephony.production.steps import PASSWORD, wait_for_webhook
@@ -71,6 +74,15 @@ def test_inbound_call_delivers_a_ring_push(deployment, account, ben, customer):
 
     push = wait_for_push(deployment, voip_token)
     assert push["data"]["incomingCall"]["serverCallId"] == ben.wait_for_call("ringing")["id"]
+
+
+def test_scheduler_expires_a_heartbeat(deployment, ben):
+    parse_response(ben.http.put("/presence/status", json={"state": "busy"}))
+
+    with deployment.database.begin() as connection:
+        connection.execute(sa.update(Presence).values(online_until=sa.func.now()))
+
+    wait_for_value(lambda: {item["state"] for item in ben.get("/presence")["items"]}, {"offline"})
 
 
 def test_logs_have_request_ids_and_no_secret_or_message_text(deployment, account, ben):
