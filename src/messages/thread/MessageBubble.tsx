@@ -1,13 +1,15 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
+import { type ReactElement, useMemo } from 'react';
+import { type AccessibilityActionEvent, Pressable } from 'react-native';
 
+import { useCurrentUser } from '@/auth/currentUser';
 import { createStyles, radii } from '@/ui/theme';
 
 import type { Bubble } from './bubbles';
+import { splitLinks } from './links';
 import { MeetingCard } from './MeetingCard';
 import { IMAGE_WIDTH, MessageImage } from './MessageImage';
-import { MessageText } from './MessageText';
+import { isLink, MessageText, openSpan } from './MessageText';
 import type { CallAction } from './useCallAction';
 
 interface MessageBubbleProps {
@@ -17,7 +19,7 @@ interface MessageBubbleProps {
   onLongPress: () => void;
 }
 
-const ACCESSIBILITY_ACTIONS = [{ name: 'longpress', label: 'Message options' }];
+const MENU_ACTION = { name: 'longpress', label: 'Message options' };
 
 export function MessageBubble(props: MessageBubbleProps): ReactElement {
   const styles = useStyles();
@@ -27,13 +29,25 @@ export function MessageBubble(props: MessageBubbleProps): ReactElement {
     message && imageSize
       ? () => router.push(`/threads/photo?threadId=${message.threadId}&messageId=${message.id}`)
       : undefined;
+  const { region } = useCurrentUser().company;
+  const spans = useMemo(() => (text ? splitLinks(text, region) : []), [text, region]);
+  // A screen reader focuses the bubble as a whole, so each link is also an action.
+  const links = spans.filter(isLink);
+  const linkActions = links.map((link) => ({ name: link.text, label: link.text }));
+
+  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
+    const link = links.find((span) => span.text === nativeEvent.actionName);
+    if (link) void openSpan(link);
+    else onLongPress();
+  }
+
   return (
     <Pressable
       // A meeting's button must stay reachable, which it is not inside an accessible view.
       accessible={!meeting}
       accessibilityHint={bubble.isOwn ? 'From you' : `From ${bubble.senderName ?? 'them'}`}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={onLongPress}
+      accessibilityActions={[...linkActions, MENU_ACTION]}
+      onAccessibilityAction={handleAccessibilityAction}
       role={openPhoto && !text ? 'button' : undefined}
       testID="message"
       onPress={openPhoto}
@@ -49,7 +63,7 @@ export function MessageBubble(props: MessageBubbleProps): ReactElement {
     >
       {imageSize && <MessageImage bubble={bubble} size={imageSize} />}
       {meeting && <MeetingCard meeting={meeting} callAction={callAction} />}
-      {text && <MessageText text={text} onLongPress={onLongPress} />}
+      {text && <MessageText spans={spans} onLongPress={onLongPress} />}
     </Pressable>
   );
 }

@@ -1,17 +1,20 @@
 import { openURL } from 'expo-linking';
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useCurrentUser } from '@/auth/currentUser';
 import { startCall } from '@/calls/actions/startCall';
 import { confirmAction } from '@/ui/dialog';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
 import { showToast } from '@/ui/toast';
 
-import { splitLinks, type TextSpan } from './links';
+import type { TextSpan } from './links';
 
-async function openSpan({ text, url, phoneNumber }: TextSpan): Promise<void> {
+export function isLink({ url, phoneNumber }: TextSpan): boolean {
+  return Boolean(url ?? phoneNumber);
+}
+
+export async function openSpan({ text, url, phoneNumber }: TextSpan): Promise<void> {
   if (url) {
     await openURL(url).catch(() => showToast({ message: 'No app on this phone opens this link.' }));
   } else if (
@@ -23,17 +26,15 @@ async function openSpan({ text, url, phoneNumber }: TextSpan): Promise<void> {
 }
 
 interface MessageTextProps {
-  text: string;
+  spans: TextSpan[];
   onLongPress: () => void;
 }
 
-export function MessageText({ text, onLongPress }: MessageTextProps): ReactElement {
-  const { region } = useCurrentUser().company;
-  const spans = useMemo(() => splitLinks(text, region), [text, region]);
+export function MessageText({ spans, onLongPress }: MessageTextProps): ReactElement {
   return (
     <Text style={styles.text}>
       {spans.map((span, index) =>
-        span.url || span.phoneNumber ? (
+        isLink(span) ? (
           <Text
             key={index}
             role="link"

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 
 import { mockApi } from '@/testing/api';
@@ -23,4 +23,18 @@ test('a failed page of older messages offers Retry', async () => {
   await pressButton('Retry loading older messages');
 
   expect(await screen.findByText('Message 1')).toBeOnTheScreen();
+});
+
+test('a screen reader can call a number in a message', async () => {
+  signInTestUser();
+  mockContacts([]);
+  const items = [createMessage(1, { text: 'Try (415) 555-0142 today' })];
+  mockApi.onGet(MESSAGES_URL).reply(200, { items, nextCursor: null });
+  renderScreen(<ThreadView thread={createThread()} />);
+  const bubble = await screen.findByTestId('message');
+
+  const [{ name: actionName }] = bubble.props.accessibilityActions;
+  fireEvent(bubble, 'accessibilityAction', { nativeEvent: { actionName } });
+
+  expect(await screen.findByText('Call (415) 555-0142?')).toBeOnTheScreen();
 });
