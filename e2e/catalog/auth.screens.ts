@@ -30,3 +30,10 @@ test('auth', async ({ page, company, devConsole, capture, press }) => {
   await press('Save and sign in');
   await capture('auth/reset-password-invalid', 'Check your email');
 });
+
+test('auth: revoked session', async ({ page, company, signIn, capture }) => {
+  const { api, deviceId } = await signIn(company.users.maya);
+  await api.delete(`/devices/${deviceId}`);
+  await page.reload();
+  await capture('auth/sign-in-revoked', 'You were signed out');
+});

@@ -146,6 +146,12 @@ test('calls: headset', async ({ page, company, phones, signIn, capture, press })
   await capture('calls/audio-route-sheet', page.getByRole('dialog'));
 });
 
+test('calls: no missed calls', async ({ company, signIn, capture, press }) => {
+  await signIn(company.users.noah);
+  await press('Missed', 'tab');
+  await capture('calls/missed-empty', 'No missed calls');
+});
+
 test('calls: paging', async ({ page, company, signIn, capture }) => {
   await patchResponse(page, '/history', { nextCursor: 'invalid' });
   await signIn(company.users.maya);

@@ -6,7 +6,7 @@ test.use({ withActivity: true });
 
 test('contacts: office', async ({ page, company, signIn, capture, press, closeSheet }) => {
   await signIn(company.users.maya, { path: '/contacts' });
-  await capture('contacts/list', 'Aisha Bello');
+  await capture('contacts/list', 'At the front desk');
   await press('Ben Carver');
   await capture('contacts/sheet', page.getByRole('dialog'));
   await closeSheet();

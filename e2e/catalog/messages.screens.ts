@@ -1,4 +1,4 @@
-import { attachImage, getComposer, sendText, startNew } from '../messages/support';
+import { attachImage, getBubbles, getComposer, sendText, startNew } from '../messages/support';
 import { LONG_NAME, patchResponse, test } from './support';
 
 test.use({ withActivity: true });
@@ -93,4 +93,13 @@ test('messages: no SMS numbers', async ({ page, company, signIn, capture }) => {
   await patchResponse(page, '/me', { numbers: [] });
   await signIn(company.users.noah, { path: '/threads/new-sms' });
   await capture('messages/new-sms-empty', 'No SMS numbers');
+});
+
+test('messages: photo error', async ({ page, company, signIn, capture, press }) => {
+  await page.route('**/media/**', (route) => route.abort());
+  await signIn(company.users.maya, { path: '/messages' });
+  await press('Daniel Reyes');
+  await capture('messages/thread-photo-error', 'Showroom review');
+  await getBubbles(page).last().click();
+  await capture('messages/photo-error', "This photo couldn't be loaded.");
 });

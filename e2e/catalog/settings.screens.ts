@@ -5,7 +5,7 @@ test.use({ withActivity: true });
 test('settings', async ({ page, company, signIn, createApiClient, capture, press }) => {
   await createApiClient(company.users.maya);
   await signIn(company.users.maya, { path: '/more', permissions: { notifications: 'denied' } });
-  await capture('settings/more', 'Answering Rules');
+  await capture('settings/more', 'Standard');
   await capture('settings/more-end', 'Sign out', { scrollToEnd: true });
   await press('Available');
   await capture('settings/status', page.getByRole('textbox', { name: 'Note' }));

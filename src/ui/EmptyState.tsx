@@ -10,6 +10,7 @@ import { useControlFill } from './surface';
 import { Text } from './Text';
 import { spacing } from './theme';
 import { useHasLargeText } from './fontScale';
+import { useIsShortWindow } from './useIsShortWindow';
 
 interface EmptyStateProps {
   icon: IconComponent;
@@ -21,6 +22,7 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactElement {
   const paddingBottom = useBottomInset();
   const fill = useControlFill();
+  const isShortWindow = useIsShortWindow();
   const hasLargeText = useHasLargeText();
   return (
     <ScrollView
@@ -37,7 +39,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
           {title}
         </Text>
         {message ? (
-          <Text color="muted" align="center">
+          <Text color="muted" align="center" maxFontSizeMultiplier={isShortWindow ? 1.5 : 2}>
             {message}
           </Text>
         ) : null}

@@ -54,7 +54,12 @@ export function SegmentedControl<Value extends string>({
                 weight={isSelected ? 'fill' : 'regular'}
               />
             )}
-            <Text variant="control" color={color} align="center" maxFontSizeMultiplier={1.4}>
+            <Text
+              variant="control"
+              color={color}
+              align="center"
+              maxFontSizeMultiplier={options.length > 2 ? 1.3 : 1.4}
+            >
               {option.label}
             </Text>
           </Touchable>
