@@ -64,7 +64,7 @@ export function MessageList({ ref, thread, bubbles, ...props }: MessageListProps
           />
         }
         initialNumToRender={15}
-        windowSize={7}
+        windowSize={5}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
