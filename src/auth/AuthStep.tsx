@@ -2,12 +2,12 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Column } from '@/ui/Flex';
+import { useHasLargeText } from '@/ui/fontScale';
 import type { IconComponent } from '@/ui/Icon';
 import { IconCircle } from '@/ui/IconCircle';
 import { Page } from '@/ui/Page';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
-import { useHasLargeText } from '@/ui/fontScale';
 
 interface AuthStepProps extends PropsWithChildren {
   icon: IconComponent;

@@ -1,6 +1,6 @@
 import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
-import { Keyboard } from 'react-native';
 import { Controller, FormProvider, useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { publicApi } from '@/api/client';
 import { useApiMutation } from '@/api/useApiMutation';

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { OfflineNotice } from '@/api/OfflineNotice';
+import { CardSkeleton } from '@/ui/CardSkeleton';
 import { Chip } from '@/ui/Chip';
 import { Page } from '@/ui/Page';
 import { QueryState } from '@/ui/QueryState';
@@ -10,7 +11,6 @@ import { AdminGuard } from './AdminGuard';
 import { CompanyGreetingSection } from './CompanyGreetingSection';
 import { HoldMusicSection } from './HoldMusicSection';
 import { companyAudioQuery } from './queries';
-import { CardSkeleton } from '@/ui/CardSkeleton';
 
 export function CompanyAudioScreen(): ReactElement {
   return (

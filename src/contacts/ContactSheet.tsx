@@ -5,6 +5,7 @@ import { AvailabilityCard } from '@/presence/AvailabilityCard';
 import { PresenceAvatar } from '@/presence/PresenceAvatar';
 import { PresenceText } from '@/presence/PresenceText';
 import { Column, Row } from '@/ui/Flex';
+import { useHasLargeText } from '@/ui/fontScale';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 
@@ -12,7 +13,6 @@ import type { Contact } from './contact';
 import { ContactActionTiles } from './ContactActionTiles';
 import { ContactDetails } from './ContactDetails';
 import { useContactActions } from './useContactActions';
-import { useHasLargeText } from '@/ui/fontScale';
 
 const SOURCE_LABELS: Record<Contact['source'], string | undefined> = {
   directory: undefined,

@@ -7,9 +7,9 @@ import { Column, Row } from '@/ui/Flex';
 import { FormTextField } from '@/ui/FormTextField';
 import { IconButton } from '@/ui/IconButton';
 import { PillButton } from '@/ui/PillButton';
+import { useIsCompact } from '@/ui/useIsCompact';
 
 import type { ContactFormValues } from './contactForm';
-import { useIsCompact } from '@/ui/useIsCompact';
 
 interface NumberFieldProps {
   control: Control<ContactFormValues>;

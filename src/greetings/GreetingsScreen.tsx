@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 
 import { OfflineNotice } from '@/api/OfflineNotice';
 import { Button } from '@/ui/Button';
+import { CardSkeleton } from '@/ui/CardSkeleton';
 import { EmptyState } from '@/ui/EmptyState';
 import { Page } from '@/ui/Page';
 import { QueryState } from '@/ui/QueryState';
 
 import { GreetingGroups } from './GreetingGroups';
 import { useGreetings } from './queries';
-import { CardSkeleton } from '@/ui/CardSkeleton';
 
 const RECORD_ACTION = {
   label: 'Record a greeting',

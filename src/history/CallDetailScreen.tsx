@@ -6,6 +6,7 @@ import { AddToContactsRow } from '@/contacts/AddToContactsRow';
 import { formatDayAndTime } from '@/format/time';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
+import { CardSkeleton } from '@/ui/CardSkeleton';
 import { EmptyState } from '@/ui/EmptyState';
 import { ListSkeleton } from '@/ui/ListSkeleton';
 import { Page } from '@/ui/Page';
@@ -18,7 +19,6 @@ import { CallTimeline } from './CallTimeline';
 import { EarlierCalls } from './EarlierCalls';
 import { findListedRecord, useCallRecordDetail } from './queries';
 import { describeRecord } from './recordSummary';
-import { CardSkeleton } from '@/ui/CardSkeleton';
 
 type DetailQuery = ReturnType<typeof useCallRecordDetail>;
 

@@ -17,6 +17,7 @@ import { getDeviceId } from '@/auth/sessionStore';
 import { formatTime } from '@/format/time';
 import { Card } from '@/ui/Card';
 import { Column, Row } from '@/ui/Flex';
+import { useHasLargeText } from '@/ui/fontScale';
 import type { IconComponent } from '@/ui/Icon';
 import { IconCircle } from '@/ui/IconCircle';
 import { RowDescription } from '@/ui/RowDescription';
@@ -24,7 +25,6 @@ import { Text } from '@/ui/Text';
 import { createStyles, spacing, type Tone } from '@/ui/theme';
 
 import type { CallRecordDetail } from './queries';
-import { useHasLargeText } from '@/ui/fontScale';
 
 type TimelineEntry = CallRecordDetail['timeline'][number];
 

@@ -5,13 +5,13 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from '@/ui/Card';
 import { Column, Row } from '@/ui/Flex';
+import { FontScaleLimit } from '@/ui/fontScale';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
 
 import { type Availability, getAvailability } from './availability';
 import { usePresence } from './presenceStore';
-import { FontScaleLimit } from '@/ui/fontScale';
 
 export function AvailabilityCard({ userId }: { userId: string | null }): ReactElement | null {
   const presence = usePresence(userId);

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { useHasLargeText } from '@/ui/fontScale';
 import { Text } from '@/ui/Text';
 
 import { PRESENCE_APPEARANCE } from './presenceAppearance';
 import { usePresence } from './presenceStore';
-import { useHasLargeText } from '@/ui/fontScale';
 
 interface PresenceTextProps {
   userId: string | null | undefined;

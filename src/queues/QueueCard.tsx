@@ -12,8 +12,8 @@ import { spacing } from '@/ui/theme';
 import { useIsCompact } from '@/ui/useIsCompact';
 
 import { useSetSignedIn } from './mutations';
-import { QueueMetrics } from './QueueMetrics';
 import type { Queue } from './queueList';
+import { QueueMetrics } from './QueueMetrics';
 
 interface QueueCardProps {
   queue: Queue;

@@ -5,12 +5,12 @@ import { useIsOnline } from '@/api/connectivity';
 import { useElapsedSec } from '@/calls/useElapsedSec';
 import { formatDuration, formatTimer } from '@/format/duration';
 import { Column, Row } from '@/ui/Flex';
+import { useHasLargeText } from '@/ui/fontScale';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { type ColorName, createStyles, spacing } from '@/ui/theme';
 
 import { isLongWait, type Queue } from './queueList';
-import { useHasLargeText } from '@/ui/fontScale';
 
 // Three metrics share one row, which must fit the narrowest phone.
 const MAX_FONT_SCALE = 1.3;

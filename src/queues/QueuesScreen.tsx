@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { OfflineNotice } from '@/api/OfflineNotice';
 import { useCurrentUser } from '@/auth/currentUser';
+import { CardSkeleton } from '@/ui/CardSkeleton';
 import { EmptyState } from '@/ui/EmptyState';
 import { Column } from '@/ui/Flex';
 import { Page } from '@/ui/Page';
@@ -15,7 +16,6 @@ import { useQueues } from './queries';
 import { QueueCard } from './QueueCard';
 import { listAssignedQueues, type QueueList } from './queueList';
 import { StatusSection } from './StatusSection';
-import { CardSkeleton } from '@/ui/CardSkeleton';
 
 export function QueuesScreen(): ReactElement {
   const { contactCenterEnabled } = useCurrentUser();

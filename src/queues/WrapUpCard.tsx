@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { formatTimer } from '@/format/duration';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Column, Row } from '@/ui/Flex';
+import { useHasLargeText } from '@/ui/fontScale';
 import { Text } from '@/ui/Text';
 import { useIsCompact } from '@/ui/useIsCompact';
 
 import { useExtendWrapUp } from './mutations';
 import { useWrapUpCountdown } from './useWrapUpCountdown';
-import { useHasLargeText } from '@/ui/fontScale';
-import { StyleSheet } from 'react-native';
 
 export function WrapUpCard({ endsAt, onEnd }: { endsAt: string; onEnd: () => void }): ReactElement {
   const isCompact = useIsCompact();

@@ -3,13 +3,13 @@ import { useLocalSearchParams } from 'expo-router';
 import { ArrowsSplitIcon } from 'phosphor-react-native/src/icons/ArrowsSplit';
 import { type ReactElement, useState } from 'react';
 
+import { CardSkeleton } from '@/ui/CardSkeleton';
 import { EmptyState } from '@/ui/EmptyState';
 import { Page } from '@/ui/Page';
 import { QueryState } from '@/ui/QueryState';
 
 import { rulesQuery } from './queries';
 import { RuleEditor } from './RuleEditor';
-import { CardSkeleton } from '@/ui/CardSkeleton';
 
 export function EditRuleScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 
 import { OfflineNotice } from '@/api/OfflineNotice';
 import { Button } from '@/ui/Button';
+import { CardSkeleton } from '@/ui/CardSkeleton';
 import { EmptyState } from '@/ui/EmptyState';
 import { Page } from '@/ui/Page';
 import { QueryState } from '@/ui/QueryState';
@@ -12,7 +13,6 @@ import { QueryState } from '@/ui/QueryState';
 import { useRules } from './queries';
 import { RightNowCard } from './RightNowCard';
 import { RulePriorityList } from './RulePriorityList';
-import { CardSkeleton } from '@/ui/CardSkeleton';
 
 function openNewRule(): void {
   router.push('/rules/new');

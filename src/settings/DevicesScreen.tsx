@@ -9,13 +9,13 @@ import type { Schemas } from '@/api/types';
 import { useApiMutation } from '@/api/useApiMutation';
 import { formatTimeOrDay } from '@/format/time';
 import { Button } from '@/ui/Button';
+import { CardSkeleton } from '@/ui/CardSkeleton';
 import { confirmAction } from '@/ui/dialog';
 import { MenuGroup } from '@/ui/MenuGroup';
 import { MenuRow } from '@/ui/MenuRow';
 import { Page } from '@/ui/Page';
 import { QueryState } from '@/ui/QueryState';
 import { ScrollArea } from '@/ui/ScrollArea';
-import { CardSkeleton } from '@/ui/CardSkeleton';
 
 type Device = Schemas['DeviceSchema'];
 

@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 
 import { useApiMutation } from '@/api/useApiMutation';
 import { NotificationsOffBanner } from '@/notifications/NotificationsOffBanner';
+import { CardSkeleton } from '@/ui/CardSkeleton';
 import type { IconComponent } from '@/ui/Icon';
 import { MenuGroup } from '@/ui/MenuGroup';
 import { MenuRow } from '@/ui/MenuRow';
@@ -21,7 +22,6 @@ import {
   type SettingName,
   useNotificationSettings,
 } from './notificationSettings';
-import { CardSkeleton } from '@/ui/CardSkeleton';
 
 const KINDS = [
   { name: 'missedCalls', label: 'Missed calls', icon: PhoneXIcon },

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useButtonAppearance } from './buttonAppearance';
+import { useHasLargeText } from './fontScale';
 import { Icon, type IconComponent, type IconWeight } from './Icon';
 import { Text } from './Text';
 import { MIN_TOUCH_SIZE, radii, resolveColor, spacing, useTheme, type Tone } from './theme';
 import { Touchable } from './Touchable';
-import { useHasLargeText } from './fontScale';
 
 export interface ButtonProps {
   label: string;

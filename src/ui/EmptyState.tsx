@@ -5,11 +5,11 @@ import { useBottomInset } from './bottomInset';
 import { Button, type ButtonProps } from './Button';
 import { Circle } from './Circle';
 import { Column } from './Flex';
+import { useHasLargeText } from './fontScale';
 import { Icon, type IconComponent } from './Icon';
 import { useControlFill } from './surface';
 import { Text } from './Text';
 import { spacing } from './theme';
-import { useHasLargeText } from './fontScale';
 import { useIsShortWindow } from './useIsShortWindow';
 
 interface EmptyStateProps {

@@ -3,13 +3,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Column, Row } from './Flex';
+import { useHasLargeText } from './fontScale';
 import { Icon, type IconComponent, type IconWeight } from './Icon';
 import { RowDescription } from './RowDescription';
 import { RowTarget } from './RowTarget';
 import { Text } from './Text';
 import { spacing, type Tone } from './theme';
 import type { TouchableProps } from './Touchable';
-import { useHasLargeText } from './fontScale';
 
 interface MenuRowProps extends Omit<TouchableProps, 'children' | 'style'> {
   label: string;

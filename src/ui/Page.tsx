@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { BottomFade } from './BottomFade';
 import { BottomInsetContext } from './bottomInset';
 import { Column } from './Flex';
 import { PageHeader, type PageHeaderProps } from './PageHeader';
@@ -10,7 +11,6 @@ import { ScreenFrame } from './ScreenFrame';
 import { ScrollArea } from './ScrollArea';
 import { createStyles, spacing } from './theme';
 import { useToastOffset } from './toastPosition';
-import { BottomFade } from './BottomFade';
 
 interface PageProps extends PageHeaderProps {
   /** Fixed below the header bar. */
@@ -32,7 +32,7 @@ export function Page({
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
-  // On a plain page a toast takes the header's place, to cover neither the number nor the controls.
+  // On a plain page a toast overlays the header, so it covers neither the number nor the controls.
   useToastOffset(
     headerProps.plain ? 'top' : 'bottom',
     headerProps.plain ? top + spacing.xs : Math.max(footerHeight, bottom + spacing.sm) + spacing.sm,

@@ -7,12 +7,12 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column, Row } from './Flex';
+import { FontScaleLimit, useHasLargeText } from './fontScale';
 import { IconButton } from './IconButton';
 import { RowDescription } from './RowDescription';
 import { SurfaceContext } from './surface';
 import { Text } from './Text';
 import { createStyles, MIN_TOUCH_SIZE, spacing } from './theme';
-import { FontScaleLimit, useHasLargeText } from './fontScale';
 
 export interface PageHeaderProps {
   title?: string;

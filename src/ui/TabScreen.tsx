@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { BottomFade } from './BottomFade';
 import { BottomInsetContext } from './bottomInset';
 import { Column, Row } from './Flex';
 import { FLOATING_BUTTON_SIZE } from './FloatingButton';
 import { ScreenFrame } from './ScreenFrame';
-import { BottomFade } from './BottomFade';
 import { TAB_BAR_HEIGHT, useTabBarOffset } from './tabBarLayout';
 import { Text } from './Text';
 import { MIN_TOUCH_SIZE, spacing } from './theme';

@@ -2,11 +2,11 @@ import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { FontScaleLimit } from './fontScale';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { MIN_TOUCH_SIZE, radii, spacing, type Tone, useTheme } from './theme';
 import { Touchable } from './Touchable';
-import { FontScaleLimit } from './fontScale';
 
 interface TopBannerProps {
   icon: IconComponent;

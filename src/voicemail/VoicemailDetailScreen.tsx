@@ -11,8 +11,10 @@ import { formatDay, formatDayAndTime } from '@/format/time';
 import { Avatar } from '@/ui/Avatar';
 import { Banner } from '@/ui/Banner';
 import { Card } from '@/ui/Card';
+import { CardSkeleton } from '@/ui/CardSkeleton';
 import { EmptyState } from '@/ui/EmptyState';
 import { Column, Row } from '@/ui/Flex';
+import { useHasLargeText } from '@/ui/fontScale';
 import { OfflineBanner } from '@/ui/OfflineBanner';
 import { Page } from '@/ui/Page';
 import { QueryState } from '@/ui/QueryState';
@@ -23,8 +25,6 @@ import { useIsCompact } from '@/ui/useIsCompact';
 import { findListedVoicemail, getVoicemailQuery, type Voicemail } from './queries';
 import { VoicemailActions } from './VoicemailActions';
 import { VoicemailPlayer } from './VoicemailPlayer';
-import { CardSkeleton } from '@/ui/CardSkeleton';
-import { useHasLargeText } from '@/ui/fontScale';
 
 export function VoicemailDetailScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -6,13 +6,13 @@ import { formatDuration, formatTimer } from '@/format/duration';
 import { formatTimeOrDay } from '@/format/time';
 import { Avatar } from '@/ui/Avatar';
 import { Dot } from '@/ui/Dot';
+import { useHasLargeText } from '@/ui/fontScale';
 import { ListRow } from '@/ui/ListRow';
 import { SwipeRow } from '@/ui/SwipeRow';
 import { Text } from '@/ui/Text';
 
 import { listActions, runAction } from './actions';
 import type { Voicemail } from './queries';
-import { useHasLargeText } from '@/ui/fontScale';
 
 function getPreview({ transcript, transcriptState }: Voicemail): string {
   if (transcript) return transcript;

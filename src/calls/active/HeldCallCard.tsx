@@ -8,6 +8,7 @@ import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Chip } from '@/ui/Chip';
 import { Column, Row } from '@/ui/Flex';
+import { useHasLargeText } from '@/ui/fontScale';
 import { Text } from '@/ui/Text';
 import { useIsCompact } from '@/ui/useIsCompact';
 
@@ -16,7 +17,6 @@ import type { Call } from '../state/callStore';
 import { useCallParty } from '../useCallParty';
 import { useElapsedSec } from '../useElapsedSec';
 import { usePendingAction } from '../usePendingAction';
-import { useHasLargeText } from '@/ui/fontScale';
 
 /** The user's other call. It offers Swap unless it is waiting for a transfer. */
 export function HeldCallCard({ call }: { call: Call }): ReactElement {

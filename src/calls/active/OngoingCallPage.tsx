@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { FontScaleLimit } from '@/ui/fontScale';
 import { Page } from '@/ui/Page';
 import { spacing } from '@/ui/theme';
 import { useAnnouncement } from '@/ui/useAnnouncement';
@@ -16,7 +17,6 @@ import { CallSubtitle } from './CallSubtitle';
 import { InCallKeypad } from './InCallKeypad';
 import { OtherDeviceControls } from './OtherDeviceControls';
 import { TransferControls } from './TransferControls';
-import { FontScaleLimit } from '@/ui/fontScale';
 
 // The name, the status and the controls must fit one screen together.
 const MAX_FONT_SCALE = 1.4;

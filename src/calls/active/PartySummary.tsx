@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Avatar } from '@/ui/Avatar';
 import { Column } from '@/ui/Flex';
+import { useHasLargeText } from '@/ui/fontScale';
 import { Text } from '@/ui/Text';
 import { useIsShortWindow } from '@/ui/useIsShortWindow';
 
@@ -10,7 +11,6 @@ import type { CallStatus } from '../callStatus';
 import { CallStatusText } from '../CallStatusText';
 import type { Call } from '../state/callStore';
 import { useCallParty } from '../useCallParty';
-import { useHasLargeText } from '@/ui/fontScale';
 
 interface PartySummaryProps {
   call: Call;

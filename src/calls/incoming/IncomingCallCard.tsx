@@ -8,6 +8,7 @@ import { Avatar } from '@/ui/Avatar';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Column, Row } from '@/ui/Flex';
+import { FontScaleLimit, useHasLargeText } from '@/ui/fontScale';
 import { FADE_TIMING } from '@/ui/motion';
 import { Text } from '@/ui/Text';
 import { createStyles, spacing } from '@/ui/theme';
@@ -21,7 +22,6 @@ import { useCallParty } from '../useCallParty';
 import { useHasLiveCall } from '../useHasLiveCall';
 import { usePendingAction } from '../usePendingAction';
 import { CallWaitingActions } from './CallWaitingActions';
-import { FontScaleLimit, useHasLargeText } from '@/ui/fontScale';
 
 export function IncomingCallCard({ call }: { call: Call }): ReactElement {
   const styles = useStyles();

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
+import { useHasLargeText } from '@/ui/fontScale';
 import { Text } from '@/ui/Text';
 import { createStyles, MIN_TOUCH_SIZE, spacing, typography, useTheme } from '@/ui/theme';
-import { useHasLargeText } from '@/ui/fontScale';
 
 const MAX_HEIGHT = 140;
 

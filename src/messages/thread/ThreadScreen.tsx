@@ -7,8 +7,8 @@ import { Page } from '@/ui/Page';
 import { QueryState } from '@/ui/QueryState';
 
 import { useThread } from '../threadQueries';
-import { ThreadView } from './ThreadView';
 import { ThreadSkeleton } from './ThreadSkeleton';
+import { ThreadView } from './ThreadView';
 
 export function ThreadScreen(): ReactElement {
   const { id, match } = useLocalSearchParams<{ id: string; match?: string }>();

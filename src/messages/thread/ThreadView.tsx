@@ -20,9 +20,9 @@ import { type Bubble, buildBubbles } from './bubbles';
 import { MessageList } from './MessageList';
 import { ThreadFooter } from './ThreadFooter';
 import { ThreadHeader } from './ThreadHeader';
+import { ThreadSkeleton } from './ThreadSkeleton';
 import { useCallAction } from './useCallAction';
 import { useReadReceipt } from './useReadReceipt';
-import { ThreadSkeleton } from './ThreadSkeleton';
 
 // The number of later messages that are shown below a search match.
 const MATCH_CONTEXT_COUNT = 3;
