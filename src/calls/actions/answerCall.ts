@@ -9,11 +9,12 @@ import { showCallError } from './showCallError';
 const pendingAnswers = new Map<string, Promise<boolean>>();
 
 async function sendAnswer(id: string, endCurrent: boolean): Promise<boolean> {
+  // This mute belongs to the previous call, whose channel is shared. A later one is for this call.
+  const wasMuted = useCallStore.getState().isMuted;
   try {
     if (!(await ensureMicrophone())) return false;
     await requestJoin(() => api.post('/calls/{id}/answer', { path: { id }, body: { endCurrent } }));
-    // A mute was meant for the previous call, whose channel this one shares.
-    if (useCallStore.getState().isMuted) setMuted(false);
+    if (wasMuted) setMuted(false);
     return true;
   } catch (error) {
     showCallError(error);

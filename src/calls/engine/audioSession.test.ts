@@ -13,6 +13,7 @@ import { holdCall, moveToMobile, resumeCall, setMuted } from '../actions/control
 import { endLocalCalls } from '../actions/endCall';
 import { useCallStore } from '../state/callStore';
 import { selectLocalCalls } from '../state/selectors';
+import { handleSystemCallEvent } from './systemCallEvents';
 
 const getAudioStatus = () => useCallStore.getState().audioStatus;
 const getLocalCalls = () => selectLocalCalls(useCallStore.getState());
@@ -70,6 +71,18 @@ test('a waiting call is answered unmuted', async () => {
   await answerCall('call-b');
 
   expect(getAudioChannel().setMuted).toHaveBeenLastCalledWith(false);
+});
+
+test('a mute on the system call screen while the answer is pending is kept', async () => {
+  await receiveCallState(createRingingCall());
+  mockApi.onPost('/calls/call-a/answer').reply(() => {
+    handleSystemCallEvent({ type: 'muted', isMuted: true });
+    return [200, createCall({ join: createJoin() })];
+  });
+
+  await answerCall('call-a');
+
+  expect(getAudioChannel().setMuted).toHaveBeenLastCalledWith(true);
 });
 
 test('the channel closes once the desk phone has the call', async () => {
