@@ -16,19 +16,12 @@ function onPushToken(listener: (token: string) => void) {
   return () => console.info(`dev/push: released token ${token}`);
 }
 
-/** Replays the payload stored as a tap, at launch or when the app returns to the foreground. */
+/** Replays the payload stored as the tap that launched the app. */
 function onTap(listener: (data: NotificationData) => void) {
-  function replayTap() {
-    // An unloading page also changes its visibility, and must leave the tap for the next launch.
-    if (document.hidden) return;
-    const payload = localStorage.getItem(storageKeys.notificationTap);
-    localStorage.removeItem(storageKeys.notificationTap);
-    if (payload) listener(JSON.parse(payload));
-  }
-
-  document.addEventListener('visibilitychange', replayTap);
-  replayTap();
-  return () => document.removeEventListener('visibilitychange', replayTap);
+  const payload = localStorage.getItem(storageKeys.notificationTap);
+  localStorage.removeItem(storageKeys.notificationTap);
+  if (payload) listener(JSON.parse(payload));
+  return () => undefined;
 }
 
 /** The dev console shows the delivered pushes, so this fake displays none itself. */

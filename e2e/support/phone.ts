@@ -28,24 +28,15 @@ export async function pauseTimers(page: Page): Promise<void> {
   await page.clock.pauseAt(Date.now() + test.info().timeout);
 }
 
-/** Stores a value for a fake, then returns the app to the foreground so that it is read. */
-async function resumeWithValue(page: Page, key: string, value: string): Promise<void> {
+/** Changes a permission as the user would in Settings, then returns the app to the foreground. */
+export async function setPermission(page: Page, name: string, status: string): Promise<void> {
   await page.evaluate(
     (entry) => {
       localStorage.setItem(entry.key, entry.value);
       document.dispatchEvent(new Event('visibilitychange'));
     },
-    { key, value },
+    { key: storageKeys.permissionPrefix + name, value: status },
   );
-}
-
-/** Changes a permission as the user would in Settings. */
-export function setPermission(page: Page, name: string, status: string): Promise<void> {
-  return resumeWithValue(page, storageKeys.permissionPrefix + name, status);
-}
-
-export function tapNotification(page: Page, { route }: { route: string | null }): Promise<void> {
-  return resumeWithValue(page, storageKeys.notificationTap, JSON.stringify({ route }));
 }
 
 /** Restarts the app as a tap on a notification does while the app is terminated. */
