@@ -93,16 +93,16 @@ def count_forwarded_parties(user_id: UUID) -> int:
     return db.session.scalars(statement).one()
 
 
-def count_outside_transfers(user_id: UUID) -> int:
-    """Count the live calls that the user has left and that now connect only outside numbers."""
-    outside_call_ids = (
+def count_external_transfers(user_id: UUID) -> int:
+    """Count the live calls that the user has left and that now connect only external parties."""
+    external_call_ids = (
         select(Party.call_id)
         .where(IS_LIVE_PARTY)
         .group_by(Party.call_id)
         .having(func.count() > 1, func.count(Party.user_id) == 0)
     )
     statement = select(func.count(Party.call_id.distinct())).where(
-        Party.user_id == user_id, Party.call_id.in_(outside_call_ids)
+        Party.user_id == user_id, Party.call_id.in_(external_call_ids)
     )
     return db.session.scalars(statement).one()
 

@@ -11,7 +11,7 @@ from deskline.calls.legs import end_ringing_legs
 from deskline.calls.lines import select_party_line
 from deskline.calls.models import Party
 from deskline.calls.parties import apply_action, check_not_consulting, end_party, set_remote
-from deskline.calls.queries import count_outside_transfers, find_linked_party
+from deskline.calls.queries import count_external_transfers, find_linked_party
 from deskline.calls.routing import connect_destination, is_in_call
 from deskline.calls.states import Action, CallState, InvalidCallStateError, check_action_allowed
 from deskline.calls.values import Destination, ExternalDestination
@@ -21,7 +21,7 @@ from deskline.dialing.targets import VOICEMAIL_STAR_CODE, StarCode, parse_dial_t
 from deskline.history.values import EndReason, TimelineKind
 
 # No user remains in such a call, so MAX_CALLS_PER_USER does not bound its toll charges.
-MAX_OUTSIDE_TRANSFERS_PER_USER = 5
+MAX_EXTERNAL_TRANSFERS_PER_USER = 5
 
 
 def transfer_blind(party: Party, user: User, text: str) -> None:
@@ -30,7 +30,7 @@ def transfer_blind(party: Party, user: User, text: str) -> None:
     transferee = _get_transferee(party)
     destination = resolve_new_party(party, user, text)
     if isinstance(destination, ExternalDestination):
-        _check_outside_transfer_limit(party, transferee)
+        _check_external_transfer_limit(party, transferee)
     _add_transfer_entries(party, transferee, destination)
     end_party(party, EndReason.TRANSFERRED, Action.BLIND_TRANSFER)
     connect_destination(transferee, destination)
@@ -66,7 +66,7 @@ def complete_transfer(party: Party) -> None:
     ):
         raise InvalidCallStateError
     if any(target.user_id is None for target in targets):
-        _check_outside_transfer_limit(party, transferee)
+        _check_external_transfer_limit(party, transferee)
     if target := consult_call.automation or next(iter(targets), None):
         _add_transfer_entries(party, transferee, target)
     title = f"Transferred {timeline.describe_party(transferee, party)}"
@@ -106,13 +106,13 @@ def _get_transferee(party: Party) -> Party:
     return others[0]
 
 
-def _check_outside_transfer_limit(party: Party, transferee: Party) -> None:
+def _check_external_transfer_limit(party: Party, transferee: Party) -> None:
     if transferee.user_id or party.user_id is None:
         return
-    if count_outside_transfers(party.user_id) >= MAX_OUTSIDE_TRANSFERS_PER_USER:
+    if count_external_transfers(party.user_id) >= MAX_EXTERNAL_TRANSFERS_PER_USER:
         raise ConflictError(
             "too_many_transfers",
-            f"{MAX_OUTSIDE_TRANSFERS_PER_USER} calls that you transferred to outside numbers are "
+            f"{MAX_EXTERNAL_TRANSFERS_PER_USER} calls that you transferred to outside numbers are "
             "still going. Try again when one ends.",
         )
 

@@ -19,14 +19,14 @@ def transfer(request, calls, maya):
 
 @pytest.fixture
 def next_call(calls, maya, active, transfer, monkeypatch):
-    """An outside call that Maya answers after her transfers have reached the limit."""
-    monkeypatch.setattr(transfers, "MAX_OUTSIDE_TRANSFERS_PER_USER", 1)
+    """An external call that Maya answers after her transfers have reached the limit."""
+    monkeypatch.setattr(transfers, "MAX_EXTERNAL_TRANSFERS_PER_USER", 1)
     assert transfer(active.call).status_code == 200
     calls.call_from_trunk(maya.number, "+12025550199")
     return maya.answer()
 
 
-def test_outside_transfer_over_the_limit_is_refused(maya, next_call, transfer):
+def test_external_transfer_over_the_limit_is_refused(maya, next_call, transfer):
     response = transfer(next_call)
 
     assert (response.status_code, response.json["code"]) == (409, "too_many_transfers")

@@ -163,7 +163,7 @@ class AsteriskGateway(AsteriskEndpoints, AsteriskPlaybacks, AsteriskRecordings):
             case ChannelArrived(channel_id):
                 self._unplayed_channel_ids.add(channel_id)
             case ChannelEnded(channel_id):
-                self._forget_channel(channel_id)
+                self._delete_playback_state(channel_id)
             case PlaybackFinished():
                 return self._resolve_playback_event(event)
         return event

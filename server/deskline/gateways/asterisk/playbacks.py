@@ -55,7 +55,7 @@ class AsteriskPlaybacks:
             return None
         return PlaybackFinished(event.channel_id, _strip_nonce(event.playback_id))
 
-    def _forget_channel(self, channel_id: str) -> None:
+    def _delete_playback_state(self, channel_id: str) -> None:
         if channel_id not in self._unplayed_channel_ids:
             self._set_latest_ari_id(channel_id, None)
         self._unplayed_channel_ids.discard(channel_id)
