@@ -7,6 +7,8 @@ import { submitSignIn } from './signInForm';
 
 test('a rejected access token is refreshed silently', async ({ company, signIn }) => {
   const { page } = await signIn(company.users.maya);
+  // Until the screens render, the browser's URL is not the route that a reload should open.
+  await expect(getTab(page, 'Calls')).toBeVisible();
   await page.evaluate((key) => {
     const session = JSON.parse(localStorage.getItem(key) ?? '');
     localStorage.setItem(key, JSON.stringify({ ...session, accessToken: 'expired' }));
@@ -52,6 +54,7 @@ test("the next user's sign-in leaves nothing of the previous user", async ({
 
 test('the app opens offline from its cache', async ({ company, signIn }) => {
   const { page } = await signIn(company.users.maya);
+  await expect(getTab(page, 'Calls')).toBeVisible();
   await waitForCachedText(page, company.users.maya.email);
 
   await restartOffline(page);

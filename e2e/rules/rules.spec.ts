@@ -1,11 +1,13 @@
 import type { Page } from '@playwright/test';
+import { format, nextTuesday } from 'date-fns';
 
 import { test } from '../calls/support';
 import { expect } from '../support/fixtures';
 import { getButton } from '../support/phone';
 
 const FORWARD_NUMBER = '+12025550177';
-const TUESDAY_MORNING = '2099-01-13T10:00:00-08:00';
+// The dev server reads a time without an offset in the company's time zone.
+const TUESDAY_MORNING = format(nextTuesday(new Date()), "yyyy-MM-dd'T10:00'");
 
 function getRuleNames(page: Page) {
   return page.getByRole('switch').evaluateAll((nodes) => nodes.map((node) => node.ariaLabel));
@@ -13,7 +15,6 @@ function getRuleNames(page: Page) {
 
 test.describe('acceptance 6: with a weekday forwarding rule in the editor, at 10:00 on a Tuesday', () => {
   test.beforeEach(async ({ signIn, company, devConsole }) => {
-    // The session starts after the change, so its token is valid.
     await devConsole.pauseClock();
     await devConsole.setClock(TUESDAY_MORNING);
     const { page } = await signIn(company.users.maya, { path: '/more' });

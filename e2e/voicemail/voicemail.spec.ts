@@ -75,6 +75,8 @@ test('a transcript is readable after a cold start offline', async ({
 }) => {
   const { text } = await deliverVoicemail(devConsole, company.users.daniel);
   const { page } = await signIn(company.users.daniel, { path: '/voicemail' });
+  await expect(getRow(page)).toBeVisible();
+  await waitForCachedText(page, company.users.daniel.email);
   await waitForCachedText(page, text);
 
   await restartOffline(page);
