@@ -99,7 +99,7 @@ test('messages: photo error', async ({ page, company, signIn, capture, press }) 
   await page.route('**/media/**', (route) => route.abort());
   await signIn(company.users.maya, { path: '/messages' });
   await press('Daniel Reyes');
-  await capture('messages/thread-photo-error', 'Showroom review');
+  await capture('messages/thread-photo-error', 'load the photo');
   await getBubbles(page).last().click();
   await capture('messages/photo-error', "This photo couldn't be loaded.");
 });

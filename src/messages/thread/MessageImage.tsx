@@ -13,6 +13,7 @@ import { getImageSource } from '../photo/imageSources';
 import { useStoredImageUri } from '../photo/useStoredImageUri';
 import type { ImageSize } from '../types';
 import type { Bubble } from './bubbles';
+import { Text } from '@/ui/Text';
 
 export const IMAGE_WIDTH = 232;
 const MIN_ASPECT_RATIO = 0.75;
@@ -42,7 +43,12 @@ export function MessageImage({ bubble, size }: { bubble: Bubble; size: ImageSize
   return (
     <View style={[styles.frame, { aspectRatio }]}>
       {failedUri && failedUri === source?.uri ? (
-        <Icon icon={ImageBrokenIcon} size={32} color="muted" />
+        <>
+          <Icon icon={ImageBrokenIcon} size={32} color="muted" />
+          <Text variant="secondary" color="muted" align="center" maxFontSizeMultiplier={1.4}>
+            Couldn’t load the photo
+          </Text>
+        </>
       ) : (
         <Image
           source={source?.uri ? source : undefined}
@@ -57,7 +63,12 @@ export function MessageImage({ bubble, size }: { bubble: Bubble; size: ImageSize
 }
 
 const useStyles = createStyles((theme) => ({
-  frame: { alignItems: 'center', justifyContent: 'center', backgroundColor: theme.colors.skeleton },
+  frame: {
+    gap: spacing.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: theme.colors.skeleton,
+  },
   scrim: { justifyContent: 'flex-end', padding: spacing.lg, backgroundColor: theme.colors.scrim },
   track: { height: 4, borderRadius: radii.full, backgroundColor: theme.colors.control },
   fill: { height: 4, borderRadius: radii.full, backgroundColor: theme.tones.accent.solid },
