@@ -1,4 +1,4 @@
-import type { AxiosRequestConfig } from 'axios';
+import { type AxiosRequestConfig, type AxiosResponse, isAxiosError } from 'axios';
 
 import {
   endSession,
@@ -9,8 +9,15 @@ import {
 } from '@/auth/sessionStore';
 
 import { ApiError, isUnauthorized } from './ApiError';
-import { sendRequest } from './http';
+import { http, sendRequest } from './http';
 import type { Schemas } from './types';
+
+declare module 'axios' {
+  interface AxiosRequestConfig {
+    /** The session to refresh if the request gets 401. A repeated request has none. */
+    sessionToRefresh?: Session;
+  }
+}
 
 const pendingRefreshes = new Map<string, Promise<Session>>();
 
@@ -58,15 +65,19 @@ function withAccessToken(config: AxiosRequestConfig, session: Session): AxiosReq
   return { ...config, headers };
 }
 
+async function refreshAndRepeat(error: unknown): Promise<AxiosResponse> {
+  if (!isAxiosError(error) || error.response?.status !== 401) throw error;
+  const { sessionToRefresh, ...config }: AxiosRequestConfig = error.config ?? {};
+  if (!sessionToRefresh) throw error;
+  return http.request(withAccessToken(config, await refreshSession(sessionToRefresh)));
+}
+
+http.interceptors.response.use(undefined, refreshAndRepeat);
+
 /** Sends a request as the signed-in user. A 401 causes one refresh and one repeat. */
 export async function sendAuthorizedRequest<Body>(config: AxiosRequestConfig): Promise<Body> {
   await restoreSession();
   const session = getSession();
   if (!session) throw createSignedOutError();
-  try {
-    return await sendRequest<Body>(withAccessToken(config, session));
-  } catch (error) {
-    if (!isUnauthorized(error)) throw error;
-    return sendRequest<Body>(withAccessToken(config, await refreshSession(session)));
-  }
+  return sendRequest<Body>({ ...withAccessToken(config, session), sessionToRefresh: session });
 }
