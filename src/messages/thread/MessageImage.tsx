@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { onSocketConnect } from '@/api/socketEvents';
 import { clamp } from '@/ui/clamp';
 import { Icon } from '@/ui/Icon';
+import { Text } from '@/ui/Text';
 import { createStyles, radii, spacing } from '@/ui/theme';
 
 import { useUploadProgress } from '../outbox/outboxStore';
@@ -13,7 +14,6 @@ import { getImageSource } from '../photo/imageSources';
 import { useStoredImageUri } from '../photo/useStoredImageUri';
 import type { ImageSize } from '../types';
 import type { Bubble } from './bubbles';
-import { Text } from '@/ui/Text';
 
 export const IMAGE_WIDTH = 232;
 const MIN_ASPECT_RATIO = 0.75;
