@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { queryClient } from '@/api/queryClient';
 import { useApiMutation } from '@/api/useApiMutation';
 import { rulesQuery, useRules } from '@/rules/queries';
 import { MenuGroup } from '@/ui/MenuGroup';
@@ -29,17 +30,26 @@ export function GreetingGroups({ greetings }: { greetings: Greeting[] }): ReactE
     invalidates: [rulesQuery.queryKey],
     successMessage: 'Greeting is no longer active',
   });
+  const ruleLookup = useApiMutation({
+    mutationFn: async (id: string) => {
+      // Offline, the default network mode would wait instead of failing.
+      const { items } = await queryClient.ensureQueryData({ ...rulesQuery, networkMode: 'always' });
+      // With no rules, the default is the only choice.
+      if (items.length === 0) activation.mutate({ id });
+      else setOpenId(id);
+    },
+  });
 
   function renderRow(greeting: Greeting): ReactElement {
     const { id } = greeting;
+    const isLookingUp = ruleLookup.isPending && ruleLookup.variables === id;
     return (
       <GreetingRow
         key={id}
         greeting={greeting}
-        isActivating={activation.isPending && activation.variables.id === id}
+        isActivating={isLookingUp || (activation.isPending && activation.variables.id === id)}
         onOpen={() => setOpenId(id)}
-        // With no rules, the default is the only choice.
-        onSetActive={() => (rules?.length === 0 ? activation.mutate({ id }) : setOpenId(id))}
+        onSetActive={() => ruleLookup.mutate(id)}
       />
     );
   }

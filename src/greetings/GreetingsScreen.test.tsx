@@ -77,3 +77,14 @@ test('Set active is busy until the server responds', async () => {
 
   expect(await screen.findByRole('button', { name: /^Set active/, busy: true })).toBeOnTheScreen();
 });
+
+test('Set active waits for the rules, and asks nothing when there are none', async () => {
+  const rulesResponse = createDeferred<[number, unknown]>();
+  mockApi.onGet('/rules').reply(() => rulesResponse.promise);
+  mockApi.onPost().reply(200, { items: [createGreeting({ active: true, isDefault: true })] });
+
+  await pressButton('Set active, Standard');
+  rulesResponse.resolve([200, createRuleList([])]);
+
+  expect(await screen.findByText('Active · Default')).toBeOnTheScreen();
+});
