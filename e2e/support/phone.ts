@@ -42,7 +42,10 @@ export async function setPermission(page: Page, name: string, status: string): P
 /** Restarts the app as a tap on a notification does while the app is terminated. */
 export async function launchFromNotification(page: Page, { route }: { route: string | null }) {
   const entry = { key: storageKeys.notificationTap, value: JSON.stringify({ route }) };
-  await page.evaluate(({ key, value }) => localStorage.setItem(key, value), entry);
+  // An app that is still starting would consume the tap, so it is stored as that one unloads.
+  await page.evaluate(({ key, value }) => {
+    addEventListener('pagehide', () => localStorage.setItem(key, value));
+  }, entry);
   await page.goto('/');
 }
 
